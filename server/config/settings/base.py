@@ -1,0 +1,130 @@
+"""Settings that every environment shares. Secrets and addresses are in `production.py`."""
+
+from datetime import timedelta
+from pathlib import Path
+
+import environ
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "allauth",
+    "allauth.account",
+    "allauth.socialaccount",
+    "allauth.socialaccount.providers.kakao",
+    "rest_framework",
+    "drf_spectacular",
+    "doran.core",
+    "doran.accounts",
+    "doran.uploads",
+    "doran.notifications",
+    "doran.profiles",
+    "doran.voice",
+    "doran.chat",
+    "doran.matching",
+    "doran.clubs",
+    "doran.albums",
+    "doran.meetups",
+    "doran.boards",
+    "doran.safety",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "allauth.account.middleware.AccountMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+AUTH_USER_MODEL = "accounts.Moderator"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+LANGUAGE_CODE = "en"
+LANGUAGES = [("ko", "한국어"), ("en", "English")]
+TIME_ZONE = "Asia/Seoul"
+USE_TZ = True
+
+MEDIA_ROOT = env.path("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media")).root
+STORAGES = {
+    "default": env.json(
+        "MEDIA_STORAGE", default={"BACKEND": "django.core.files.storage.FileSystemStorage"}
+    ),
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+
+KAKAO_ADAPTER_CLASS = "doran.accounts.kakao.KakaoAdapter"
+# Consent items to request. Kakao grants "birthyear" to reviewed Biz apps only.
+KAKAO_SCOPES = env.list("KAKAO_SCOPES", default=[])
+# Regular expressions for the app addresses that may receive an authorization code.
+APP_REDIRECT_URI_PATTERNS = [r"doran://auth"]
+
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=30),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
+}
+
+# Per member, or per client address before sign-in. Only writes count.
+RATE_LIMITS = {
+    "sign_in": "60/minute",
+    "upload": "300/hour",
+    "analysis": "20/hour",
+    "post": "120/hour",
+    "report": "30/hour",
+}
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["doran.accounts.authentication.SessionTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["doran.accounts.permissions.IsActiveMember"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_THROTTLE_CLASSES": ["doran.core.throttling.WriteRateThrottle"],
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "doran.core.exception_handler.handle_api_exception",
+    # The ASGI server resolves the client address from the trusted proxy's headers.
+    "NUM_PROXIES": 0,
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Doran API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "CAMELIZE_NAMES": True,
+    "SCHEMA_PATH_PREFIX": "",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": [
+        "doran.core.schema.add_error_responses",
+    ],
+}
+
+CELERY_TASK_DEFAULT_QUEUE = "default"
+CELERY_TASK_ROUTES = {"doran.voice.tasks.analyze_*": {"queue": "speech"}}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BEAT_SCHEDULE = {
+    "delete-expired-sessions": {
+        "task": "doran.accounts.tasks.delete_expired_sessions",
+        "schedule": timedelta(hours=6),
+    },
+    "delete-unattached-media": {
+        "task": "doran.uploads.tasks.delete_unattached_media",
+        "schedule": timedelta(hours=1),
+    },
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        "doran": {"level": "INFO"},
+    },
+}

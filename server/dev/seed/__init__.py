@@ -1,0 +1,3 @@
+"""Demo data for development. Each module named here has a `seed()` function."""
+
+SEED_MODULE_NAMES: list[str] = []

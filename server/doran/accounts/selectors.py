@@ -1,0 +1,41 @@
+"""Reads of members, and the one visibility filter that every list of members' content uses."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from django.db.models import Model, QuerySet
+
+from doran.accounts.models import Block, User, UserStatus
+from doran.core.errors import NotFoundError
+
+Row = TypeVar("Row", bound=Model)
+
+
+def select_blocked_user_ids(viewer: User) -> QuerySet[Block, UUID]:
+    """Returns the ids of the members whom `viewer` blocked and of those who blocked `viewer`."""
+    blocked_ids = Block.objects.filter(blocker=viewer).values_list("blocked_id", flat=True)
+    blocker_ids = Block.objects.filter(blocked=viewer).values_list("blocker_id", flat=True)
+    return blocked_ids.union(blocker_ids, all=True)
+
+
+def exclude_blocked(queryset: QuerySet[Row], viewer: User, *, user_field: str) -> QuerySet[Row]:
+    """Drops the rows whose `user_field` is blocked in either direction. Null stays visible."""
+    return queryset.exclude(**{f"{user_field}__in": select_blocked_user_ids(viewer)})
+
+
+def exclude_undiscoverable(
+    queryset: QuerySet[Row], viewer: User, *, user_field: str
+) -> QuerySet[Row]:
+    """Keeps the rows whose `user_field` may appear in `viewer`'s recommendations and Hearts."""
+    prefix = "" if user_field == "id" else f"{user_field}__"
+    discoverable = {f"{prefix}status": UserStatus.ACTIVE, f"{prefix}is_hidden": False}
+    return exclude_blocked(queryset.filter(**discoverable), viewer, user_field=user_field)
+
+
+def get_visible_user(viewer: User, user_id: UUID) -> User:
+    """Returns an active member with no block between them and `viewer`."""
+    users = User.objects.filter(id=user_id, status=UserStatus.ACTIVE).select_related("photo")
+    user = exclude_blocked(users, viewer, user_field="id").first()
+    if user is None:
+        raise NotFoundError("User")
+    return user

@@ -1,0 +1,48 @@
+"""Refusals that a client can act on. Each has a stable `code` that the app maps to text."""
+
+
+class ApiError(Exception):
+    status_code = 400
+
+    def __init__(self, code: str, message: str, *, details: dict[str, str] | None = None) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.details = details
+
+
+class InvalidInputError(ApiError):
+    status_code = 400
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+
+
+class ForbiddenError(ApiError):
+    status_code = 403
+
+
+class NotFoundError(ApiError):
+    """The one answer for an object that is missing and for one that the viewer may not see."""
+
+    status_code = 404
+
+    def __init__(self, resource_name: str) -> None:
+        super().__init__("not_found", f"{resource_name} not found")
+
+
+class ConflictError(ApiError):
+    status_code = 409
+
+
+class TooLargeError(ApiError):
+    status_code = 413
+
+
+class LimitReachedError(ApiError):
+    status_code = 429
+
+
+class UnavailableError(ApiError):
+    status_code = 503

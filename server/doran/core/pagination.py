@@ -1,0 +1,77 @@
+"""Keyset pagination over several columns.
+
+DRF's `CursorPagination` keys on one column and falls back to offsets for ties, which skips or
+repeats rows when lists with many ties (clubs at one centroid) change between requests.
+"""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from typing import Any, Generic, TypeVar
+
+from django.core import signing
+from django.db.models import Model, Q, QuerySet
+from rest_framework import serializers
+
+from doran.core.errors import InvalidInputError
+from doran.core.serializers import ApiSerializer
+
+DEFAULT_PAGE_SIZE = 20
+NEWEST_FIRST = ("-created_at", "-id")
+
+Row = TypeVar("Row", bound=Model)
+
+
+@dataclass
+class Page(Generic[Row]):
+    results: list[Row]
+    next_cursor: str | None
+
+
+class CursorQuerySerializer(ApiSerializer):
+    cursor = serializers.CharField(required=False, help_text="`nextCursor` of the previous page.")
+
+
+@cache
+def create_page_serializer(item_serializer: type[ApiSerializer]) -> type[ApiSerializer]:
+    """Returns the serializer of a `Page` whose rows `item_serializer` renders."""
+    item_name = item_serializer.__name__.removesuffix("Serializer")
+    fields = {
+        "results": item_serializer(many=True),
+        "next_cursor": serializers.CharField(allow_null=True),
+    }
+    return type(f"{item_name}PageSerializer", (ApiSerializer,), fields)
+
+
+def get_page(
+    queryset: QuerySet[Row],
+    *,
+    cursor: str | None,
+    ordering: Sequence[str] = NEWEST_FIRST,
+    page_size: int = DEFAULT_PAGE_SIZE,
+) -> Page[Row]:
+    """Returns the rows after `cursor`. `ordering` names non-null attributes, unique together."""
+    signer = signing.Signer(salt=f"cursor:{queryset.model._meta.label}:{','.join(ordering)}")
+    if cursor:
+        try:
+            last_values = signer.unsign_object(cursor)
+        except signing.BadSignature as error:
+            raise InvalidInputError("invalid_cursor", "cursor is not from this list") from error
+        queryset = queryset.filter(build_keyset_filter(ordering, last_values))
+    rows = list(queryset.order_by(*ordering)[: page_size + 1])
+    if len(rows) <= page_size:
+        return Page(rows, next_cursor=None)
+    last_row = rows[page_size - 1]
+    last_values = [str(getattr(last_row, column.lstrip("-"))) for column in ordering]
+    return Page(rows[:page_size], next_cursor=signer.sign_object(last_values))
+
+
+def build_keyset_filter(ordering: Sequence[str], last_values: Sequence[Any]) -> Q:
+    field_name = ordering[0].lstrip("-")
+    comparison = "lt" if ordering[0].startswith("-") else "gt"
+    is_after = Q((f"{field_name}__{comparison}", last_values[0]))
+    if len(ordering) == 1:
+        return is_after
+    # The separate inclusive bound lets PostgreSQL start its index scan at the cursor.
+    is_at_or_after = Q((f"{field_name}__{comparison}e", last_values[0]))
+    return is_at_or_after & (is_after | build_keyset_filter(ordering[1:], last_values[1:]))

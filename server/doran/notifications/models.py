@@ -1,0 +1,30 @@
+from django.db import models
+
+from doran.accounts.models import User
+from doran.core.models import Entity
+
+
+class NoticeKind(models.TextChoices):
+    LIKE = "like"
+    MATCH = "match"
+    MESSAGE = "message"
+    COMMENT = "comment"
+    MEETUP_CANCELLED = "meetup_cancelled"
+    MEETUP_CHANGED = "meetup_changed"
+    MEETUP_SEAT_OPEN = "meetup_seat_open"
+    CLUB_HOST = "club_host"
+    REPORT_ACTIONED = "report_actioned"
+    REPORT_DISMISSED = "report_dismissed"
+
+
+class Notice(Entity):
+    recipient = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
+    kind = models.TextField(choices=NoticeKind)
+    actor = models.ForeignKey(User, models.CASCADE, null=True, related_name="+")
+    # What a tap opens. By kind: a user, channel, post, meetup, club or report.
+    subject_id = models.UUIDField()
+    subject_title = models.TextField(blank=True)
+    is_read = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [models.Index(fields=["recipient", "-created_at", "-id"], name="notice_inbox")]

@@ -1,0 +1,46 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from doran.accounts.models import User, UserStatus
+from doran.accounts.selectors import exclude_blocked
+from doran.notifications.events import publish_user_events
+from doran.notifications.models import Notice, NoticeKind
+from doran.notifications.serializers import NoticeSerializer
+
+# The `User` switch that turns each kind off. Kinds without one are always sent.
+SWITCHES_BY_KIND = {
+    NoticeKind.LIKE: "notify_likes",
+    NoticeKind.MATCH: "notify_matches",
+    NoticeKind.MESSAGE: "notify_messages",
+    NoticeKind.COMMENT: "notify_comments",
+    NoticeKind.MEETUP_CANCELLED: "notify_meetups",
+    NoticeKind.MEETUP_CHANGED: "notify_meetups",
+}
+
+
+def send_notice(
+    *,
+    recipient_ids: Iterable[UUID],
+    kind: NoticeKind,
+    subject_id: UUID,
+    subject_title: str = "",
+    actor: User | None = None,
+) -> None:
+    """Stores and publishes a notice, skipping `actor`, blocks and members who switched it off."""
+    recipients = User.objects.filter(id__in=list(recipient_ids), status=UserStatus.ACTIVE)
+    if switch_name := SWITCHES_BY_KIND.get(kind):
+        recipients = recipients.filter(**{switch_name: True})
+    if actor:
+        recipients = exclude_blocked(recipients.exclude(id=actor.id), actor, user_field="id")
+    notices = Notice.objects.bulk_create(
+        Notice(
+            recipient_id=recipient_id,
+            kind=kind,
+            actor=actor,
+            subject_id=subject_id,
+            subject_title=subject_title,
+        )
+        for recipient_id in recipients.values_list("id", flat=True)
+    )
+    payloads = {notice.recipient_id: NoticeSerializer(notice).data for notice in notices}
+    publish_user_events(event_type="notice.new", payloads=payloads)

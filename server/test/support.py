@@ -1,0 +1,49 @@
+"""Helpers that the tests of several apps share."""
+
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+from rest_framework.test import APIClient
+
+from doran.accounts.sessions import start_session
+
+
+class JsonClient(APIClient):
+    default_format = "json"
+
+
+def create_client(user=None):
+    """Returns an API client, signed in as `user` when one is given."""
+    client = JsonClient()
+    if user:
+        client.credentials(HTTP_AUTHORIZATION=f"Bearer {start_session(user=user).access_token}")
+    return client
+
+
+def get_error(response):
+    """Returns `(status_code, code)` of an error response."""
+    return response.status_code, response.json()["code"]
+
+
+def count_queries(function):
+    with CaptureQueriesContext(connection) as context:
+        function()
+    return len(context)
+
+
+def run_concurrently(functions):
+    """Calls `functions` at the same instant, one thread each. Needs `transactional_db`."""
+    barrier = Barrier(len(functions))
+
+    def run_function(function):
+        try:
+            connection.ensure_connection()
+            barrier.wait()
+            return function()
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run_function, functions))
