@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+import { BASE_CONFIG } from '../support/baseConfig';
+
+export default defineConfig(BASE_CONFIG, {
+  testMatch: 'captureScenes.js',
+  outputDir: '../../artifacts/screenshot-failures',
+  globalSetup: ['./contactSheets.js', BASE_CONFIG.globalSetup],
+});

@@ -1,0 +1,24 @@
+/** Opens a route by name, as a notification does. The account must have that route. */
+export async function navigateTo(page, name, params) {
+  await page.evaluate((route) => window.doranPreview.navigate(...route), [name, params]);
+}
+
+/** Changes `language` ('ko' or 'en') or `fontScale` ('large' or 'extra_large') without a reload. */
+export async function setPreferences(page, preferences) {
+  await page.evaluate((values) => window.doranPreview.setPreferences(values), preferences);
+}
+
+/** Presses the button on Welcome and returns the fake Kakao's page. */
+export async function openKakaoPage(page) {
+  const popup = page.waitForEvent('popup');
+  await page.getByRole('button', { name: /KakaoTalk|카카오/ }).click();
+  return popup;
+}
+
+/** Signs in from Welcome. Without birthYear, Kakao withholds it. */
+export async function signInWithKakao(page, { kakaoId, birthYear = '' }) {
+  const kakaoPage = await openKakaoPage(page);
+  await kakaoPage.getByLabel('Kakao id').fill(String(kakaoId));
+  await kakaoPage.getByLabel('Birth year').fill(String(birthYear));
+  await kakaoPage.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
+}

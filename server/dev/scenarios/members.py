@@ -1,0 +1,86 @@
+from pathlib import Path
+from typing import Any
+
+from doran.accounts.consents import record_consents
+from doran.accounts.models import ConsentKind, Gender, User, UserStatus
+from doran.accounts.sessions import start_session
+from doran.core.neighborhoods import load_neighborhoods
+from doran.uploads.services import create_photo
+
+ASSETS_DIRECTORY = Path(__file__).resolve().parents[1] / "assets"
+PORTRAIT_COUNT = 12
+FIRST_KAKAO_ID = 5001
+NICKNAMES = ("은하수", "솔바람", "수선화", "푸른산", "봄날", "느티나무", "들국화", "새벽별")
+# The screen on which a member of each stage resumes, in order.
+STAGES = (
+    "consent",
+    "basic_info",
+    "voice_record",
+    "analyzing",
+    "failed",
+    "keyword_review",
+    "active",
+)
+
+
+def create_member(
+    *,
+    stage: str = "active",
+    gender: str = Gender.FEMALE,
+    nickname: str = "",
+    neighborhood: str = "불광1동",
+    **user_fields: Any,
+) -> dict[str, str]:
+    """Create a signed-in member. neighborhood is a name or code; user_fields are User fields."""
+    if stage not in STAGES:
+        raise ValueError(f"stage is {stage!r}; expected one of {STAGES}")
+    stage_index = STAGES.index(stage)
+    member_index = User.objects.count()
+    defaults = {
+        "kakao_id": str(FIRST_KAKAO_ID + member_index),
+        "birth_year": 1962,
+        "language": "en",
+    }
+    user = User.objects.create(**defaults | user_fields)
+
+    if stage_index > STAGES.index("consent"):
+        record_consents(user=user, kinds=[ConsentKind.TERMS, ConsentKind.PRIVACY])
+    if stage_index > STAGES.index("basic_info"):
+        user.nickname = nickname or _choose_nickname(member_index)
+        user.gender = gender
+        _set_neighborhood(user, neighborhood)
+        _add_portrait(user, member_index)
+    if stage_index > STAGES.index("voice_record"):
+        record_consents(user=user, kinds=[ConsentKind.VOICE])
+        user.status = UserStatus.ACTIVE
+    user.save()
+
+    tokens = start_session(user=user)
+    return {
+        "id": str(user.id),
+        "kakaoId": str(user.kakao_id),
+        "nickname": user.nickname,
+        "neighborhoodCode": user.neighborhood_code,
+        "accessToken": tokens.access_token,
+        "refreshToken": tokens.refresh_token,
+    }
+
+
+def _choose_nickname(member_index: int) -> str:
+    round_index, name_index = divmod(member_index, len(NICKNAMES))
+    return f"{NICKNAMES[name_index]}{round_index or ''}"
+
+
+def _set_neighborhood(user: User, name_or_code: str) -> None:
+    for row in load_neighborhoods().values():
+        if name_or_code in (row.name, row.code):
+            user.set_neighborhood(row)
+            return
+    raise ValueError(f"neighborhood {name_or_code!r} is not in data/neighborhoods.json")
+
+
+def _add_portrait(user: User, member_index: int) -> None:
+    prefix = "woman" if user.gender == Gender.FEMALE else "man"
+    file_name = f"{prefix}-{member_index % PORTRAIT_COUNT + 1:02}.jpg"
+    with (ASSETS_DIRECTORY / "portraits" / file_name).open("rb") as file:
+        user.photo = create_photo(owner=user, file=file)
