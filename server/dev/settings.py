@@ -2,7 +2,14 @@
 
 from config.settings import services
 from config.settings.base import *  # noqa: F403
-from config.settings.base import APP_REDIRECT_URI_PATTERNS, INSTALLED_APPS, MIDDLEWARE, env
+from config.settings.base import (
+    APP_REDIRECT_URI_PATTERNS,
+    INSTALLED_APPS,
+    MIDDLEWARE,
+    SPEECH_MODEL_DIRECTORY,
+    env,
+)
+from doran.voice.speech.model_files import has_model_files
 
 SECRET_KEY = "development-only-secret-key-0123456789abcdef"
 KAKAO_ID_HASH_KEY = "development-only-hash-key"
@@ -29,6 +36,9 @@ APP_REDIRECT_URI_PATTERNS = [
     *APP_REDIRECT_URI_PATTERNS,
     r"(exp|http)://(localhost|[\d.]+)(:\d+)?(/[\w/-]*)?",
 ]
+
+if not has_model_files(SPEECH_MODEL_DIRECTORY):
+    TRANSCRIBER_CLASS = "dev.moonshine.MoonshineTranscriber"
 
 OPERATOR_NAME = "도란 개발팀"
 OPERATOR_EMAIL = "help@doran.example"

@@ -62,6 +62,19 @@ KAKAO_SCOPES = env.list("KAKAO_SCOPES", default=[])
 # Regular expressions for the app addresses that may receive an authorization code.
 APP_REDIRECT_URI_PATTERNS = [r"doran://auth"]
 
+TRANSCRIBER_CLASS = env.str(
+    "TRANSCRIBER_CLASS", default="doran.voice.transcribers.SenseVoiceTranscriber"
+)
+SPEECH_MODEL_DIRECTORY = Path(
+    env.str("SPEECH_MODEL_DIRECTORY", default=str(BASE_DIR / "var" / "speech-model"))
+)
+# Where `manage.py download_speech_model` fetches the model; empty skips the download.
+SPEECH_MODEL_URL = env.str(
+    "SPEECH_MODEL_URL",
+    default="https://github.com/k2-fsa/sherpa-onnx/releases/download/asr-models/"
+    "sherpa-onnx-sense-voice-zh-en-ja-ko-yue-int8-2024-07-17.tar.bz2",
+)
+
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=30),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
@@ -108,6 +121,10 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BEAT_SCHEDULE = {
+    "retry-stalled-analyses": {
+        "task": "doran.voice.tasks.retry_stalled_analyses",
+        "schedule": timedelta(seconds=30),
+    },
     "delete-expired-sessions": {
         "task": "doran.accounts.tasks.delete_expired_sessions",
         "schedule": timedelta(hours=6),

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from doran.voice import views
+
+urlpatterns = [
+    path("keywords", views.VocabularyView.as_view()),
+    path("me/voice", views.VoiceStateView.as_view()),
+    path("me/voice/recording", views.RecordingView.as_view()),
+    path("me/voice/recording/confirm", views.ConfirmationView.as_view()),
+    path("me/voice/keywords", views.OwnKeywordsView.as_view()),
+]
