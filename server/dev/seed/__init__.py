@@ -1,3 +1,5 @@
 """Demo data for development. Each module named here has a `seed()` function."""
 
-SEED_MODULE_NAMES: list[str] = []
+SEED_MODULE_NAMES: list[str] = [
+    "members",
+]
