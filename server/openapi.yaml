@@ -159,6 +159,24 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Failure'
+  /keywords:
+    get:
+      operationId: getVocabulary
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - keywords
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vocabulary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
   /me:
     get:
       operationId: getMe
@@ -220,6 +238,113 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/voice:
+    get:
+      operationId: getVoiceState
+      description: The views of a member's own introduction. Each answers with the
+        resulting state.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceState'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/voice/keywords:
+    put:
+      operationId: updateKeywords
+      description: The views of a member's own introduction. Each answers with the
+        resulting state.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/KeywordSelectionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceState'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/voice/recording:
+    post:
+      operationId: submitRecording
+      description: The views of a member's own introduction. Each answers with the
+        resulting state.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordingSubmissionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceState'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: discardRecording
+      description: The views of a member's own introduction. Each answers with the
+        resulting state.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceState'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/voice/recording/confirm:
+    post:
+      operationId: confirmRecording
+      description: The views of a member's own introduction. Each answers with the
+        resulting state.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordingConfirmationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceState'
           description: ''
         default:
           $ref: '#/components/responses/Failure'
@@ -380,6 +505,32 @@ components:
           maxItems: 4
       required:
       - kinds
+    ExtractedKeyword:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        keyword:
+          $ref: '#/components/schemas/Keyword'
+        side:
+          enum:
+          - self
+          - ideal
+          type: string
+          x-spec-enum-id: 4b12b40116e5396a
+        start:
+          type: integer
+          description: Index of the first code point in the transcript.
+        end:
+          type: integer
+          description: Index after the last code point.
+      required:
+      - end
+      - keyword
+      - side
+      - start
     KakaoSignInRequest:
       type: object
       description: |-
@@ -398,6 +549,44 @@ components:
       required:
       - code
       - codeVerifier
+    Keyword:
+      type: object
+      description: A keyword with its labels. The instance is a keyword id.
+      properties:
+        id:
+          type: string
+        labelKo:
+          type: string
+        labelEn:
+          type: string
+      required:
+      - id
+      - labelEn
+      - labelKo
+    KeywordSelectionRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        selfKeywords:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 10
+        idealKeywords:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 10
+      required:
+      - idealKeywords
+      - selfKeywords
     Me:
       type: object
       description: The signed-in member. Basic info is blank until `hasBasicInfo`.
@@ -603,6 +792,54 @@ components:
       - thumbnailUrl
       - url
       - width
+    RecordingConfirmationRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        selfKeywords:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 10
+        idealKeywords:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 10
+        audioId:
+          type: string
+          format: uuid
+          description: The audio of the recording that was reviewed.
+      required:
+      - audioId
+      - idealKeywords
+      - selfKeywords
+    RecordingSubmissionRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        audioId:
+          type: string
+          format: uuid
+        language:
+          enum:
+          - ko
+          - en
+          type: string
+          x-spec-enum-id: 982cbca4df9558bd
+      required:
+      - audioId
+      - language
     RefreshRequest:
       type: object
       description: |-
@@ -702,6 +939,135 @@ components:
       oneOf:
       - $ref: '#/components/schemas/Photo'
       - $ref: '#/components/schemas/Audio'
+    Vocabulary:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        keywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/VocabularyKeyword'
+        idealSuggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyword'
+          description: Offered to a member who said nothing about whom they hope to
+            meet.
+      required:
+      - idealSuggestions
+      - keywords
+    VocabularyKeyword:
+      type: object
+      description: A keyword with its labels. The instance is a keyword id.
+      properties:
+        id:
+          type: string
+        labelKo:
+          type: string
+        labelEn:
+          type: string
+        group:
+          type: string
+      required:
+      - group
+      - id
+      - labelEn
+      - labelKo
+    VoiceProfile:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        audio:
+          $ref: '#/components/schemas/Audio'
+        selfKeywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyword'
+        idealKeywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyword'
+      required:
+      - audio
+      - idealKeywords
+      - selfKeywords
+    VoiceRecording:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        audio:
+          $ref: '#/components/schemas/Audio'
+        state:
+          enum:
+          - uploaded
+          - analyzing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 4ef30b4360f75974
+        stage:
+          enum:
+          - queued
+          - detecting_speech
+          - transcribing
+          - extracting_keywords
+          type: string
+          x-spec-enum-id: 4e44735fe914d87d
+        failureReason:
+          enum:
+          - no_speech
+          - not_understood
+          - unavailable
+          - ''
+          type: string
+          x-spec-enum-id: a649512a2bb91e68
+        canPickKeywords:
+          type: boolean
+          description: The analysis failed, but the recording may be confirmed with
+            picked keywords.
+        transcript:
+          type: string
+        keywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExtractedKeyword'
+      required:
+      - audio
+      - canPickKeywords
+      - failureReason
+      - keywords
+      - stage
+      - state
+      - transcript
+    VoiceState:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        profile:
+          allOf:
+          - $ref: '#/components/schemas/VoiceProfile'
+          nullable: true
+          description: What other members see and hear.
+        recording:
+          allOf:
+          - $ref: '#/components/schemas/VoiceRecording'
+          nullable: true
+          description: Submitted, not confirmed.
+      required:
+      - profile
+      - recording
     ApiError:
       type: object
       properties:
