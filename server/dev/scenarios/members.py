@@ -1,16 +1,23 @@
-from pathlib import Path
+from collections.abc import Sequence
 from typing import Any
 
+from dev.seed.members import ASSET_DIRECTORY, create_recording
 from doran.accounts.consents import record_consents
 from doran.accounts.models import ConsentKind, Gender, User, UserStatus
 from doran.accounts.sessions import start_session
 from doran.core.neighborhoods import load_neighborhoods
-from doran.uploads.services import create_photo
+from doran.uploads.models import Media
+from doran.uploads.services import create_audio, create_photo
+from doran.voice.models import FailureReason, RecordingState, VoiceRecording
+from doran.voice.services import save_voice_profile
 
-ASSETS_DIRECTORY = Path(__file__).resolve().parents[1] / "assets"
 PORTRAIT_COUNT = 12
 FIRST_KAKAO_ID = 5001
 NICKNAMES = ("은하수", "솔바람", "수선화", "푸른산", "봄날", "느티나무", "들국화", "새벽별")
+INTRODUCTION = (
+    "안녕하세요. 저는 주말마다 등산을 가고 요리하는 걸 좋아해요. 여행도 자주 다녀요. "
+    "다정하고 유머 있는 분을 만나고 싶어요."
+)
 # The screen on which a member of each stage resumes, in order.
 STAGES = (
     "consent",
@@ -29,6 +36,8 @@ def create_member(
     gender: str = Gender.FEMALE,
     nickname: str = "",
     neighborhood: str = "불광1동",
+    self_keywords: Sequence[str] = ("hiking", "travel", "cooking"),
+    ideal_keywords: Sequence[str] = ("kind", "humorous"),
     **user_fields: Any,
 ) -> dict[str, str]:
     """Create a signed-in member. neighborhood is a name or code; user_fields are User fields."""
@@ -52,8 +61,21 @@ def create_member(
         _add_portrait(user, member_index)
     if stage_index > STAGES.index("voice_record"):
         record_consents(user=user, kinds=[ConsentKind.VOICE])
-        user.status = UserStatus.ACTIVE
+        user.status = UserStatus.ACTIVE if stage == "active" else UserStatus.ANALYZING
     user.save()
+
+    if stage == "active":
+        save_voice_profile(
+            user=user,
+            audio=_create_voice(user),
+            transcript=INTRODUCTION,
+            self_keywords=list(self_keywords),
+            ideal_keywords=list(ideal_keywords),
+        )
+    elif stage == "keyword_review":
+        create_recording(user, INTRODUCTION, clip_name="introduction-ko")
+    elif stage in ("analyzing", "failed"):
+        _create_unanalyzed_recording(user, has_failed=stage == "failed")
 
     tokens = start_session(user=user)
     return {
@@ -82,5 +104,21 @@ def _set_neighborhood(user: User, name_or_code: str) -> None:
 def _add_portrait(user: User, member_index: int) -> None:
     prefix = "woman" if user.gender == Gender.FEMALE else "man"
     file_name = f"{prefix}-{member_index % PORTRAIT_COUNT + 1:02}.jpg"
-    with (ASSETS_DIRECTORY / "portraits" / file_name).open("rb") as file:
+    with (ASSET_DIRECTORY / "portraits" / file_name).open("rb") as file:
         user.photo = create_photo(owner=user, file=file)
+
+
+def _create_voice(user: User) -> Media:
+    with (ASSET_DIRECTORY / "voices" / "introduction-ko.ogg").open("rb") as file:
+        return create_audio(owner=user, file=file)
+
+
+def _create_unanalyzed_recording(user: User, *, has_failed: bool) -> None:
+    """No task is queued, so the recording keeps its state."""
+    VoiceRecording.objects.create(
+        user=user,
+        audio=_create_voice(user),
+        language=user.language,
+        state=RecordingState.FAILED if has_failed else RecordingState.ANALYZING,
+        failure_reason=FailureReason.NOT_UNDERSTOOD if has_failed else "",
+    )
