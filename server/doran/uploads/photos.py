@@ -14,7 +14,9 @@ from doran.core.limits import LIMITS
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 64_000_000
 MAX_SIDE = LIMITS["media"]["photoMaxSide"]
-THUMBNAIL_MAX_SIDE = 400
+# A thumbnail takes the largest of these sides at which it fits its share of the photo's bytes.
+THUMBNAIL_SIDES = (480, 400, 340, 280, 230, 190)
+PHOTO_TO_THUMBNAIL_BYTE_RATIO = 15
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
 
@@ -29,15 +31,27 @@ class EncodedPhoto:
 
 def encode_photo(file: IO[bytes]) -> EncodedPhoto:
     photo = decode_photo(file)
-    thumbnail = photo.copy()
-    thumbnail.thumbnail((THUMBNAIL_MAX_SIDE, THUMBNAIL_MAX_SIDE), Image.Resampling.LANCZOS)
+    photo_bytes = save_image(photo, format="JPEG", quality=87, optimize=True)
+    max_thumbnail_bytes = len(photo_bytes) // PHOTO_TO_THUMBNAIL_BYTE_RATIO
     return EncodedPhoto(
-        photo_bytes=save_image(photo, format="JPEG", quality=85, optimize=True),
-        thumbnail_bytes=save_image(thumbnail, format="WEBP", quality=65),
+        photo_bytes=photo_bytes,
+        thumbnail_bytes=encode_thumbnail(photo, max_bytes=max_thumbnail_bytes),
         width=photo.width,
         height=photo.height,
-        blurhash=blurhash.encode(thumbnail.resize((32, 32)), x_components=4, y_components=3),
+        blurhash=blurhash.encode(
+            photo.resize((32, 32), Image.Resampling.BOX), x_components=4, y_components=3
+        ),
     )
+
+
+def encode_thumbnail(photo: Image.Image, *, max_bytes: int) -> bytes:
+    thumbnail = photo.copy()
+    for side in THUMBNAIL_SIDES:
+        thumbnail.thumbnail((side, side), Image.Resampling.LANCZOS)
+        thumbnail_bytes = save_image(thumbnail, format="WEBP", quality=60)
+        if len(thumbnail_bytes) <= max_bytes:
+            break
+    return thumbnail_bytes
 
 
 def decode_photo(file: IO[bytes]) -> Image.Image:

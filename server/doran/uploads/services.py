@@ -62,5 +62,5 @@ def delete_media_if_unattached(media_ids: Iterable[UUID]) -> None:
             media = Media.objects.select_for_update().filter(id=media_id).first()
             if media and select_unattached_media().filter(id=media_id).exists():
                 for variant in variants.VARIANTS_BY_KIND[media.kind]:
-                    default_storage.delete(variants.build_storage_name(media_id, variant))
+                    default_storage.delete(variants.build_storage_name(media.id, variant))
                 media.delete()
