@@ -1,0 +1,137 @@
+import pytest
+
+from doran.accounts.models import ConsentKind
+from doran.uploads.models import Media
+from doran.voice import tasks
+from doran.voice.models import FailureReason, RecordingState, VoiceRecording
+from test.factories.uploads import AudioFactory, PhotoFactory
+from test.factories.voice import VoiceProfileFactory, VoiceRecordingFactory
+from test.support import create_client, get_error, run_concurrently
+from test.voice.support import get_recording, get_status, list_ids, submit_audio
+
+
+def test_new_member_has_neither_profile_nor_recording(newcomer_client):
+    assert newcomer_client.get("/me/voice").json() == {"profile": None, "recording": None}
+
+
+def test_submission_makes_a_new_member_analyzing(newcomer, newcomer_client):
+    response = submit_audio(newcomer_client, AudioFactory(owner=newcomer))
+
+    assert response.status_code == 202
+    assert response.json()["recording"]["state"] == "uploaded"
+    assert get_status(newcomer_client) == "analyzing"
+
+
+@pytest.mark.parametrize("duration_seconds", [14.5, 15, 121.5])
+def test_duration_within_the_tolerance_is_accepted(newcomer, newcomer_client, duration_seconds):
+    audio = AudioFactory(owner=newcomer, duration_seconds=duration_seconds)
+
+    assert submit_audio(newcomer_client, audio).status_code == 202
+
+
+@pytest.mark.parametrize("duration_seconds", [0.1, 10, 14])
+def test_short_audio_is_refused(newcomer, newcomer_client, duration_seconds):
+    audio = AudioFactory(owner=newcomer, duration_seconds=duration_seconds)
+
+    assert get_error(submit_audio(newcomer_client, audio)) == (400, "audio_too_short")
+
+
+def test_audio_of_another_member_is_refused(newcomer_client):
+    assert get_error(submit_audio(newcomer_client, AudioFactory())) == (400, "media_not_found")
+
+
+def test_photo_is_refused(newcomer, newcomer_client):
+    response = submit_audio(newcomer_client, PhotoFactory(owner=newcomer))
+
+    assert get_error(response) == (400, "media_not_found")
+
+
+def test_submission_requires_the_voice_consent(newcomer, newcomer_client):
+    newcomer.consents.filter(kind=ConsentKind.VOICE).delete()
+
+    response = submit_audio(newcomer_client, AudioFactory(owner=newcomer))
+
+    assert get_error(response) == (403, "consent_required")
+
+
+def test_submission_requires_basic_info(newcomer, newcomer_client):
+    newcomer.nickname = ""
+    newcomer.save()
+
+    response = submit_audio(newcomer_client, AudioFactory(owner=newcomer))
+
+    assert get_error(response) == (409, "basic_info_required")
+
+
+def test_repeated_submission_keeps_the_result(member, client):
+    recording = VoiceRecordingFactory(user=member)
+
+    assert submit_audio(client, recording.audio).json()["recording"]["state"] == "ready"
+
+
+def test_repeated_submission_retries_an_analysis_that_could_not_run(member, client):
+    recording = VoiceRecordingFactory(
+        user=member, state=RecordingState.FAILED, failure_reason=FailureReason.UNAVAILABLE
+    )
+
+    assert submit_audio(client, recording.audio).json()["recording"]["state"] == "uploaded"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_simultaneous_submissions_leave_one_recording(member, monkeypatch):
+    monkeypatch.setattr(tasks.analyze_recording, "delay", lambda recording_id: None)
+    requests = [(create_client(member), AudioFactory(owner=member)) for _ in range(2)]
+
+    responses = run_concurrently([lambda pair=pair: submit_audio(*pair) for pair in requests])
+
+    assert [response.status_code for response in responses] == [202, 202]
+    assert VoiceRecording.objects.count() == 1
+
+
+def test_submission_succeeds_while_the_queue_is_down(member, client, commit, monkeypatch):
+    def raise_connection_error(recording_id):
+        raise ConnectionError
+
+    monkeypatch.setattr(tasks.analyze_recording, "delay", raise_connection_error)
+
+    with commit():
+        submit_audio(client, AudioFactory(owner=member))
+
+    assert get_recording(client)["state"] == "uploaded"
+
+
+def test_rerecording_leaves_the_profile_live(member, client):
+    VoiceProfileFactory(user=member, self_keywords=["fishing"])
+
+    state = submit_audio(client, AudioFactory(owner=member)).json()
+
+    assert list_ids(state["profile"]["selfKeywords"]) == ["fishing"]
+    assert get_status(client) == "active"
+
+
+def test_new_submission_deletes_the_replaced_audio(member, client, commit, monkeypatch):
+    monkeypatch.setattr(tasks.analyze_recording, "delay", lambda recording_id: None)
+    replaced = VoiceRecordingFactory(user=member)
+
+    with commit():
+        submit_audio(client, AudioFactory(owner=member))
+
+    assert not Media.objects.filter(id=replaced.audio_id).exists()
+
+
+def test_discarding_a_recording_keeps_the_profile(member, client):
+    profile = VoiceProfileFactory(user=member)
+    VoiceRecordingFactory(user=member)
+
+    state = client.delete("/me/voice/recording").json()
+
+    assert state["recording"] is None
+    assert state["profile"]["audio"]["id"] == str(profile.audio_id)
+
+
+def test_discarding_the_first_recording_returns_to_onboarding(newcomer, newcomer_client):
+    submit_audio(newcomer_client, AudioFactory(owner=newcomer))
+
+    newcomer_client.delete("/me/voice/recording")
+
+    assert get_status(newcomer_client) == "onboarding"
