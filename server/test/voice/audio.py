@@ -1,13 +1,11 @@
 """Audio for the voice tests: one spoken clip, and generated signals without speech."""
 
 from functools import cache
-from io import BytesIO
 from pathlib import Path
 
-import av
 import numpy as np
 
-from doran.uploads.audio import decode_audio
+from dev.audio_files import read_samples
 from doran.voice.speech.samples import SAMPLE_RATE
 
 # "I love hiking ... cooking ... the guitar ... someone who is kind and honest ... to travel."
@@ -16,8 +14,7 @@ INTRODUCTION_PATH = Path(__file__).parents[2] / "dev/assets/voices/introduction-
 
 @cache
 def load_speech():
-    with INTRODUCTION_PATH.open("rb") as file:
-        return decode_audio(file, sample_rate=SAMPLE_RATE)
+    return read_samples(INTRODUCTION_PATH)
 
 
 def make_silence(seconds=20):
@@ -38,14 +35,3 @@ def make_melody(seconds=20):
         for pitch in pitches
     ]
     return (0.1 * np.concatenate(notes)).astype(np.float32)
-
-
-def encode_samples(samples, *, container="wav", codec="pcm_s16le", rate=16_000, layout="mono"):
-    """Return 16 kHz mono `samples` as the bytes of a file in another format."""
-    frame = av.AudioFrame.from_ndarray(samples[np.newaxis], format="flt", layout="mono")
-    frame.sample_rate = SAMPLE_RATE
-    output = BytesIO()
-    with av.open(output, "w", format=container) as file:
-        stream = file.add_stream(codec, rate=rate, layout=layout)
-        file.mux([*stream.encode(frame), *stream.encode(None)])
-    return output.getvalue()

@@ -2,8 +2,9 @@
 
 from io import BytesIO
 
+from dev.audio_files import encode_samples
 from doran.uploads.services import create_audio
-from test.voice.audio import encode_samples, load_speech
+from test.voice.audio import load_speech
 
 
 def store_audio(owner, samples=None, **encoding):
