@@ -1,6 +1,7 @@
 """Keyword vocabulary and extraction. Importing this package loads no language model."""
 
-from doran.voice.keywords.extractor import MAX_KEYWORD_COUNT, ExtractedKeyword, extract_keywords
+from doran.voice.keywords.extractor import extract_keywords
+from doran.voice.keywords.ranking import MAX_KEYWORD_COUNT, ExtractedKeyword
 from doran.voice.keywords.vocabulary import (
     FREE_GROUP,
     MAX_KEYWORD_ID_LENGTH,

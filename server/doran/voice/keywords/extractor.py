@@ -1,37 +1,91 @@
 """Turns a transcript into ranked self and ideal keywords."""
 
-import re
-from dataclasses import dataclass
-from typing import Literal
+from collections.abc import Callable
+from typing import Protocol
 
-from doran.voice.keywords.vocabulary import list_vocabulary
+from doran.voice.keywords.context import Context, Cues, Side
+from doran.voice.keywords.english_context import EnglishContextReader
+from doran.voice.keywords.english_tokenizer import tokenize_english
+from doran.voice.keywords.expressions import Match
+from doran.voice.keywords.free_keywords import find_free_mentions
+from doran.voice.keywords.korean_context import KoreanContextReader
+from doran.voice.keywords.korean_tokenizer import tokenize_korean
+from doran.voice.keywords.lexicon import load_lexicon
+from doran.voice.keywords.ranking import ExtractedKeyword, rank_keywords
+from doran.voice.keywords.tokens import Token
+from doran.voice.keywords.vocabulary import get_keyword
 
-MAX_KEYWORD_COUNT = 10
+# About five times the longest transcript of a 120 s recording.
+MAX_TRANSCRIPT_LENGTH = 10_000
 
-_IDEAL_CUE_PATTERN = re.compile(r"좋겠|분이면|만나고 싶|I want|someone|looking for", re.IGNORECASE)
+
+class ContextReader(Protocol):
+    def read_context(self, mention: Match) -> Context: ...
 
 
-@dataclass(frozen=True)
-class ExtractedKeyword:
-    """A keyword whose words are `transcript[start:end]`."""
-
-    id: str
-    side: Literal["self", "ideal"]
-    start: int
-    end: int
+_Tokenizer = Callable[[str], list[Token]]
+_ReaderFactory = Callable[[list[Token], Cues, list[Match]], ContextReader]
+_PIPELINES: dict[str, tuple[_Tokenizer, _ReaderFactory]] = {
+    "ko": (tokenize_korean, KoreanContextReader),
+    "en": (tokenize_english, EnglishContextReader),
+}
 
 
 def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
-    """Return the ranked keywords of `transcript`; `language` is "ko" or "en"."""
-    keywords = []
-    for sentence in re.finditer(r"[^.!?]+", transcript):
-        is_ideal = _IDEAL_CUE_PATTERN.search(sentence[0])
-        for keyword in list_vocabulary():
-            label = keyword.label_ko if language == "ko" else keyword.label_en
-            match = re.search(rf"\b{re.escape(label)}", sentence[0], re.IGNORECASE)
-            if match:
-                start, end = (sentence.start() + offset for offset in match.span())
-                keywords.append(
-                    ExtractedKeyword(keyword.id, "ideal" if is_ideal else "self", start, end)
-                )
-    return list({(k.side, k.id): k for k in keywords}.values())[:MAX_KEYWORD_COUNT]
+    """Return the keywords of `transcript`, best first.
+
+    Raise ValueError if `language` is unsupported or `transcript` exceeds MAX_TRANSCRIPT_LENGTH.
+    """
+    if language not in _PIPELINES:
+        raise ValueError(f"language must be one of {sorted(_PIPELINES)}, not {language!r}")
+    if len(transcript) > MAX_TRANSCRIPT_LENGTH:
+        raise ValueError(
+            f"transcript has {len(transcript)} characters; the limit is {MAX_TRANSCRIPT_LENGTH}"
+        )
+    tokenize, create_reader = _PIPELINES[language]
+    tokens = tokenize(transcript)
+    lexicon = load_lexicon(language)
+    mentions = lexicon.keywords.find_matches(tokens)
+    mentions += find_free_mentions(tokens, lexicon.free_keywords, mentions)
+    mentions = _remove_contained(mentions)
+    reader = create_reader(tokens, Cues(lexicon.cues.find_matches(tokens)), mentions)
+    accepted = []
+    for mention in mentions:
+        context = reader.read_context(mention)
+        start, end = tokens[mention.start].start, tokens[mention.end - 1].end
+        for side in _select_sides(mention, context):
+            accepted.append((ExtractedKeyword(mention.section, side, start, end), context.is_liked))
+    return rank_keywords(accepted)
+
+
+def _remove_contained(mentions: list[Match]) -> list[Match]:
+    """Keep the most specific reading, in token order: 파크골프 is not also 골프."""
+    index_sets = [mention.token_indices for mention in mentions]
+    kept = [
+        mention
+        for mention, indices in zip(mentions, index_sets, strict=True)
+        if not any(
+            indices <= other_indices
+            and mention.length < other.length
+            and (other.rule == "always" or other.section == mention.section)
+            for other, other_indices in zip(mentions, index_sets, strict=True)
+        )
+    ]
+    return sorted(dict.fromkeys(kept), key=lambda mention: mention.start)
+
+
+def _select_sides(mention: Match, context: Context) -> tuple[Side, ...]:
+    """Return the sides on which `mention` counts, which are none if its rule is not met."""
+    is_rule_met = {
+        "always": True,
+        "if_liked": context.is_liked,
+        "if_trait": context.is_trait,
+        "if_ideal": "ideal" in context.sides,
+        "if_present": context.is_present,
+        "if_negated": True,
+    }[mention.rule]
+    if mention.rule == "if_negated":
+        return context.sides if context.is_negated else ()
+    if context.is_irrelevant or context.is_negated or not is_rule_met:
+        return ()
+    return ("ideal",) if get_keyword(mention.section).group == "relationship" else context.sides

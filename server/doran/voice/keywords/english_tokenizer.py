@@ -1,0 +1,72 @@
+"""Splits English text into words, ignoring case and apostrophes."""
+
+import re
+from functools import lru_cache
+
+import simplemma
+
+from doran.voice.keywords.tokens import NOUN_SLOT, Token
+
+_TOKEN_PATTERN = re.compile(r"[^\W_]+(?:['’][^\W_]+)*|[.!?;,]")
+_NEGATED_AUXILIARIES = "do does did is are was were have has had would could should"
+_CONTRACTIONS = {
+    **{f"{verb}nt": f"{verb} not" for verb in _NEGATED_AUXILIARIES.split()},
+    **{f"{word}s": f"{word} is" for word in ("he", "she", "it", "that", "who", "there", "what")},
+    **{f"{word}d": f"{word} would" for word in ("i", "he", "you", "they", "who", "it")},
+    **{f"{word}ve": f"{word} have" for word in ("i", "we", "you", "they")},
+    **{f"{word}ll": f"{word} will" for word in ("i", "you", "they", "who")},
+    "im": "i am",
+    "youre": "you are",
+    "theyre": "they are",
+    "cant": "can not",
+    "cannot": "can not",
+    "wont": "will not",
+    "aint": "am not",
+    "wanna": "want to",
+    # Without the apostrophe these are other words.
+    "we'd": "we would",
+    "we'll": "we will",
+    "we're": "we are",
+    "she'd": "she would",
+    "she'll": "she will",
+    "he'll": "he will",
+}
+
+
+def tokenize_english(transcript: str) -> list[Token]:
+    """Return the words and punctuation of `transcript`, with contractions expanded."""
+    tokens: list[Token] = []
+    for match in _TOKEN_PATTERN.finditer(transcript):
+        written = match[0].lower().replace("’", "'")
+        bare = written.replace("'", "")
+        expanded = _CONTRACTIONS.get(written) or _CONTRACTIONS.get(bare, bare)
+        for form in expanded.split():
+            words = [form, _get_lemma(form), written.partition("'s")[0]]
+            if match[0].islower() and _is_common_word(form):
+                words.append(NOUN_SLOT)
+            tokens.append(
+                Token(
+                    form=form,
+                    tag="word" if form.isalnum() else "punctuation",
+                    start=match.start(),
+                    end=match.end(),
+                    is_sentence_end=form in ".!?;",
+                    word_ends=dict.fromkeys(words, len(tokens) + 1),
+                )
+            )
+    return tokens
+
+
+@lru_cache(maxsize=20_000)
+def _get_lemma(form: str) -> str:
+    return simplemma.lemmatize(form, lang="en").lower()
+
+
+@lru_cache(maxsize=20_000)
+def _is_common_word(form: str) -> bool:
+    """Return whether `form` is in the dictionary, and not as a proper noun."""
+    return (
+        form.isalpha()
+        and simplemma.is_known(form, lang="en")
+        and simplemma.lemmatize(form.capitalize(), lang="en").islower()
+    )

@@ -1,0 +1,22 @@
+"""The language-independent token that expressions are matched against."""
+
+from dataclasses import dataclass, field
+
+# Expression word that matches any common noun phrase, which then names a free keyword.
+NOUN_SLOT = "*"
+
+
+@dataclass(frozen=True)
+class Token:
+    """A Korean morpheme or an English word at `transcript[start:end]`."""
+
+    form: str
+    tag: str
+    start: int
+    end: int
+    # Whether the token may stand between two words of an expression.
+    is_skippable: bool = False
+    # Whether the token closes a sentence; no expression continues past it.
+    is_sentence_end: bool = False
+    # Every word that starts at this token, with the index after the word's last token.
+    word_ends: dict[str, int] = field(default_factory=dict)
