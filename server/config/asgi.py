@@ -1,4 +1,6 @@
-from channels.routing import ProtocolTypeRouter
+import logging
+
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
@@ -12,4 +14,13 @@ http_application = RequestBodyLimitMiddleware(
     max_body_size=LIMITS["media"]["maxBytes"] + MULTIPART_OVERHEAD_BYTES,
 )
 
-application = ProtocolTypeRouter({"http": http_application})
+# These modules import models, which needs the set-up that `get_asgi_application` has done.
+from doran.chat.routing import websocket_urlpatterns  # noqa: E402
+from doran.chat.tickets import redact_ticket  # noqa: E402
+
+for logger_name in ("uvicorn.error", "uvicorn.access"):
+    logging.getLogger(logger_name).addFilter(redact_ticket)
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+)

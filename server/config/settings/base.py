@@ -87,7 +87,11 @@ RATE_LIMITS = {
     "analysis": "20/hour",
     "post": "120/hour",
     "report": "30/hour",
+    "socket_ticket": "60/minute",
 }
+# Messages count per member; frames of any type count per socket.
+CHAT_MESSAGES_PER_MINUTE = 120
+SOCKET_FRAMES_PER_MINUTE = 600
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["doran.accounts.authentication.SessionTokenAuthentication"],
@@ -110,6 +114,7 @@ SPECTACULAR_SETTINGS = {
     "CAMELIZE_NAMES": True,
     "SCHEMA_PATH_PREFIX": "",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "DEFAULT_GENERATOR_CLASS": "doran.notifications.event_schemas.EventSchemaGenerator",
     "POSTPROCESSING_HOOKS": [
         "doran.core.schema.add_error_responses",
     ],
@@ -127,6 +132,10 @@ CELERY_BEAT_SCHEDULE = {
     },
     "delete-expired-sessions": {
         "task": "doran.accounts.tasks.delete_expired_sessions",
+        "schedule": timedelta(hours=6),
+    },
+    "delete-expired-notices": {
+        "task": "doran.notifications.tasks.delete_expired_notices",
         "schedule": timedelta(hours=6),
     },
     "delete-unattached-media": {

@@ -12,13 +12,15 @@ from django.db.models import (
     Prefetch,
     QuerySet,
     Subquery,
+    TextField,
 )
+from django.db.models.functions import Cast
 
 from doran.accounts.models import Block, User, UserStatus
 from doran.accounts.selectors import exclude_blocked, select_blocked_user_ids
 from doran.chat.models import Channel, ChannelKind, ChannelMember, Message
 from doran.core.errors import NotFoundError
-from doran.core.pagination import Page, get_page
+from doran.core.pagination import get_page
 
 CHAT_PAGE_SIZE = 50
 MESSAGE_PAGE_SIZE = 30
@@ -41,6 +43,12 @@ class Chat:
     partner_read_sequence: int
     unread_count: int
     last_message: Message | None
+
+
+@dataclass(frozen=True)
+class ChatPage:
+    results: list[Chat]
+    next_cursor: str | None
 
 
 @dataclass(frozen=True)
@@ -152,15 +160,15 @@ def build_chats(rows: list[ChannelMember]) -> list[Chat]:
     ]
 
 
-def get_chat_page(viewer: User, *, cursor: str | None = None) -> tuple[list[Chat], str | None]:
-    """Returns the chats with the latest activity first, and the cursor of the next page."""
-    page: Page[ChannelMember] = get_page(
+def get_chat_page(viewer: User, *, cursor: str | None = None) -> ChatPage:
+    """Returns the chats with the latest activity first."""
+    page = get_page(
         select_chat_rows(viewer),
         cursor=cursor,
         ordering=("-last_activity_at", "-id"),
         page_size=CHAT_PAGE_SIZE,
     )
-    return build_chats(page.results), page.next_cursor
+    return ChatPage(build_chats(page.results), page.next_cursor)
 
 
 def get_chats(viewer: User, channel_ids: Iterable[UUID]) -> dict[UUID, Chat]:
@@ -176,7 +184,9 @@ def get_chat(viewer: User, channel_id: UUID) -> Chat:
     return chat
 
 
-def select_recipients(channel: Channel, sender: User) -> QuerySet[ChannelMember]:
-    """Returns the members who may receive, at this instant, a message from `sender`."""
+def get_recipient_switches(channel: Channel, sender: User) -> dict[str, bool]:
+    """Returns who may receive a message from `sender` now, with each one's notice switch."""
     members = ChannelMember.objects.filter(channel=channel, user__status=UserStatus.ACTIVE)
-    return exclude_blocked(members, sender, user_field="user")
+    recipients = exclude_blocked(members, sender, user_field="user")
+    # The cast saves parsing up to 300 UUIDs only to format them again.
+    return dict(recipients.values_list(Cast("user_id", TextField()), "user__notify_messages"))

@@ -1,6 +1,6 @@
 from django.db import models
 
-from doran.accounts.models import User
+from doran.accounts.models import Session, User
 from doran.core.models import Entity
 
 
@@ -28,3 +28,17 @@ class Notice(Entity):
 
     class Meta:
         indexes = [models.Index(fields=["recipient", "-created_at", "-id"], name="notice_inbox")]
+
+
+class DevicePlatform(models.TextChoices):
+    IOS = "ios"
+    ANDROID = "android"
+    WEB = "web"
+
+
+class DeviceToken(models.Model):
+    """One installation of the app. It belongs to a session, so sign-out deletes it."""
+
+    token = models.TextField(primary_key=True)
+    session = models.ForeignKey(Session, models.CASCADE, related_name="+")
+    platform = models.TextField(choices=DevicePlatform)

@@ -1,10 +1,13 @@
 from collections.abc import Iterable
+from datetime import datetime
 from uuid import UUID
 
-from doran.accounts.models import User, UserStatus
+from django.db.models import Q
+
+from doran.accounts.models import Session, User, UserStatus
 from doran.accounts.selectors import exclude_blocked
 from doran.notifications.events import publish_user_events
-from doran.notifications.models import Notice, NoticeKind
+from doran.notifications.models import DevicePlatform, DeviceToken, Notice, NoticeKind
 from doran.notifications.serializers import NoticeSerializer
 
 # The `User` switch that turns each kind off. Kinds without one are always sent.
@@ -44,3 +47,20 @@ def send_notice(
     )
     payloads = {notice.recipient_id: NoticeSerializer(notice).data for notice in notices}
     publish_user_events(event_type="notice.new", payloads=payloads)
+
+
+def mark_notices_read(*, user: User, until: datetime) -> None:
+    Notice.objects.filter(recipient=user, created_at__lte=until, is_read=False).update(is_read=True)
+
+
+def register_device(*, session: Session, token: str, platform: DevicePlatform) -> None:
+    """Gives `token` to `session`, taking it from whichever account registered it before."""
+    DeviceToken.objects.filter(session=session).exclude(token=token).delete()
+    DeviceToken.objects.update_or_create(
+        token=token, defaults={"session": session, "platform": platform}
+    )
+
+
+def delete_notice_data(*, user: User) -> None:
+    """Deletes the notices that `user` received and those that name them."""
+    Notice.objects.filter(Q(recipient=user) | Q(actor=user)).delete()

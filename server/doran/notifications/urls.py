@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from doran.notifications import views
+
+urlpatterns = [
+    path("devices", views.DevicesView.as_view()),
+    path("notices", views.NoticesView.as_view()),
+    path("notices/read", views.NoticesReadView.as_view()),
+]

@@ -1,0 +1,45 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from doran.accounts.api_view import ApiView
+from doran.core.pagination import CursorQuerySerializer, get_page
+from doran.core.validation import parse_body, parse_query
+from doran.notifications import selectors, serializers, services
+
+
+class NoticesView(ApiView):
+    @extend_schema(
+        operation_id="list_notices",
+        parameters=[CursorQuerySerializer],
+        responses=serializers.NoticePageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        notices = selectors.select_notices(self.viewer)
+        cursor = parse_query(request, CursorQuerySerializer).get("cursor")
+        page = get_page(notices.select_related("actor"), cursor=cursor)
+        unread_count = notices.filter(is_read=False).count()
+        body = {**vars(page), "unread_count": unread_count}
+        return Response(serializers.NoticePageSerializer(body).data)
+
+
+class NoticesReadView(ApiView):
+    @extend_schema(
+        operation_id="mark_notices_read",
+        request=serializers.NoticesReadSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, serializers.NoticesReadSerializer)
+        services.mark_notices_read(user=self.viewer, **body)
+        return Response(status=204)
+
+
+class DevicesView(ApiView):
+    @extend_schema(
+        operation_id="register_device", request=serializers.DeviceSerializer, responses={204: None}
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, serializers.DeviceSerializer)
+        services.register_device(session=self.session, **body)
+        return Response(status=204)
