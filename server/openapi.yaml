@@ -147,6 +147,161 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Failure'
+  /chats:
+    get:
+      operationId: listChats
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /chats/{channelId}:
+    get:
+      operationId: getChat
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chat'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: dismissChat
+      description: Removes an ended chat from the caller's list.
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /chats/{channelId}/messages:
+    get:
+      operationId: listMessages
+      description: Returns the newest messages, older ones with `before`, or missed
+        ones with `after`.
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: Returns the oldest messages after this one.
+      - in: query
+        name: before
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: Returns the newest messages before this one.
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageRange'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /chats/{channelId}/read:
+    put:
+      operationId: markChatRead
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /devices:
+    post:
+      operationId: registerDevice
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /health:
     get:
       operationId: getHealth
@@ -421,6 +576,51 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Failure'
+  /notices:
+    get:
+      operationId: listNotices
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - notices
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /notices/read:
+    post:
+      operationId: markNoticesRead
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - notices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticesReadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /service-info:
     get:
       operationId: getServiceInfo
@@ -433,6 +633,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ServiceInfo'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /socket-tickets:
+    post:
+      operationId: createSocketTicket
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - socket-tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SocketTicket'
           description: ''
         default:
           $ref: '#/components/responses/Failure'
@@ -485,6 +703,133 @@ components:
       - id
       - peaks
       - url
+    Chat:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - match
+          - club
+          type: string
+          x-spec-enum-id: b2236be7e1396142
+        subjectId:
+          type: string
+          format: uuid
+          description: The match or club.
+        title:
+          type: string
+          description: The club's name.
+        clubCategory:
+          type: string
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+        partner:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+        sharedKeywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedKeyword'
+        isClosed:
+          type: boolean
+        lastActivityAt:
+          type: string
+          format: date-time
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/MessagePreview'
+          nullable: true
+        unreadCount:
+          type: integer
+          description: At most 100.
+        readSequence:
+          type: integer
+        partnerReadSequence:
+          type: integer
+      required:
+      - clubCategory
+      - cover
+      - id
+      - isClosed
+      - kind
+      - lastActivityAt
+      - lastMessage
+      - partner
+      - partnerReadSequence
+      - readSequence
+      - sharedKeywords
+      - subjectId
+      - title
+      - unreadCount
+    ChatPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Chat'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    ChatRead:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        channelId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+      required:
+      - channelId
+      - sequence
+      - userId
+    ChatReference:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        channelId:
+          type: string
+          format: uuid
+      required:
+      - channelId
+    ClientEvents:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        message.send:
+          $ref: '#/components/schemas/MessageSend'
+      required:
+      - message.send
     ConsentsRequest:
       type: object
       description: |-
@@ -505,6 +850,27 @@ components:
           maxItems: 4
       required:
       - kinds
+    DeviceRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+        platform:
+          enum:
+          - ios
+          - android
+          - web
+          type: string
+          x-spec-enum-id: c92d6aedd2d290ba
+      required:
+      - platform
+      - token
     ExtractedKeyword:
       type: object
       description: |-
@@ -697,6 +1063,360 @@ components:
       - photo
       - status
       - suspensionReason
+    Member:
+      type: object
+      description: All that other members learn of a member. Needs `select_related("photo")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        nickname:
+          type: string
+        gender:
+          enum:
+          - female
+          - male
+          type: string
+          x-spec-enum-id: d6713b157e7b4bdf
+        ageBand:
+          $ref: '#/components/schemas/AgeBand'
+        neighborhoodName:
+          type: string
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+      required:
+      - ageBand
+      - gender
+      - id
+      - neighborhoodName
+      - nickname
+      - photo
+    Message:
+      type: object
+      description: A message. Its sender never receives its `scamWarning`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        senderId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - text
+          - photo
+          - voice
+          type: string
+          x-spec-enum-id: 904a58a45fbc130f
+        body:
+          type: string
+        isRemoved:
+          type: boolean
+        sentAt:
+          type: string
+          format: date-time
+        channelId:
+          type: string
+          format: uuid
+        sender:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+        audio:
+          allOf:
+          - $ref: '#/components/schemas/Audio'
+          nullable: true
+        scamWarning:
+          enum:
+          - bank_account
+          - money_request
+          - link
+          - messenger_id
+          - null
+          type: string
+          x-spec-enum-id: 6b440109f9fa8d89
+          nullable: true
+          readOnly: true
+      required:
+      - audio
+      - body
+      - channelId
+      - id
+      - isRemoved
+      - kind
+      - photo
+      - scamWarning
+      - sender
+      - senderId
+      - sentAt
+      - sequence
+    MessagePreview:
+      type: object
+      description: The last message of a chat.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        senderId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - text
+          - photo
+          - voice
+          type: string
+          x-spec-enum-id: 904a58a45fbc130f
+        body:
+          type: string
+        isRemoved:
+          type: boolean
+        sentAt:
+          type: string
+          format: date-time
+        senderNickname:
+          type: string
+          nullable: true
+      required:
+      - body
+      - id
+      - isRemoved
+      - kind
+      - senderId
+      - senderNickname
+      - sentAt
+      - sequence
+    MessageRange:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+          description: In ascending order of `sequence`.
+        hasMore:
+          type: boolean
+          description: More messages lie in the direction of paging.
+        lastSequence:
+          type: integer
+          description: Of the channel, hidden messages included.
+      required:
+      - hasMore
+      - lastSequence
+      - results
+    MessageSend:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes the message's id. A repeated id is acknowledged, and
+            stored once.
+        channelId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - text
+          - photo
+          - voice
+          type: string
+          x-spec-enum-id: 904a58a45fbc130f
+        body:
+          type: string
+          default: ''
+          description: At most 2000 graphemes.
+        mediaUrl:
+          type: string
+          nullable: true
+      required:
+      - channelId
+      - kind
+    NewMessage:
+      type: object
+      description: A message. Its sender never receives its `scamWarning`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        senderId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - text
+          - photo
+          - voice
+          type: string
+          x-spec-enum-id: 904a58a45fbc130f
+        body:
+          type: string
+        isRemoved:
+          type: boolean
+        sentAt:
+          type: string
+          format: date-time
+        channelId:
+          type: string
+          format: uuid
+        sender:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+        audio:
+          allOf:
+          - $ref: '#/components/schemas/Audio'
+          nullable: true
+        scamWarning:
+          enum:
+          - bank_account
+          - money_request
+          - link
+          - messenger_id
+          - null
+          type: string
+          x-spec-enum-id: 6b440109f9fa8d89
+          nullable: true
+          readOnly: true
+        shouldNotify:
+          type: boolean
+          description: The recipient's message switch. False for the sender.
+      required:
+      - audio
+      - body
+      - channelId
+      - id
+      - isRemoved
+      - kind
+      - photo
+      - scamWarning
+      - sender
+      - senderId
+      - sentAt
+      - sequence
+      - shouldNotify
+    Notice:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - like
+          - match
+          - message
+          - comment
+          - meetup_cancelled
+          - meetup_changed
+          - meetup_seat_open
+          - club_host
+          - report_actioned
+          - report_dismissed
+          type: string
+          x-spec-enum-id: 409b812dcdaa857c
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/NoticeActor'
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        subjectTitle:
+          type: string
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actor
+      - createdAt
+      - id
+      - isRead
+      - kind
+      - subjectId
+      - subjectTitle
+    NoticeActor:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        nickname:
+          type: string
+      required:
+      - id
+      - nickname
+    NoticePage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notice'
+        nextCursor:
+          type: string
+          nullable: true
+        unreadCount:
+          type: integer
+          description: Over all pages.
+      required:
+      - nextCursor
+      - results
+      - unreadCount
+    NoticesReadRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        until:
+          type: string
+          format: date-time
+          description: '`createdAt` of the newest notice that was seen.'
+      required:
+      - until
     PatchedMeUpdateRequest:
       type: object
       description: |-
@@ -792,6 +1512,19 @@ components:
       - thumbnailUrl
       - url
       - width
+    ReadMarkRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - sequence
     RecordingConfirmationRequest:
       type: object
       description: |-
@@ -853,6 +1586,35 @@ components:
           maxLength: 1000
       required:
       - refreshToken
+    ServerEvents:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        chat.changed:
+          $ref: '#/components/schemas/ChatReference'
+        chat.read:
+          $ref: '#/components/schemas/ChatRead'
+        error:
+          $ref: '#/components/schemas/SocketError'
+        history.changed:
+          $ref: '#/components/schemas/ChatReference'
+        message.ack:
+          $ref: '#/components/schemas/Message'
+        message.new:
+          $ref: '#/components/schemas/NewMessage'
+        notice.new:
+          $ref: '#/components/schemas/Notice'
+      required:
+      - chat.changed
+      - chat.read
+      - error
+      - history.changed
+      - message.ack
+      - message.new
+      - notice.new
     ServiceInfo:
       type: object
       description: |-
@@ -868,6 +1630,23 @@ components:
       required:
       - contactEmail
       - operatorName
+    SharedKeyword:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+        labelKo:
+          type: string
+        labelEn:
+          type: string
+      required:
+      - id
+      - labelEn
+      - labelKo
     SignInResult:
       type: object
       description: |-
@@ -902,6 +1681,37 @@ components:
       required:
       - birthYear
       - signupToken
+    SocketError:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        clientId:
+          type: string
+          nullable: true
+          description: Of the refused `message.send`.
+      required:
+      - clientId
+      - code
+      - message
+    SocketTicket:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        token:
+          type: string
+          description: Opens `/ws?token=` once, within 30 seconds.
+      required:
+      - token
     TokenPair:
       type: object
       description: |-
