@@ -130,6 +130,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "doran.voice.tasks.retry_stalled_analyses",
         "schedule": timedelta(seconds=30),
     },
+    "delete-expired-recommendations": {
+        "task": "doran.matching.tasks.delete_expired_recommendations",
+        "schedule": timedelta(hours=6),
+    },
     "delete-expired-sessions": {
         "task": "doran.accounts.tasks.delete_expired_sessions",
         "schedule": timedelta(hours=6),

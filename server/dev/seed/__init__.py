@@ -2,4 +2,5 @@
 
 SEED_MODULE_NAMES: list[str] = [
     "members",
+    "likes",
 ]
