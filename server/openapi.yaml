@@ -332,6 +332,125 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Failure'
+  /likes:
+    post:
+      operationId: createLike
+      description: Answers 429 `like_limit_reached` past the daily limit, and 409
+        `match_ended`.
+      tags:
+      - likes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LikeCreationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /likes/received:
+    get:
+      operationId: listReceivedLikes
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - likes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /likes/sent:
+    get:
+      operationId: listSentLikes
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - likes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /matches:
+    get:
+      operationId: listMatches
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - matches
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /matches/{matchId}:
+    delete:
+      operationId: leaveMatch
+      description: Leaves the match chat, which ends the match for good.
+      parameters:
+      - in: path
+        name: matchId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /me:
     get:
       operationId: getMe
@@ -621,6 +740,85 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Failure'
+  /recommendations:
+    get:
+      operationId: listRecommendations
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - recommendations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecommendationList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /recommendations/{userId}/pass:
+    post:
+      operationId: passRecommendation
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recommendations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: undoPass
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recommendations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /recommendations/{userId}/shown:
+    post:
+      operationId: markRecommendationShown
+      description: Records that the card is on top of the stack.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recommendations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /service-info:
     get:
       operationId: getServiceInfo
@@ -651,6 +849,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SocketTicket'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /users/{userId}:
+    get:
+      operationId: getProfile
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileDetail'
           description: ''
         default:
           $ref: '#/components/responses/Failure'
@@ -953,6 +1176,119 @@ components:
       required:
       - idealKeywords
       - selfKeywords
+    Like:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        profile:
+          allOf:
+          - $ref: '#/components/schemas/ProfileSummary'
+          description: The other member.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - profile
+    LikeCreationRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        toId:
+          type: string
+          format: uuid
+      required:
+      - toId
+    LikePage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Like'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    LikeResult:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        match:
+          allOf:
+          - $ref: '#/components/schemas/Match'
+          nullable: true
+          description: Set when the Like is mutual.
+        remainingLikeCount:
+          type: integer
+      required:
+      - match
+      - remainingLikeCount
+    Match:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        profile:
+          allOf:
+          - $ref: '#/components/schemas/ProfileSummary'
+          description: The other member.
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/MessagePreview'
+          nullable: true
+        unreadCount:
+          type: integer
+      required:
+      - channelId
+      - createdAt
+      - id
+      - lastMessage
+      - profile
+      - unreadCount
+    MatchPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Me:
       type: object
       description: The signed-in member. Basic info is blank until `hasBasicInfo`.
@@ -1093,6 +1429,19 @@ components:
       - neighborhoodName
       - nickname
       - photo
+    MemberEvent:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        userId:
+          type: string
+          format: uuid
+          description: The other member.
+      required:
+      - userId
     Message:
       type: object
       description: A message. Its sender never receives its `scamWarning`.
@@ -1512,6 +1861,96 @@ components:
       - thumbnailUrl
       - url
       - width
+    Profile:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        member:
+          $ref: '#/components/schemas/Member'
+        selfKeywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyword'
+        idealKeywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyword'
+        sharedKeywordIds:
+          type: array
+          items:
+            type: string
+          description: Named by the viewer too, on either side.
+        audio:
+          $ref: '#/components/schemas/Audio'
+      required:
+      - audio
+      - idealKeywords
+      - member
+      - selfKeywords
+      - sharedKeywordIds
+    ProfileDetail:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        profile:
+          $ref: '#/components/schemas/Profile'
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reason'
+        relation:
+          enum:
+          - self
+          - none
+          - like_sent
+          - like_received
+          - matched
+          - ended
+          type: string
+          x-spec-enum-id: ac7079ecddc22b49
+        channelId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set while the two are matched.
+      required:
+      - channelId
+      - profile
+      - reasons
+      - relation
+    ProfileSummary:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        member:
+          $ref: '#/components/schemas/Member'
+        selfKeywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyword'
+        idealKeywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyword'
+        sharedKeywordIds:
+          type: array
+          items:
+            type: string
+          description: Named by the viewer too, on either side.
+      required:
+      - idealKeywords
+      - member
+      - selfKeywords
+      - sharedKeywordIds
     ReadMarkRequest:
       type: object
       description: |-
@@ -1525,6 +1964,77 @@ components:
           minimum: 0
       required:
       - sequence
+    Reason:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        kind:
+          enum:
+          - shared_interest
+          - shared_trait
+          - fits_viewer_ideal
+          - fits_member_ideal
+          - shared_ideal
+          type: string
+          x-spec-enum-id: 081da20bf3bd98df
+        keywords:
+          type: array
+          items:
+            $ref: '#/components/schemas/Keyword'
+      required:
+      - keywords
+      - kind
+    Recommendation:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        profile:
+          $ref: '#/components/schemas/Profile'
+        score:
+          type: number
+          format: double
+        action:
+          enum:
+          - none
+          - like
+          - pass
+          type: string
+          x-spec-enum-id: 067527a229b1ad35
+        isShown:
+          type: boolean
+      required:
+      - action
+      - isShown
+      - profile
+      - score
+    RecommendationList:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        date:
+          type: string
+          format: date
+          description: In Asia/Seoul.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recommendation'
+          description: In stack order, decided cards too.
+        remainingLikeCount:
+          type: integer
+      required:
+      - date
+      - remainingLikeCount
+      - results
     RecordingConfirmationRequest:
       type: object
       description: |-
@@ -1601,6 +2111,12 @@ components:
           $ref: '#/components/schemas/SocketError'
         history.changed:
           $ref: '#/components/schemas/ChatReference'
+        like.received:
+          $ref: '#/components/schemas/MemberEvent'
+        match.created:
+          $ref: '#/components/schemas/Match'
+        match.ended:
+          $ref: '#/components/schemas/MemberEvent'
         message.ack:
           $ref: '#/components/schemas/Message'
         message.new:
@@ -1612,6 +2128,9 @@ components:
       - chat.read
       - error
       - history.changed
+      - like.received
+      - match.created
+      - match.ended
       - message.ack
       - message.new
       - notice.new
