@@ -1,0 +1,25 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { TextInput } from 'react-native';
+
+import { getDevApiUrl } from '../apiUrl';
+import { ImageViewer } from './ImageViewer';
+import { installPreview } from './preview';
+import { SafeAreaProvider } from './SafeAreaProvider';
+import { tokenStorage } from './tokenStorage';
+import { uploadFile } from './uploadFile';
+
+// In the sign-in popup, hands the redirect URL to the window that opened it.
+maybeCompleteAuthSession();
+
+const preview = installPreview();
+
+export const adapters = {
+  apiUrl: preview.apiUrl ?? getDevApiUrl(window.location.hostname),
+  ImageViewer,
+  linking: undefined,
+  openSettings: preview.openSettings,
+  SafeAreaProvider,
+  SheetTextInput: TextInput,
+  tokenStorage,
+  uploadFile,
+};

@@ -1,0 +1,49 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { api } from './client';
+
+/** Reads the `{results, nextCursor}` pages of `url`. Other `options` go to `useInfiniteQuery`. */
+export function usePagedQuery({ url, params, ...options }) {
+  return useInfiniteQuery({
+    queryFn: ({ pageParam, signal }) =>
+      api.get(url, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    ...options,
+  });
+}
+
+/** Returns the items of a query's `data`: loaded pages, one page, or an array. */
+export function getItems(data) {
+  if (data?.pages) return data.pages.flatMap((page) => page.results);
+  return data?.results ?? data ?? [];
+}
+
+/** Applies `updateResults(results, pageIndex)` to every paged query whose key starts `queryKey`. */
+export function updatePages(queryClient, queryKey, updateResults) {
+  queryClient.setQueriesData({ queryKey }, (data) => {
+    if (!data?.pages) return undefined;
+    const pages = data.pages.map((page, pageIndex) => ({
+      ...page,
+      results: updateResults(page.results, pageIndex),
+    }));
+    return { ...data, pages };
+  });
+}
+
+/** Replaces each item with `updateItem(item)`. */
+export function updatePagedItems(queryClient, queryKey, updateItem) {
+  updatePages(queryClient, queryKey, (results) => results.map(updateItem));
+}
+
+export function removePagedItems(queryClient, queryKey, shouldRemove) {
+  updatePages(queryClient, queryKey, (results) => results.filter((item) => !shouldRemove(item)));
+}
+
+/** Puts `newItem` first and drops any other item with its id. */
+export function prependPagedItem(queryClient, queryKey, newItem) {
+  updatePages(queryClient, queryKey, (results, pageIndex) => {
+    const otherItems = results.filter((item) => item.id !== newItem.id);
+    return pageIndex === 0 ? [newItem, ...otherItems] : otherItems;
+  });
+}

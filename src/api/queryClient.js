@@ -1,0 +1,31 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { showErrorToast } from '../components/ui/toast';
+import { onSignOut } from '../stores/session';
+
+const STALE_TIME_MS = 30_000;
+export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+
+function shouldRetry(failureCount, error) {
+  return failureCount < 1 && (error.code === 'no_connection' || error.status >= 500);
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      gcTime: CACHE_MAX_AGE_MS,
+      retry: shouldRetry,
+      refetchOnReconnect: 'always',
+    },
+    // An offline write fails at once instead of waiting unseen for a connection.
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onError(error, ...[, , mutation]) {
+      if (!mutation.meta?.hasOwnErrorUi) showErrorToast(error);
+    },
+  }),
+});
+
+onSignOut(() => queryClient.clear());

@@ -1,0 +1,3 @@
+export function ClubChatTab() {
+  return null;
+}

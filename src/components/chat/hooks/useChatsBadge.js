@@ -1,0 +1,4 @@
+/** Returns the number of unread messages that the Chats tab announces. */
+export function useChatsBadge() {
+  return 0;
+}

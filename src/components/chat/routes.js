@@ -1,0 +1,2 @@
+/** Stack screens as `{name, component, options}`. */
+export const chatRoutes = [];

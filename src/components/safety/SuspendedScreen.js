@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, TabHeader } from '../ui';
+
+export function SuspendedScreen() {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('appName')} />} />;
+}

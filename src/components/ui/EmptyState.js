@@ -1,0 +1,57 @@
+import { Image } from 'expo-image';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, illustrations, radii, shadows, spacing } from '../../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+const MAX_ILLUSTRATION_SIZE = 220;
+const ILLUSTRATION_HEIGHT_RATIO = 0.24;
+
+/** A round picture in a white ring; `name` is a key of `illustrations`. */
+export function Illustration({ name, size, style }) {
+  return (
+    <View aria-hidden style={[styles.ring, { width: size, height: size }, style]}>
+      <Image source={illustrations[name]} accessibilityLabel="" style={styles.image} />
+    </View>
+  );
+}
+
+/** `action` holds the props of its one `Button`. `isCompact` suits a section of a screen. */
+export function EmptyState({
+  illustration = 'tea',
+  title,
+  message,
+  action,
+  isCompact = false,
+  style,
+  children,
+}) {
+  const { height } = useWindowDimensions();
+  const size = isCompact
+    ? 112
+    : Math.min(height * ILLUSTRATION_HEIGHT_RATIO, MAX_ILLUSTRATION_SIZE);
+  return (
+    <View style={[styles.state, style]}>
+      <Illustration name={illustration} size={size} style={styles.illustration} />
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      {message && (
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      )}
+      {action && <Button style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  illustration: { alignSelf: 'center', marginBottom: spacing.md },
+  ring: { padding: 6, borderRadius: radii.full, backgroundColor: colors.surface, ...shadows.card },
+  image: { flex: 1, borderRadius: radii.full },
+  action: { marginTop: spacing.md },
+});

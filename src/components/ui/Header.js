@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A text button for either end of a `Header`. */
+export function HeaderButton({ label, icon, trailingIcon, color = 'text', ...props }) {
+  return (
+    <Touchable aria-label={label} style={styles.button} {...props}>
+      {icon && <Icon name={icon} color={color} />}
+      <Text color={color} isScalable={false}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={color} />}
+    </Touchable>
+  );
+}
+
+/**
+ * Back, a one-line `title`, and More (`onMore`) or another `action`. `children` replace the
+ * title. `onBack` defaults to leaving the screen; `hasBack={false}` hides the button.
+ */
+export function Header({ title, hasBack = true, backLabel, onBack, onMore, action, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {hasBack && (
+          <HeaderButton
+            icon="chevron-back"
+            label={backLabel ?? t('actions.back')}
+            onPress={() => (onBack ? onBack() : navigation.goBack())}
+          />
+        )}
+      </View>
+      <View style={[styles.center, children && styles.customCenter]}>
+        {children ??
+          (title && (
+            <Text role="heading" variant="subheading" align="center" numberOfLines={1}>
+              {title}
+            </Text>
+          ))}
+      </View>
+      <View style={[styles.side, styles.end]}>
+        {action}
+        {onMore && <HeaderButton label={t('actions.more')} onPress={() => onMore()} />}
+      </View>
+    </View>
+  );
+}
+
+/** The large title of a tab, with an optional `action` at its end. */
+export function TabHeader({ title, action }) {
+  return (
+    <View style={styles.tabHeader}>
+      <Text role="heading" variant="title" style={styles.tabTitle}>
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: 6 },
+  side: { flexDirection: 'row', minWidth: 76 },
+  end: { justifyContent: 'flex-end' },
+  center: { flex: 1, paddingHorizontal: spacing.xs },
+  customCenter: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: 10,
+  },
+  tabHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    minHeight: 64,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
+  tabTitle: { flexShrink: 1 },
+});

@@ -1,0 +1,32 @@
+import { createContext, use } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { colors, getTextStyle, MAX_SYSTEM_FONT_SCALE, sizes, useFontScale } from '../../theme';
+
+/** A `Sheet` provides the text input that cooperates with its keyboard handling. */
+export const InputComponentContext = createContext(TextInput);
+
+/**
+ * An unframed text input in the app's type. Store `onChangeText` values unchanged and set no
+ * `maxLength`: either would break the composition of a Hangul syllable.
+ */
+export function Input({ style, multiline, ...props }) {
+  const Component = use(InputComponentContext);
+  const { lineHeight, ...textStyle } = getTextStyle('bodyLarge', useFontScale());
+  return (
+    <Component
+      multiline={multiline}
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.primary}
+      // A line height shifts the text of a one-line input on iOS.
+      style={[styles.input, textStyle, multiline && { lineHeight }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: sizes.target, minHeight: sizes.target, color: colors.text },
+});

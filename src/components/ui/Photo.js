@@ -1,0 +1,54 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { resolveUrl } from '../../api/client';
+import { useIsOnline } from '../../api/connection';
+import { renewMediaUrls } from '../../api/media';
+import { colors } from '../../theme';
+
+const TRANSITION_MS = 150;
+
+/** Returns the expo-image source of a server `photo`, or of a local one with a `uri`. */
+export function getPhotoSource(photo, size = 'full') {
+  if (!photo.url) return { uri: photo.uri };
+  const url = size === 'thumbnail' ? photo.thumbnailUrl : photo.url;
+  // Signed URLs change; the media id does not.
+  return { uri: resolveUrl(url), cacheKey: `${photo.id}-${size}` };
+}
+
+/**
+ * Shows `photo`, or the bundled image `fallback` when it is null. `size` is full or thumbnail.
+ * Without `label` the photo is decorative.
+ */
+export function Photo({ photo, size = 'full', fallback, label, style, ...props }) {
+  const isOnline = useIsOnline();
+  const [hasFailedOffline, setHasFailedOffline] = useState(false);
+
+  function handleError() {
+    if (isOnline) renewMediaUrls();
+    else setHasFailedOffline(true);
+  }
+
+  return (
+    <Image
+      // Remounts to retry when the connection returns.
+      key={hasFailedOffline && isOnline ? 'retry' : 'initial'}
+      source={photo ? getPhotoSource(photo, size) : fallback}
+      placeholder={photo?.blurhash ? { blurhash: photo.blurhash } : undefined}
+      placeholderContentFit="cover"
+      recyclingKey={photo?.id ?? photo?.uri}
+      cachePolicy="memory-disk"
+      transition={TRANSITION_MS}
+      accessible={Boolean(label)}
+      accessibilityLabel={label ?? ''}
+      onError={handleError}
+      style={[styles.photo, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { backgroundColor: colors.track },
+});

@@ -1,0 +1,110 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAdapters } from '../../context/adapters';
+import { colors, radii, spacing } from '../../theme';
+import { Button } from './Button';
+import { InputComponentContext } from './Input';
+import { Inline } from './Stack';
+import { Text } from './Text';
+
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+/**
+ * A bottom sheet as tall as its scrolling content. Close, Android's back button, a swipe and the
+ * backdrop call `onClose`. `isDismissible={false}` turns off the last two, so that `onClose` can
+ * ask before typed text is lost.
+ */
+export function Sheet({ isVisible, title, isDismissible = true, onClose, children }) {
+  const { t } = useTranslation();
+  const { SheetTextInput } = useAdapters();
+  const { top, bottom } = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isPresented = useRef(false);
+  const requestClose = useEffectEvent(() => onClose());
+
+  useEffect(() => {
+    if (isVisible === isPresented.current) return;
+    isPresented.current = isVisible;
+    if (isVisible) modalRef.current.present();
+    else modalRef.current.dismiss();
+  }, [isVisible]);
+
+  useEffect(() => {
+    if (!isVisible || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible]);
+
+  function handleDismiss() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      topInset={top + spacing.md}
+      enablePanDownToClose={isDismissible}
+      keyboardBlurBehavior="restore"
+      handleComponent={null}
+      backgroundComponent={Background}
+      backdropComponent={isDismissible ? DismissingBackdrop : StaticBackdrop}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...styles.content, paddingBottom: bottom + spacing.lg }}
+      >
+        <Inline>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <Button label={t('actions.close')} variant="neutral" size="pill" onPress={onClose} />
+        </Inline>
+        <InputComponentContext value={SheetTextInput}>{children}</InputComponentContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function DismissingBackdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessible={false}
+      accessibilityRole="none"
+      {...props}
+    />
+  );
+}
+
+function StaticBackdrop(props) {
+  return <DismissingBackdrop pressBehavior="none" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  content: { gap: spacing.lg, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+  title: { flex: 1 },
+});

@@ -1,0 +1,14 @@
+export { default as album } from './album.json';
+export { default as board } from './board.json';
+export { default as chat } from './chat.json';
+export { default as clubs } from './clubs.json';
+export { default as common } from './common.json';
+export { default as legal } from './legal.json';
+export { default as likes } from './likes.json';
+export { default as meetups } from './meetups.json';
+export { default as notices } from './notices.json';
+export { default as onboarding } from './onboarding.json';
+export { default as recommendations } from './recommendations.json';
+export { default as safety } from './safety.json';
+export { default as settings } from './settings.json';
+export { default as voice } from './voice.json';

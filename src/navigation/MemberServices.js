@@ -1,0 +1,4 @@
+/** The feature parts that stay mounted while an active member uses the app. */
+export function MemberServices() {
+  return <></>;
+}

@@ -1,0 +1,39 @@
+import { albumRoutes } from '../components/album/routes';
+import { boardRoutes } from '../components/board/routes';
+import { chatRoutes } from '../components/chat/routes';
+import { clubRoutes } from '../components/clubs/routes';
+import { legalRoutes } from '../components/legal/routes';
+import { likeRoutes } from '../components/likes/routes';
+import { meetupRoutes } from '../components/meetups/routes';
+import { noticeRoutes } from '../components/notices/routes';
+import { basicInfoRoutes, consentRoutes, signInRoutes } from '../components/onboarding/routes';
+import { recommendationRoutes } from '../components/recommendations/routes';
+import { safetyRoutes } from '../components/safety/routes';
+import { SuspendedScreen } from '../components/safety/SuspendedScreen';
+import { settingsRoutes } from '../components/settings/routes';
+import { voiceOnboardingRoutes, voiceRoutes } from '../components/voice/routes';
+import { Tabs } from './Tabs';
+
+/** The screens of each stage. The first one opens when the stage begins. */
+export const ROUTES_BY_STAGE = {
+  signIn: [...signInRoutes, ...legalRoutes],
+  consent: [...consentRoutes, ...legalRoutes],
+  basicInfo: basicInfoRoutes,
+  voice: [...voiceOnboardingRoutes, ...legalRoutes],
+  suspended: [{ name: 'Suspended', component: SuspendedScreen }, ...legalRoutes],
+  member: [
+    { name: 'Tabs', component: Tabs },
+    ...albumRoutes,
+    ...boardRoutes,
+    ...chatRoutes,
+    ...clubRoutes,
+    ...legalRoutes,
+    ...likeRoutes,
+    ...meetupRoutes,
+    ...noticeRoutes,
+    ...recommendationRoutes,
+    ...safetyRoutes,
+    ...settingsRoutes,
+    ...voiceRoutes,
+  ],
+};

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { onSignOut } from './session';
+
+const useDrafts = create(
+  persist(() => ({ drafts: {} }), {
+    name: 'doran.drafts',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function getDraft(key) {
+  return useDrafts.getState().drafts[key];
+}
+
+/** Keeps the JSON `value` across restarts, until `deleteDraft` or sign-out. */
+export function saveDraft(key, value) {
+  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: value } }));
+}
+
+export function deleteDraft(key) {
+  saveDraft(key, undefined);
+}
+
+onSignOut(() => useDrafts.setState({ drafts: {} }));

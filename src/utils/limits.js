@@ -1,0 +1,1 @@
+export { default as limits } from '../../server/data/limits.json';
