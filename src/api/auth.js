@@ -26,14 +26,27 @@ async function requestAuthorizationCode() {
 export async function signInWithKakao() {
   // Without this request, an unreachable server would show as a browser error page.
   await publicClient.get('/health');
-  const { data } = await publicClient.post('/auth/kakao', await requestAuthorizationCode());
+  const { data } = await publicClient.post('/auth/kakao', await requestAuthorizationCode(), {
+    isSignIn: true,
+  });
   if (data.tokens) await saveTokens(data.tokens);
   return data.signupToken;
 }
 
 export async function signUp({ signupToken, birthYear }) {
-  const { data } = await publicClient.post('/auth/signup', { signupToken, birthYear });
+  const { data } = await publicClient.post(
+    '/auth/signup',
+    { signupToken, birthYear },
+    { isSignIn: true },
+  );
   await saveTokens(data);
+}
+
+async function revokeSession({ refreshToken }) {
+  // The stored access token may have expired.
+  const { data } = await publicClient.post('/auth/refresh', { refreshToken });
+  const headers = { Authorization: `Bearer ${data.accessToken}` };
+  await publicClient.post('/auth/sign-out', undefined, { headers });
 }
 
 /** Clears the device at once, then revokes the session on the server if it is reachable. */
@@ -41,7 +54,7 @@ export async function signOut() {
   const { tokens } = useSession.getState();
   await clearSession();
   if (!tokens) return;
-  await publicClient
-    .post('/auth/sign-out', { refreshToken: tokens.refreshToken })
-    .catch((error) => console.warn(`Session revocation failed: ${error.code}`));
+  await revokeSession(tokens).catch((error) =>
+    console.warn(`Session revocation failed with code ${error.code}.`),
+  );
 }

@@ -44,10 +44,12 @@ function getErrorCode(error) {
 
 function throwAppError(error) {
   const code = getErrorCode(error);
-  if (code === 'account_suspended') markSuspended();
   const { status, data } = error.response ?? {};
-  const message = data?.message ?? error.message;
-  throw new AppError(code, { message, status, fields: data?.fields, cause: error });
+  const { message = error.message, fields, details } = data ?? {};
+  // The refusal of a request that outlived its session must not undo the sign-out.
+  if (code === 'account_suspended' && (getTokens() || error.config.isSignIn))
+    markSuspended(details?.reason);
+  throw new AppError(code, { message, status, fields, details, cause: error });
 }
 
 function getTokens() {

@@ -1,7 +1,13 @@
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
 
-const SIGNED_OUT = { status: 'signedOut', tokens: null, userId: null, isSuspended: false };
+const SIGNED_OUT = {
+  status: 'signedOut',
+  tokens: null,
+  userId: null,
+  isSuspended: false,
+  suspensionReason: '',
+};
 
 const signOutHandlers = new Set();
 let tokenStorage;
@@ -35,8 +41,8 @@ export async function saveTokens(tokens) {
   await tokenStorage.writeTokens(tokens);
 }
 
-export function markSuspended() {
-  useSession.setState({ isSuspended: true });
+export function markSuspended(suspensionReason = '') {
+  useSession.setState({ isSuspended: true, suspensionReason });
 }
 
 /** Registers a `handler` that clears account data from the device; returns its unsubscriber. */

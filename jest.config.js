@@ -1,0 +1,21 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|axios|'),
+    ),
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 30_000,
+};

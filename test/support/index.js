@@ -1,0 +1,4 @@
+export * from './adapters';
+export * from './api';
+export * from './builders';
+export * from './render';
