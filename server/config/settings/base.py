@@ -142,6 +142,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "doran.notifications.tasks.delete_expired_notices",
         "schedule": timedelta(hours=6),
     },
+    "delete-closed-club-content": {
+        "task": "doran.boards.tasks.delete_closed_club_content",
+        "schedule": timedelta(hours=6),
+    },
     "delete-unattached-media": {
         "task": "doran.uploads.tasks.delete_unattached_media",
         "schedule": timedelta(hours=1),
