@@ -147,6 +147,24 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Failure'
+  /boards/unread:
+    get:
+      operationId: listUnreadBoards
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - boards
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadBoards'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
   /chats:
     get:
       operationId: listChats
@@ -275,6 +293,236 @@ paths:
             schema:
               $ref: '#/components/schemas/ReadMarkRequest'
         required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/board:
+    get:
+      operationId: getBoard
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/board/visit:
+    put:
+      operationId: recordBoardVisit
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoardVisitRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/photos:
+    get:
+      operationId: listAlbumPhotos
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlbumPhotoPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createAlbumPhoto
+      description: Adds an upload to the album. Sending the same `mediaId` again adds
+        nothing.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlbumPhotoCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlbumPhoto'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/posts:
+    get:
+      operationId: listPosts
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: At most 50 graphemes.
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createPost
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /comments/{commentId}:
+    put:
+      operationId: updateComment
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentBodyRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteComment
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
       security:
       - jwtAuth: []
       responses:
@@ -740,6 +988,306 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Failure'
+  /photos/{photoId}:
+    delete:
+      operationId: deleteAlbumPhoto
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /photos/{photoId}/caption:
+    put:
+      operationId: updateCaption
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CaptionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlbumPhoto'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /posts/{postId}:
+    get:
+      operationId: getPost
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: updatePost
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostContentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deletePost
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /posts/{postId}/comments:
+    get:
+      operationId: listComments
+      description: Lists comments from the oldest, each followed by its replies.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createComment
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /posts/{postId}/heart:
+    put:
+      operationId: sendPostHeart
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: withdrawPostHeart
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /posts/{postId}/hearts:
+    get:
+      operationId: listPostHearts
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostHeartPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /posts/{postId}/pin:
+    put:
+      operationId: pinPost
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: unpinPost
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /recommendations:
     get:
       operationId: listRecommendations
@@ -898,6 +1446,64 @@ components:
       required:
       - decade
       - part
+    AlbumPhoto:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        photo:
+          $ref: '#/components/schemas/Photo'
+        uploader:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+          description: Null for a deleted member.
+        caption:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - caption
+      - createdAt
+      - id
+      - photo
+      - uploader
+    AlbumPhotoCreateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        mediaId:
+          type: string
+          format: uuid
+          description: One of the caller's photo uploads.
+      required:
+      - mediaId
+    AlbumPhotoPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlbumPhoto'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Audio:
       type: object
       description: |-
@@ -926,6 +1532,49 @@ components:
       - id
       - peaks
       - url
+    Board:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        pinnedPosts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PinnedPost'
+        seenUntil:
+          type: string
+          format: date-time
+          description: Other members' later posts are new.
+      required:
+      - pinnedPosts
+      - seenUntil
+    BoardVisitRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        seenUntil:
+          type: string
+          format: date-time
+          description: '`createdAt` of the newest post shown.'
+      required:
+      - seenUntil
+    CaptionRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        caption:
+          type: string
+          description: At most 200 graphemes.
+      required:
+      - caption
     Chat:
       type: object
       description: |-
@@ -1053,6 +1702,99 @@ components:
           $ref: '#/components/schemas/MessageSend'
       required:
       - message.send
+    Comment:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on a reply.
+        author:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+          description: Null for a deleted member or comment.
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isDeleted:
+          type: boolean
+          description: An empty row that precedes its replies.
+      required:
+      - author
+      - body
+      - createdAt
+      - editedAt
+      - id
+      - isDeleted
+      - parentId
+    CommentBodyRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        body:
+          type: string
+          minLength: 1
+          description: At most 500 graphemes.
+      required:
+      - body
+    CommentCreateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        body:
+          type: string
+          minLength: 1
+          description: At most 500 graphemes.
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, and the same in every retry.
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The comment or reply that this one answers.
+      required:
+      - body
+      - id
+    CommentPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     ConsentsRequest:
       type: object
       description: |-
@@ -1861,6 +2603,190 @@ components:
       - thumbnailUrl
       - url
       - width
+    PinnedPost:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+      required:
+      - authorId
+      - body
+      - id
+    Post:
+      type: object
+      description: A post with the counts that the viewer can see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        club:
+          $ref: '#/components/schemas/PostClub'
+        author:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+          description: Null for a deleted member.
+        body:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isPinned:
+          type: boolean
+        commentCount:
+          type: integer
+        heartCount:
+          type: integer
+        hasHeart:
+          type: boolean
+          description: Whether the viewer sent a heart.
+      required:
+      - author
+      - body
+      - club
+      - commentCount
+      - createdAt
+      - editedAt
+      - hasHeart
+      - heartCount
+      - id
+      - isPinned
+      - photos
+    PostClub:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        hostId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - hostId
+      - id
+      - name
+    PostContentRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        body:
+          type: string
+          description: At most 2000 graphemes.
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        addToAlbum:
+          type: boolean
+          default: false
+      required:
+      - body
+    PostCreateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        body:
+          type: string
+          description: At most 2000 graphemes.
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        addToAlbum:
+          type: boolean
+          default: false
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, and the same in every retry.
+      required:
+      - body
+      - id
+    PostHeart:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        member:
+          $ref: '#/components/schemas/Member'
+      required:
+      - id
+      - member
+    PostHeartPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostHeart'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PostPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Profile:
       type: object
       description: |-
@@ -2245,6 +3171,20 @@ components:
       required:
       - accessToken
       - refreshToken
+    UnreadBoards:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        clubIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - clubIds
     UploadRequest:
       type: object
       description: |-
