@@ -86,6 +86,8 @@ RATE_LIMITS = {
     "upload": "300/hour",
     "analysis": "20/hour",
     "post": "120/hour",
+    "club": "20/hour",
+    "meetup": "60/hour",
     "report": "30/hour",
     "socket_ticket": "60/minute",
 }

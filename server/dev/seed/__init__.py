@@ -3,4 +3,6 @@
 SEED_MODULE_NAMES: list[str] = [
     "members",
     "likes",
+    "clubs",
+    "meetups",
 ]

@@ -5,6 +5,7 @@ from django.db.models import F, Q
 from django.utils import timezone
 
 from doran.accounts.models import User
+from doran.chat.models import Channel
 from doran.core.models import Entity, Located
 from doran.core.text import build_search_key
 from doran.uploads.models import Media
@@ -40,6 +41,7 @@ class Club(Entity, Located):
     cover = models.ForeignKey(Media, models.RESTRICT, null=True, related_name="+")
     member_limit = models.PositiveSmallIntegerField()
     member_count = models.PositiveSmallIntegerField(default=0)
+    chat_channel = models.OneToOneField(Channel, models.RESTRICT, related_name="+")
     # Set by open reports; keeps the club from everyone but its members.
     is_hidden = models.BooleanField(default=False)
     archived_at = models.DateTimeField(null=True)

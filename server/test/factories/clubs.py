@@ -1,6 +1,8 @@
 import factory
 from factory.django import DjangoModelFactory
 
+from doran.chat.models import ChannelKind
+from doran.chat.services import add_channel_member, create_channel
 from doran.clubs.models import Club, ClubCategory, ClubMember, ClubRole
 from test.factories.accounts import UserFactory, find_neighborhood
 
@@ -27,6 +29,9 @@ class ClubFactory(DjangoModelFactory):
     def _create(cls, model_class, **fields):
         club = model_class(**fields)
         club.refresh_search_fields()
+        club.chat_channel = create_channel(
+            kind=ChannelKind.CLUB, subject_id=club.id, title=club.name, club_category=club.category
+        )
         club.save()
         ClubMemberFactory(club=club, user=club.host, role=ClubRole.HOST)
         return club
@@ -44,4 +49,5 @@ class ClubMemberFactory(DjangoModelFactory):
         membership = model_class.objects.create(**fields)
         membership.club.member_count = membership.club.memberships.count()
         membership.club.save(update_fields=["member_count"])
+        add_channel_member(channel=membership.club.chat_channel, user=membership.user)
         return membership

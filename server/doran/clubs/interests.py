@@ -1,0 +1,36 @@
+"""Marks the clubs that fit a member's voice keywords."""
+
+import re
+
+from doran.accounts.models import User
+from doran.clubs.models import Club, ClubCategory
+from doran.voice.keywords import Keyword, get_keyword
+from doran.voice.models import VoiceProfile
+
+# In other categories a shared category says too little: knitting and guitar are both hobbies.
+NARROW_CATEGORIES = (ClubCategory.HIKING, ClubCategory.VOLUNTEERING)
+
+
+def list_interests(user: User) -> list[Keyword]:
+    """Returns `user`'s self keywords that name an activity, most important first."""
+    profiles = VoiceProfile.objects.filter(user=user)
+    keyword_ids = profiles.values_list("self_keywords", flat=True).first() or []
+    return [keyword for keyword in map(get_keyword, keyword_ids) if keyword.club_category]
+
+
+def find_matching_keyword(club: Club, interests: list[Keyword]) -> Keyword | None:
+    """Prefers a keyword in the club's name, then one of its category that its text mentions."""
+    same_category = [keyword for keyword in interests if keyword.club_category == club.category]
+    matches = [keyword for keyword in interests if is_mentioned(keyword, club.name)]
+    matches += [keyword for keyword in same_category if is_mentioned(keyword, club.description)]
+    if club.category in NARROW_CATEGORIES:
+        matches += same_category
+    return next(iter(matches), None)
+
+
+def is_mentioned(keyword: Keyword, text: str) -> bool:
+    """Korean compounds have no spaces (통기타); a one-syllable label (시) must stand alone."""
+    if len(keyword.label_ko) > 1 and keyword.label_ko.replace(" ", "") in text.replace(" ", ""):
+        return True
+    pattern = rf"\b({re.escape(keyword.label_ko)}|{re.escape(keyword.label_en)})\b"
+    return re.search(pattern, text, re.IGNORECASE) is not None

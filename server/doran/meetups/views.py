@@ -1,0 +1,146 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from doran.accounts.api_view import ApiView
+from doran.clubs.selectors import get_membership
+from doran.core.pagination import CursorQuerySerializer, create_page_serializer, get_page
+from doran.core.validation import parse_body, parse_query
+from doran.meetups import attendance, departures, selectors, serializers, services
+from doran.meetups.serializers import MeetupSerializer
+
+MeetupPageSerializer = create_page_serializer(MeetupSerializer)
+AttendeePageSerializer = create_page_serializer(serializers.AttendeeSerializer)
+
+
+class BaseMeetupView(ApiView):
+    def respond_with_meetup(self, meetup_id: UUID, *, status: int = 200) -> Response:
+        meetup = selectors.get_meetup(selectors.select_meetups_for_display(self.viewer), meetup_id)
+        serializer = MeetupSerializer(meetup, context={"viewer": self.viewer})
+        return Response(serializer.data, status=status)
+
+
+class ClubMeetupsView(BaseMeetupView):
+    throttle_scope = "meetup"
+
+    @extend_schema(
+        operation_id="list_club_meetups",
+        parameters=[serializers.MeetupListQuerySerializer],
+        responses=MeetupPageSerializer,
+    )
+    def get(self, request: Request, club_id: UUID) -> Response:
+        """Upcoming meetups soonest first, or past ones latest first."""
+        club = get_membership(self.viewer, club_id).club
+        query = parse_query(request, serializers.MeetupListQuerySerializer)
+        page = selectors.get_club_meetup_page(self.viewer, club, **query)
+        return Response(MeetupPageSerializer(page, context={"viewer": self.viewer}).data)
+
+    @extend_schema(
+        operation_id="create_meetup",
+        request=serializers.MeetupCreateSerializer,
+        responses={201: MeetupSerializer},
+    )
+    def post(self, request: Request, club_id: UUID) -> Response:
+        fields = parse_body(request, serializers.MeetupCreateSerializer)
+        meetup = services.create_meetup(creator=self.viewer, club_id=club_id, **fields)
+        return self.respond_with_meetup(meetup.id, status=201)
+
+
+class AttendingMeetupsView(ApiView):
+    @extend_schema(
+        operation_id="list_attending_meetups",
+        parameters=[CursorQuerySerializer],
+        responses=MeetupPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        """The open and full meetups that the caller attends, soonest first."""
+        query = parse_query(request, CursorQuerySerializer)
+        page = selectors.get_attending_meetup_page(self.viewer, **query)
+        return Response(MeetupPageSerializer(page, context={"viewer": self.viewer}).data)
+
+
+class MeetupView(BaseMeetupView):
+    throttle_scope = "meetup"
+
+    @extend_schema(operation_id="get_meetup", responses=MeetupSerializer)
+    def get(self, request: Request, meetup_id: UUID) -> Response:
+        return self.respond_with_meetup(meetup_id)
+
+    @extend_schema(
+        operation_id="update_meetup",
+        request=serializers.MeetupUpdateSerializer,
+        responses=MeetupSerializer,
+    )
+    def patch(self, request: Request, meetup_id: UUID) -> Response:
+        changes = parse_body(request, serializers.MeetupUpdateSerializer)
+        services.update_meetup(user=self.viewer, meetup_id=meetup_id, **changes)
+        return self.respond_with_meetup(meetup_id)
+
+
+class CancelMeetupView(BaseMeetupView):
+    @extend_schema(operation_id="cancel_meetup", request=None, responses=MeetupSerializer)
+    def post(self, request: Request, meetup_id: UUID) -> Response:
+        services.cancel_meetup(user=self.viewer, meetup_id=meetup_id)
+        return self.respond_with_meetup(meetup_id)
+
+
+class AttendView(BaseMeetupView):
+    @extend_schema(operation_id="attend_meetup", request=None, responses=MeetupSerializer)
+    def post(self, request: Request, meetup_id: UUID) -> Response:
+        """Refuses with 409 `meetup_full`, `meetup_past` or `meetup_cancelled`."""
+        attendance.attend_meetup(user=self.viewer, meetup_id=meetup_id)
+        return self.respond_with_meetup(meetup_id)
+
+    @extend_schema(operation_id="cancel_attendance", responses={200: MeetupSerializer})
+    def delete(self, request: Request, meetup_id: UUID) -> Response:
+        attendance.cancel_attendance(user=self.viewer, meetup_id=meetup_id)
+        return self.respond_with_meetup(meetup_id)
+
+
+class SeatRequestView(BaseMeetupView):
+    @extend_schema(operation_id="request_seat", request=None, responses=MeetupSerializer)
+    def post(self, request: Request, meetup_id: UUID) -> Response:
+        attendance.request_seat(user=self.viewer, meetup_id=meetup_id)
+        return self.respond_with_meetup(meetup_id)
+
+    @extend_schema(operation_id="withdraw_seat_request", responses={200: MeetupSerializer})
+    def delete(self, request: Request, meetup_id: UUID) -> Response:
+        attendance.withdraw_seat_request(user=self.viewer, meetup_id=meetup_id)
+        return self.respond_with_meetup(meetup_id)
+
+
+class AttendeesView(ApiView):
+    @extend_schema(
+        operation_id="list_meetup_attendees",
+        parameters=[CursorQuerySerializer],
+        responses=AttendeePageSerializer,
+    )
+    def get(self, request: Request, meetup_id: UUID) -> Response:
+        meetup = selectors.get_meetup(selectors.select_accessible_meetups(self.viewer), meetup_id)
+        attendances = selectors.select_visible_attendances(self.viewer).filter(meetup=meetup)
+        cursor = parse_query(request, CursorQuerySerializer).get("cursor")
+        page = get_page(attendances, cursor=cursor, ordering=selectors.ATTENDEE_ORDERING)
+        return Response(AttendeePageSerializer(page).data)
+
+
+class LeaveClubView(ApiView):
+    @extend_schema(operation_id="leave_club", request=None, responses={204: None})
+    def post(self, request: Request, club_id: UUID) -> Response:
+        departures.leave_club(user=self.viewer, club_id=club_id)
+        return Response(status=204)
+
+
+class CloseClubView(ApiView):
+    @extend_schema(operation_id="close_club", request=None, responses={204: None})
+    def post(self, request: Request, club_id: UUID) -> Response:
+        departures.close_club(host=self.viewer, club_id=club_id)
+        return Response(status=204)
+
+
+class ClubMemberView(ApiView):
+    @extend_schema(operation_id="remove_club_member", responses={204: None})
+    def delete(self, request: Request, club_id: UUID, user_id: UUID) -> Response:
+        departures.remove_member(host=self.viewer, club_id=club_id, user_id=user_id)
+        return Response(status=204)
