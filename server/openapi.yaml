@@ -300,6 +300,132 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Failure'
+  /clubs:
+    get:
+      operationId: searchClubs
+      description: Nearest first. `search` matches the name, neighborhood and description.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - hiking
+          - exercise
+          - volunteering
+          - self_development
+          - hobby
+          - social
+          type: string
+          x-spec-enum-id: 96f6411cecac29fb
+          minLength: 1
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: radiusKm
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 10
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: At most 30 graphemes.
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubSummaryPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createClub
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClubCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}:
+    get:
+      operationId: getClub
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateClub
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClubUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
   /clubs/{clubId}/board:
     get:
       operationId: getBoard
@@ -345,6 +471,231 @@ paths:
             schema:
               $ref: '#/components/schemas/BoardVisitRequest'
         required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/close:
+    post:
+      operationId: closeClub
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/host:
+    post:
+      operationId: transferClubHost
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HostTransferRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/join:
+    post:
+      operationId: joinClub
+      description: Refuses with 409 `club_full`, 409 `club_limit_reached` or 403 `removed_from_club`.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/leave:
+    post:
+      operationId: leaveClub
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/meetups:
+    get:
+      operationId: listClubMeetups
+      description: Upcoming meetups soonest first, or past ones latest first.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: period
+        schema:
+          enum:
+          - upcoming
+          - past
+          type: string
+          x-spec-enum-id: c7c05d5a0e6c24a9
+          default: upcoming
+          minLength: 1
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetupPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createMeetup
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetupCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/members:
+    get:
+      operationId: listClubMembers
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubMemberPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/members/{userId}:
+    delete:
+      operationId: removeClubMember
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
       security:
       - jwtAuth: []
       responses:
@@ -476,6 +827,95 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/removals:
+    get:
+      operationId: listClubRemovals
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubRemovalPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/removals/{userId}:
+    delete:
+      operationId: allowClubRejoin
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /clubs/{clubId}/roster:
+    get:
+      operationId: listClubRoster
+      description: For the host. It includes blocked members, so that they can be
+        removed.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - clubs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubMemberPage'
           description: ''
         default:
           $ref: '#/components/responses/Failure'
@@ -739,6 +1179,26 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Failure'
+  /me/clubs:
+    get:
+      operationId: listJoinedClubs
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClubSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
   /me/consents:
     post:
       operationId: recordConsents
@@ -760,6 +1220,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/meetups:
+    get:
+      operationId: listAttendingMeetups
+      description: The open and full meetups that the caller attends, soonest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetupPage'
           description: ''
         default:
           $ref: '#/components/responses/Failure'
@@ -941,6 +1425,213 @@ paths:
           description: ''
         '416':
           description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
+  /meetups/{meetupId}:
+    get:
+      operationId: getMeetup
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: meetupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateMeetup
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: meetupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeetupUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /meetups/{meetupId}/attend:
+    post:
+      operationId: attendMeetup
+      description: Refuses with 409 `meetup_full`, `meetup_past` or `meetup_cancelled`.
+      parameters:
+      - in: path
+        name: meetupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: cancelAttendance
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: meetupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /meetups/{meetupId}/attendees:
+    get:
+      operationId: listMeetupAttendees
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      - in: path
+        name: meetupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendeePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /meetups/{meetupId}/cancel:
+    post:
+      operationId: cancelMeetup
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: meetupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /meetups/{meetupId}/seat-request:
+    post:
+      operationId: requestSeat
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: meetupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: withdrawSeatRequest
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: meetupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
         default:
           $ref: '#/components/responses/Failure'
   /notices:
@@ -1504,6 +2195,34 @@ components:
       required:
       - nextCursor
       - results
+    Attendee:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        member:
+          $ref: '#/components/schemas/Member'
+      required:
+      - member
+    AttendeePage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attendee'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Audio:
       type: object
       description: |-
@@ -1702,6 +2421,308 @@ components:
           $ref: '#/components/schemas/MessageSend'
       required:
       - message.send
+    Club:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          enum:
+          - hiking
+          - exercise
+          - volunteering
+          - self_development
+          - hobby
+          - social
+          type: string
+          x-spec-enum-id: 96f6411cecac29fb
+        neighborhoodName:
+          type: string
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+          description: Null for the category's default cover.
+        memberCount:
+          type: integer
+        memberLimit:
+          type: integer
+        distanceKm:
+          type: number
+          format: double
+          readOnly: true
+        role:
+          enum:
+          - host
+          - member
+          - null
+          type: string
+          x-spec-enum-id: 4eed8732cbd10d05
+          nullable: true
+          readOnly: true
+          description: The viewer's; null for a non-member.
+        matchingKeyword:
+          allOf:
+          - $ref: '#/components/schemas/Keyword'
+          nullable: true
+          readOnly: true
+        description:
+          type: string
+        neighborhoodCode:
+          type: string
+        lat:
+          type: number
+          format: double
+          description: Of the neighborhood's centroid.
+        lng:
+          type: number
+          format: double
+        isHidden:
+          type: boolean
+          description: Reported; only its members can open it.
+        createdAt:
+          type: string
+          format: date-time
+        chatChannelId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: Null for a non-member.
+        isRemoved:
+          type: boolean
+          readOnly: true
+          description: The viewer may not rejoin.
+        memberPreviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubMember'
+          readOnly: true
+          description: The first visible members, starting with the host.
+      required:
+      - category
+      - chatChannelId
+      - cover
+      - createdAt
+      - description
+      - distanceKm
+      - id
+      - isHidden
+      - isRemoved
+      - lat
+      - lng
+      - matchingKeyword
+      - memberCount
+      - memberLimit
+      - memberPreviews
+      - name
+      - neighborhoodCode
+      - neighborhoodName
+      - role
+    ClubCreateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          description: At most 30 graphemes.
+        category:
+          enum:
+          - hiking
+          - exercise
+          - volunteering
+          - self_development
+          - hobby
+          - social
+          type: string
+          x-spec-enum-id: 96f6411cecac29fb
+        neighborhoodCode:
+          type: string
+          pattern: ^\d{10}$
+          example: '1138052000'
+        description:
+          type: string
+          description: At most 1000 graphemes.
+        coverId:
+          type: string
+          format: uuid
+          nullable: true
+        memberLimit:
+          type: integer
+          maximum: 300
+          minimum: 2
+        id:
+          type: string
+          format: uuid
+          description: Client-generated; a retry reuses it.
+      required:
+      - category
+      - id
+      - memberLimit
+      - name
+      - neighborhoodCode
+    ClubMember:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        member:
+          $ref: '#/components/schemas/Member'
+        role:
+          enum:
+          - host
+          - member
+          type: string
+          x-spec-enum-id: 4eed8732cbd10d05
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - joinedAt
+      - member
+      - role
+    ClubMemberPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubMember'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    ClubRemoval:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        member:
+          $ref: '#/components/schemas/Member'
+        removedAt:
+          type: string
+          format: date-time
+      required:
+      - member
+      - removedAt
+    ClubRemovalPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubRemoval'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    ClubSummary:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          enum:
+          - hiking
+          - exercise
+          - volunteering
+          - self_development
+          - hobby
+          - social
+          type: string
+          x-spec-enum-id: 96f6411cecac29fb
+        neighborhoodName:
+          type: string
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+          description: Null for the category's default cover.
+        memberCount:
+          type: integer
+        memberLimit:
+          type: integer
+        distanceKm:
+          type: number
+          format: double
+          readOnly: true
+        role:
+          enum:
+          - host
+          - member
+          - null
+          type: string
+          x-spec-enum-id: 4eed8732cbd10d05
+          nullable: true
+          readOnly: true
+          description: The viewer's; null for a non-member.
+        matchingKeyword:
+          allOf:
+          - $ref: '#/components/schemas/Keyword'
+          nullable: true
+          readOnly: true
+      required:
+      - category
+      - cover
+      - distanceKm
+      - id
+      - matchingKeyword
+      - memberCount
+      - memberLimit
+      - name
+      - neighborhoodName
+      - role
+    ClubSummaryPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubSummary'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Comment:
       type: object
       description: |-
@@ -1862,6 +2883,18 @@ components:
       - keyword
       - side
       - start
+    HostTransferRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     KakaoSignInRequest:
       type: object
       description: |-
@@ -2141,6 +3174,159 @@ components:
       - photo
       - status
       - suspensionReason
+    Meetup:
+      type: object
+      description: Needs a row of `select_meetups_for_display`, and `viewer` in its
+        context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        clubId:
+          type: string
+          format: uuid
+        clubName:
+          type: string
+        kind:
+          enum:
+          - regular
+          - impromptu
+          type: string
+          x-spec-enum-id: cd505befc9bbce04
+        title:
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        placeName:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+          description: Null when no pin was placed.
+        lng:
+          type: number
+          format: double
+          nullable: true
+        costKrw:
+          type: integer
+        capacity:
+          type: integer
+        attendeeCount:
+          type: integer
+        attendeePreviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attendee'
+        state:
+          enum:
+          - open
+          - full
+          - past
+          - cancelled
+          type: string
+          x-spec-enum-id: e40dd9bb142e7c7f
+        isAttending:
+          type: boolean
+        hasSeatRequest:
+          type: boolean
+        canEdit:
+          type: boolean
+          readOnly: true
+          description: The viewer is the host or creator.
+      required:
+      - attendeeCount
+      - attendeePreviews
+      - canEdit
+      - capacity
+      - clubId
+      - clubName
+      - costKrw
+      - hasSeatRequest
+      - id
+      - isAttending
+      - kind
+      - lat
+      - lng
+      - placeName
+      - startsAt
+      - state
+      - title
+    MeetupCreateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        kind:
+          enum:
+          - regular
+          - impromptu
+          type: string
+          x-spec-enum-id: cd505befc9bbce04
+        title:
+          type: string
+          minLength: 1
+          description: At most 40 graphemes.
+        startsAt:
+          type: string
+          format: date-time
+          description: Without an offset, it is read as Korean time.
+        placeName:
+          type: string
+          minLength: 1
+          description: At most 60 graphemes.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        costKrw:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        capacity:
+          type: integer
+          maximum: 300
+          minimum: 1
+        id:
+          type: string
+          format: uuid
+          description: Client-generated; a retry reuses it.
+      required:
+      - capacity
+      - costKrw
+      - id
+      - kind
+      - placeName
+      - startsAt
+      - title
+    MeetupPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meetup'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Member:
       type: object
       description: All that other members learn of a member. Needs `select_related("photo")`.
@@ -2508,6 +3694,42 @@ components:
           description: '`createdAt` of the newest notice that was seen.'
       required:
       - until
+    PatchedClubUpdateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          description: At most 30 graphemes.
+        category:
+          enum:
+          - hiking
+          - exercise
+          - volunteering
+          - self_development
+          - hobby
+          - social
+          type: string
+          x-spec-enum-id: 96f6411cecac29fb
+        neighborhoodCode:
+          type: string
+          pattern: ^\d{10}$
+          example: '1138052000'
+        description:
+          type: string
+          description: At most 1000 graphemes.
+        coverId:
+          type: string
+          format: uuid
+          nullable: true
+        memberLimit:
+          type: integer
+          maximum: 300
+          minimum: 2
     PatchedMeUpdateRequest:
       type: object
       description: |-
@@ -2572,6 +3794,51 @@ components:
           format: double
           maximum: 180
           minimum: -180
+    PatchedMeetupUpdateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        kind:
+          enum:
+          - regular
+          - impromptu
+          type: string
+          x-spec-enum-id: cd505befc9bbce04
+        title:
+          type: string
+          minLength: 1
+          description: At most 40 graphemes.
+        startsAt:
+          type: string
+          format: date-time
+          description: Without an offset, it is read as Korean time.
+        placeName:
+          type: string
+          minLength: 1
+          description: At most 60 graphemes.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        costKrw:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+        capacity:
+          type: integer
+          maximum: 300
+          minimum: 1
     Photo:
       type: object
       description: |-
