@@ -92,8 +92,8 @@ RATE_LIMITS = {
     "socket_ticket": "60/minute",
 }
 # Messages count per member; frames of any type count per socket.
-CHAT_MESSAGES_PER_MINUTE = 120
-SOCKET_FRAMES_PER_MINUTE = 600
+CHAT_MESSAGES_PER_MINUTE = env.int("CHAT_MESSAGES_PER_MINUTE", default=120)
+SOCKET_FRAMES_PER_MINUTE = env.int("SOCKET_FRAMES_PER_MINUTE", default=600)
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["doran.accounts.authentication.SessionTokenAuthentication"],
