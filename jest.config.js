@@ -1,5 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+const FAKE_KAKAO_PROJECT = { displayName: 'kakao', roots: ['<rootDir>/dev/kakao'], transform: {} };
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -16,6 +18,6 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios'), createProject('android'), FAKE_KAKAO_PROJECT],
   testTimeout: 30_000,
 };

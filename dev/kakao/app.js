@@ -1,3 +1,4 @@
+const path = require('node:path');
 const express = require('express');
 const { createAuthorizeRouter } = require('./authorize');
 const { createTokenRouter } = require('./token');
@@ -11,6 +12,7 @@ function createFakeKakao() {
     unlinkedIds: new Set(),
   };
   return express()
+    .use('/fonts', express.static(path.join(__dirname, '../../assets/fonts')))
     .use(express.urlencoded())
     .use((request, response, next) => {
       request.body ??= {};

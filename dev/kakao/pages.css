@@ -1,3 +1,12 @@
+@font-face {
+  font-family: Pretendard;
+  src: url(/fonts/Pretendard-Medium.otf);
+}
+@font-face {
+  font-family: Pretendard;
+  font-weight: 600 800;
+  src: url(/fonts/Pretendard-SemiBold.otf);
+}
 * {
   box-sizing: border-box;
   margin: 0;
@@ -8,7 +17,7 @@ body {
   background: #f6f5f2;
   color: #191919;
   font:
-    20px/1.4 system-ui,
+    20px/1.4 Pretendard,
     sans-serif;
 }
 header {

@@ -5,11 +5,17 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { ROOT_DIRECTORY } from '../../dev/scripts/commands';
 
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'artifacts/web');
 const HASH_PATH = path.join(OUTPUT_DIRECTORY, 'sources.sha256');
-const SOURCE_FILES = ['App.js', 'app.config.js', 'package-lock.json'];
+const SOURCE_FILES = [
+  'App.js',
+  'app.config.js',
+  'babel.config.js',
+  'metro.shared.js',
+  'package-lock.json',
+];
 const SOURCE_DIRECTORIES = ['assets', 'dev', 'server/data', 'src'];
-const UNBUNDLED_PATH = /^dev\/(\.expo|dist|kakao|node_modules|scripts)\/|\.d\.ts$/;
+const UNBUNDLED_PATH = /^dev\/(\.expo|kakao|node_modules|scripts)\/|\.d\.ts$/;
 
 function hashSources() {
   const nestedFiles = SOURCE_DIRECTORIES.flatMap((directory) =>
@@ -33,10 +39,14 @@ export async function exportWebApp() {
 
   console.log('Exporting the web preview...');
   rmSync(HASH_PATH, { force: true });
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
-    cwd: path.join(ROOT_DIRECTORY, 'dev'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  await promisify(execFile)(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', OUTPUT_DIRECTORY],
+    {
+      cwd: path.join(ROOT_DIRECTORY, 'dev'),
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
   writeFileSync(HASH_PATH, sourceHash);
   return OUTPUT_DIRECTORY;
 }
