@@ -95,7 +95,6 @@ async function startDevelopment() {
   await concurrently(listServices(), {
     cwd: ROOT_DIRECTORY,
     killOthersOn: ['success', 'failure'],
-    killTimeout: 10_000,
     prefixColors: 'auto',
     successCondition: 'first',
   }).result.catch(() => process.exit(1));
