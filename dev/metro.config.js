@@ -1,3 +1,3 @@
-const { createMetroConfig } = require('../metro.shared');
+const { createMetroConfig } = require('../metro.base.config');
 
 module.exports = createMetroConfig(__dirname);

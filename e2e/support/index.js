@@ -2,3 +2,4 @@ export { expect } from '@playwright/test';
 export * from './app';
 export { test } from './fixtures';
 export * from './network';
+export * from './onboarding';

@@ -1,1 +1,3 @@
-export const legalRoutes = [];
+import { LegalDocumentScreen } from './LegalDocumentScreen';
+
+export const legalRoutes = [{ name: 'LegalDocument', component: LegalDocumentScreen }];

@@ -1,5 +1,11 @@
+import { AgeCheckScreen } from './AgeCheckScreen';
+import { BasicInfoScreen } from './BasicInfoScreen';
+import { ConsentScreen } from './ConsentScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
-export const signInRoutes = [{ name: 'Welcome', component: WelcomeScreen }];
-export const consentRoutes = [{ name: 'Consent', component: WelcomeScreen }];
-export const basicInfoRoutes = [{ name: 'BasicInfo', component: WelcomeScreen }];
+export const signInRoutes = [
+  { name: 'Welcome', component: WelcomeScreen },
+  { name: 'AgeCheck', component: AgeCheckScreen },
+];
+export const consentRoutes = [{ name: 'Consent', component: ConsentScreen }];
+export const basicInfoRoutes = [{ name: 'BasicInfo', component: BasicInfoScreen }];

@@ -4,14 +4,14 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, getTextStyle, MAX_SYSTEM_FONT_SCALE, sizes, useFontScale } from '../../theme';
 
 /** A `Sheet` provides the text input that cooperates with its keyboard handling. */
-export const InputComponentContext = createContext(TextInput);
+export const InputContext = createContext({ Component: TextInput });
 
 /**
  * An unframed text input in the app's type. Store `onChangeText` values unchanged and set no
  * `maxLength`: either would break the composition of a Hangul syllable.
  */
 export function Input({ style, multiline, ...props }) {
-  const Component = use(InputComponentContext);
+  const { Component } = use(InputContext);
   const { lineHeight, ...textStyle } = getTextStyle('bodyLarge', useFontScale());
   return (
     <Component

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../context/adapters';
 import { colors, radii, spacing } from '../../theme';
 import { Button } from './Button';
-import { InputComponentContext } from './Input';
+import { InputContext } from './Input';
 import { Inline } from './Stack';
 import { Text } from './Text';
 
@@ -76,7 +76,7 @@ export function Sheet({ isVisible, title, isDismissible = true, onClose, childre
           </Text>
           <Button label={t('actions.close')} variant="neutral" size="pill" onPress={onClose} />
         </Inline>
-        <InputComponentContext value={SheetTextInput}>{children}</InputComponentContext>
+        <InputContext value={{ Component: SheetTextInput }}>{children}</InputContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

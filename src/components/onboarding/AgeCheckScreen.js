@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { signUp } from '../../api/auth';
+import { useServiceInfo } from '../../api/serviceInfo';
+import { limits } from '../../utils/limits';
+import {
+  Button,
+  confirm,
+  EmptyState,
+  ErrorNotice,
+  FormTextField,
+  Header,
+  Screen,
+  Text,
+} from '../ui';
+import { parseBirthYear } from './birthYear';
+
+function UnderAgeMessage({ onClose }) {
+  const { t } = useTranslation('onboarding');
+  const email = useServiceInfo().data?.contactEmail;
+  return (
+    <Screen scroll footer={<Button label={t('underAge.back')} onPress={onClose} />}>
+      <EmptyState illustration="cosmos" title={t('underAge.title')} message={t('underAge.message')}>
+        {email && (
+          <Text color="textMuted" align="center" selectable>
+            {t('underAge.contact', { email })}
+          </Text>
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** `params` holds the `signupToken` of someone without a Kakao birth year, or `isUnderAge`. */
+export function AgeCheckScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation('onboarding');
+  const { control, handleSubmit } = useForm({ defaultValues: { birthYear: '' } });
+  const signUpMutation = useMutation({ mutationFn: signUp, meta: { hasOwnErrorUi: true } });
+
+  const submitYear = handleSubmit(async (values) => {
+    const birthYear = parseBirthYear(values.birthYear);
+    const isConfirmed = await confirm({
+      title: t('ageCheck.confirmTitle', { birthYear }),
+      message: t('ageCheck.confirmMessage'),
+      confirmLabel: t('ageCheck.confirmYes'),
+      cancelLabel: t('ageCheck.confirmNo'),
+    });
+    if (isConfirmed) signUpMutation.mutate({ signupToken: params.signupToken, birthYear });
+  });
+
+  if (params.isUnderAge || signUpMutation.error?.code === 'under_age') {
+    return <UnderAgeMessage onClose={navigation.goBack} />;
+  }
+
+  const footer = (
+    <Button
+      label={t('common:actions.next')}
+      requiresConnection
+      isLoading={signUpMutation.isPending}
+      onPress={submitYear}
+    />
+  );
+  return (
+    <Screen scroll header={<Header />} footer={footer}>
+      <Text role="heading" variant="title">
+        {t('ageCheck.title')}
+      </Text>
+      <Text color="textMuted">{t('ageCheck.message', { minAge: limits.account.minAge })}</Text>
+      <FormTextField
+        control={control}
+        name="birthYear"
+        rules={{ validate: (text) => parseBirthYear(text) !== null || t('ageCheck.invalid') }}
+        label={t('ageCheck.label')}
+        hint={t('ageCheck.hint')}
+        inputMode="numeric"
+        autoComplete="birthdate-year"
+        onSubmitEditing={submitYear}
+      />
+      <ErrorNotice error={signUpMutation.error} />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { signOut } from '../../api/auth';
+import { useGiveConsents } from '../../api/me';
+import { spacing } from '../../theme';
+import {
+  Button,
+  Card,
+  CheckboxRow,
+  ErrorNotice,
+  IconTile,
+  Inline,
+  Notice,
+  RowGroup,
+  Screen,
+  Text,
+} from '../ui';
+
+const REQUIRED_KINDS = ['terms', 'privacy'];
+const SUMMARY_ICONS = {
+  data: 'person-outline',
+  purpose: 'heart-outline',
+  retention: 'time-outline',
+  refusal: 'hand-left-outline',
+};
+
+function PrivacySummary() {
+  const { t } = useTranslation('onboarding');
+  return (
+    <Card style={styles.summary}>
+      {Object.entries(SUMMARY_ICONS).map(([name, icon]) => (
+        <Inline key={name} gap="md" style={styles.summaryItem}>
+          <IconTile icon={icon} />
+          <View style={styles.fill}>
+            <Text variant="label">{t(`consent.summary.${name}.title`)}</Text>
+            <Text color="textMuted">{t(`consent.summary.${name}.body`)}</Text>
+          </View>
+        </Inline>
+      ))}
+    </Card>
+  );
+}
+
+export function ConsentScreen({ navigation }) {
+  const { t } = useTranslation('onboarding');
+  const [agreedKinds, setAgreedKinds] = useState([]);
+  const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+  const giveConsents = useGiveConsents({ meta: { hasOwnErrorUi: true } });
+  const hasAgreedToAll = agreedKinds.length === REQUIRED_KINDS.length;
+
+  function setAgreement(kind, isAgreed) {
+    const otherKinds = agreedKinds.filter((other) => other !== kind);
+    setAgreedKinds(isAgreed ? [...otherKinds, kind] : otherKinds);
+  }
+
+  function submitConsents() {
+    setHasTriedSubmit(true);
+    if (hasAgreedToAll) giveConsents.mutate(REQUIRED_KINDS);
+  }
+
+  const footer = (
+    <>
+      {hasTriedSubmit && !hasAgreedToAll && <Notice tone="danger" message={t('consent.missing')} />}
+      <ErrorNotice error={hasAgreedToAll ? giveConsents.error : null} />
+      <Button
+        label={t('consent.submit')}
+        requiresConnection
+        isLoading={giveConsents.isPending}
+        onPress={submitConsents}
+      />
+    </>
+  );
+
+  return (
+    <Screen scroll footer={footer} isFooterRaised contentStyle={styles.content}>
+      <Text role="heading" variant="title">
+        {t('consent.title')}
+      </Text>
+      <RowGroup>
+        <CheckboxRow
+          label={t('consent.all')}
+          isChecked={hasAgreedToAll}
+          onChange={(isAgreed) => setAgreedKinds(isAgreed ? REQUIRED_KINDS : [])}
+        />
+        {REQUIRED_KINDS.map((kind) => (
+          <Inline key={kind} wrap gap="xs" style={styles.document}>
+            <CheckboxRow
+              label={t(`consent.${kind}`)}
+              isChecked={agreedKinds.includes(kind)}
+              onChange={(isAgreed) => setAgreement(kind, isAgreed)}
+              style={styles.checkbox}
+            />
+            <Button
+              label={t('consent.read')}
+              aria-label={t('consent.readDocument', { title: t(`legal:${kind}.title`) })}
+              variant="plain"
+              size="medium"
+              onPress={() => navigation.navigate('LegalDocument', { document: kind })}
+            />
+          </Inline>
+        ))}
+      </RowGroup>
+      <PrivacySummary />
+      <Button label={t('consent.decline')} variant="plain" size="medium" onPress={signOut} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xl },
+  document: { justifyContent: 'flex-end' },
+  checkbox: { flexGrow: 1, flexBasis: 190 },
+  summary: { gap: spacing.lg },
+  summaryItem: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+});
