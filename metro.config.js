@@ -1,3 +1,3 @@
-const { createMetroConfig } = require('./metro.base.config');
+const { createMetroConfig } = require('./metro.shared');
 
 module.exports = createMetroConfig(__dirname);
