@@ -1,0 +1,94 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../theme';
+import { formatDuration } from '../../utils/dates';
+import { Icon, Text, Touchable } from '../ui';
+import { getAudioKey, stopPlayback, togglePlayback, usePlayback } from './audio/playback';
+import { Waveform } from './Waveform';
+
+const APPEARANCES = {
+  default: { text: 'primaryText', button: 'primary', icon: 'onPrimary', bars: 'accent' },
+  inverse: { text: 'onPrimary', button: 'surface', icon: 'primary', bars: 'surface' },
+};
+
+/**
+ * Plays server `audio` (`{id, url, durationSec, peaks}`) or a local recording, which has a `uri`.
+ * One player sounds at a time, and it stops when its screen is left. The compact `variant` has no
+ * background, for a chat bubble; `isInverse` suits a bubble in the primary color.
+ */
+export function VoicePlayer({ audio, label, variant = 'default', isInverse, style, ...props }) {
+  const { t } = useTranslation('voice');
+  const audioKey = getAudioKey(audio);
+  const phase = usePlayback((state) => (state.audioKey === audioKey ? state.phase : 'idle'));
+  const positionSec = usePlayback((state) => (state.audioKey === audioKey ? state.positionSec : 0));
+  useFocusEffect(useCallback(() => () => stopPlayback(audioKey), [audioKey]));
+
+  const appearance = APPEARANCES[isInverse ? 'inverse' : 'default'];
+  const isCompact = variant === 'compact';
+  const isActive = phase === 'playing' || phase === 'loading';
+  const playLabel = label ?? t(isCompact ? 'player.playShort' : 'player.play');
+  const shownLabel = isActive ? t('player.pause') : playLabel;
+
+  return (
+    <Touchable
+      aria-label={shownLabel}
+      accessibilityHint={t('player.duration', { seconds: Math.floor(audio.durationSec) })}
+      onPress={() => togglePlayback(audio)}
+      style={[styles.player, isCompact ? styles.compact : styles.pill, style]}
+      {...props}
+    >
+      <View style={[styles.button, { backgroundColor: colors[appearance.button] }]}>
+        {phase === 'loading' ? (
+          <ActivityIndicator aria-hidden color={colors[appearance.icon]} />
+        ) : (
+          <Icon
+            name={isActive ? 'pause' : 'play'}
+            color={appearance.icon}
+            style={!isActive && styles.playIcon}
+          />
+        )}
+      </View>
+      <Text variant="label" color={appearance.text} style={styles.label}>
+        {shownLabel}
+      </Text>
+      <Waveform
+        peaks={audio.peaks}
+        progress={phase === 'idle' ? 1 : positionSec / audio.durationSec}
+        color={appearance.bars}
+        restColor={isInverse ? 'accent' : 'primaryBorder'}
+        style={styles.waveform}
+      />
+      <Text color={appearance.text} style={styles.time}>
+        {formatDuration(phase === 'idle' ? audio.durationSec : positionSec)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  pill: {
+    minHeight: 60,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+    borderRadius: 30,
+    backgroundColor: colors.primarySoft,
+  },
+  compact: { width: 230, maxWidth: '100%' },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 44,
+    height: 44,
+    borderRadius: radii.full,
+  },
+  // Centers the triangle optically.
+  playIcon: { marginLeft: 3 },
+  label: { flexShrink: 1 },
+  waveform: { flex: 1 },
+  time: { fontVariant: ['tabular-nums'] },
+});

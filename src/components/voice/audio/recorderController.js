@@ -1,0 +1,129 @@
+import { RecordingPresets, requestRecordingPermissionsAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand';
+
+import { AppError } from '../../../utils/AppError';
+import { enterPlaybackMode, enterRecordingMode } from './audioMode';
+import { convertDecibelsToPeak, resamplePeaks } from './peaks';
+import { stopPlayback } from './playback';
+
+/** Mono AAC at 64 kbit/s: two minutes take 1 MB. */
+export const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  isMeteringEnabled: true,
+};
+
+export const TICK_INTERVAL_MS = 100;
+const PEAK_COUNT = 40;
+const KEEP_AWAKE_TAG = 'voice-recorder';
+const IDLE = { phase: 'idle', elapsedMs: 0, peaks: [] };
+
+// Recording works without the wake lock, which a device may refuse.
+const ignoreError = () => {};
+
+/**
+ * Drives an expo-audio `recorder`. `meter` is a store of `{phase, elapsedMs, peaks}`; `phase` is
+ * idle, starting, recording or stopping. See `useVoiceRecorder` for the listeners.
+ */
+export function createRecorderController({ recorder, maxSeconds }) {
+  const meter = createStore(() => IDLE);
+  let listeners;
+  let stopWatching;
+  // Changes with each start, and with a stop that arrives before the microphone is open.
+  let attemptId = 0;
+
+  function readMeter() {
+    const { isRecording, durationMillis, metering } = recorder.getStatus();
+    meter.setState(({ elapsedMs, peaks }) => ({
+      // The native duration returns to 0 when the system stops the recorder.
+      elapsedMs: Math.max(elapsedMs, durationMillis),
+      peaks: isRecording ? [...peaks, convertDecibelsToPeak(metering ?? -Infinity)] : peaks,
+    }));
+    return isRecording;
+  }
+
+  function handleTick() {
+    if (!readMeter()) finish('interrupted');
+    else if (meter.getState().elapsedMs >= maxSeconds * 1000) finish('limit');
+  }
+
+  function watchRecorder() {
+    const timer = setInterval(handleTick, TICK_INTERVAL_MS);
+    // A paused file is unreadable if the system ends the app, so backgrounding completes it.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') finish('interrupted');
+    });
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreError);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreError);
+    };
+  }
+
+  async function start() {
+    if (meter.getState().phase !== 'idle') return;
+    const startedId = ++attemptId;
+    meter.setState({ phase: 'starting' });
+    try {
+      const { granted } = await requestRecordingPermissionsAsync();
+      if (!granted) throw new AppError('microphone_denied');
+      if (attemptId !== startedId) return meter.setState(IDLE);
+      stopPlayback();
+      await enterRecordingMode();
+      // Without options, iOS would overwrite the previous recording's file.
+      await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+      recorder.record();
+    } catch (error) {
+      meter.setState(IDLE);
+      return reportError(error);
+    }
+    stopWatching = watchRecorder();
+    meter.setState({ phase: 'recording' });
+    if (attemptId !== startedId) await finish('cancelled');
+  }
+
+  async function finish(endReason) {
+    const { phase } = meter.getState();
+    if (phase === 'starting') attemptId += 1;
+    if (phase !== 'recording') return;
+    stopWatching();
+    meter.setState({ phase: 'stopping' });
+    try {
+      readMeter();
+      await recorder.stop();
+      // `togglePlayback` sets the mode again, so a failure here must not lose the recording.
+      await enterPlaybackMode().catch(ignoreError);
+      if (endReason !== 'cancelled') listeners?.onFinish(buildResult(endReason));
+    } catch (error) {
+      if (endReason !== 'cancelled') reportError(error);
+    }
+    meter.setState(IDLE);
+  }
+
+  function buildResult(endReason) {
+    const { elapsedMs, peaks } = meter.getState();
+    const durationSec = Math.min(elapsedMs / 1000, maxSeconds);
+    return { uri: recorder.uri, durationSec, peaks: resamplePeaks(peaks, PEAK_COUNT), endReason };
+  }
+
+  function reportError(cause) {
+    listeners?.onError(
+      cause instanceof AppError ? cause : new AppError('recording_failed', { cause }),
+    );
+  }
+
+  /** Sets the listeners; the returned function removes them and cancels any recording. */
+  function attach(newListeners) {
+    listeners = newListeners;
+    return () => {
+      listeners = undefined;
+      finish('cancelled');
+    };
+  }
+
+  return { meter, attach, start, stop: () => finish('stopped'), cancel: () => finish('cancelled') };
+}
