@@ -7,23 +7,22 @@ from django.utils import timezone
 
 from doran.accounts.models import MeetPreference, User
 from doran.accounts.selectors import Row, exclude_undiscoverable
-from doran.matching.models import Like, Match, Recommendation
+from doran.matching.models import Candidate, Like, Match, Recommendation
 
 SHOWN_EXCLUSION_PERIOD = timedelta(days=30)
 
 
 def exclude_unsuitable(queryset: QuerySet[Row], viewer: User, *, user_field: str) -> QuerySet[Row]:
     """Keeps the discoverable members whom `viewer` wants to meet and who want to meet `viewer`."""
-    conditions: dict[str, object] = {
-        f"{user_field}__meet_preference__in": [MeetPreference.EVERYONE, viewer.gender]
-    }
+    prefix = "" if user_field == "id" else f"{user_field}__"
+    conditions = Q((f"{prefix}meet_preference__in", [MeetPreference.EVERYONE, viewer.gender]))
     if viewer.meet_preference != MeetPreference.EVERYONE:
-        conditions[f"{user_field}__gender"] = viewer.meet_preference
-    return exclude_undiscoverable(queryset.filter(**conditions), viewer, user_field=user_field)
+        conditions &= Q((f"{prefix}gender", viewer.meet_preference))
+    return exclude_undiscoverable(queryset.filter(conditions), viewer, user_field=user_field)
 
 
-def exclude_ineligible(queryset: QuerySet[Row], viewer: User, *, user_field: str) -> QuerySet[Row]:
-    """Keeps the members who may be added to `viewer`'s list today."""
+def select_eligible_candidates(viewer: User) -> QuerySet[Candidate]:
+    """Returns the members who may be added to `viewer`'s list today."""
     today = timezone.localdate()
     recommendations = Recommendation.objects.filter(
         Q(is_shown=True) | Q(date=today), user=viewer, date__gte=today - SHOWN_EXCLUSION_PERIOD
@@ -34,5 +33,5 @@ def exclude_ineligible(queryset: QuerySet[Row], viewer: User, *, user_field: str
         Match.objects.filter(user_b=viewer).values("user_a_id"),
         all=True,
     )
-    queryset = queryset.exclude(**{user_field: viewer}).exclude(**{f"{user_field}__in": known_ids})
-    return exclude_unsuitable(queryset, viewer, user_field=user_field)
+    candidates = Candidate.objects.exclude(Q(id=viewer.id) | Q(id__in=known_ids))
+    return exclude_unsuitable(candidates, viewer, user_field="id")

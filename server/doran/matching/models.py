@@ -1,12 +1,13 @@
 from typing import Any
+from uuid import UUID
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import F, Q
 
 from doran.accounts.models import User
 from doran.chat.models import Channel
 from doran.core.models import Entity
-from doran.voice.models import VoiceProfile
 
 
 class BitStringField(models.Field):
@@ -14,19 +15,28 @@ class BitStringField(models.Field):
         return "bit varying"
 
 
-class CandidateSignature(models.Model):
-    """The narrow copy of a voice profile and its member's position that ranking scans.
+class Candidate(models.Model):
+    """The narrow copy of a member and their voice profile that ranking scans.
 
-    Database triggers write it (migration 0002), so no write to either source can leave it stale.
+    Only the triggers of migration 0002 write it, so no write to either source can leave it stale.
     """
 
-    profile = models.OneToOneField(VoiceProfile, models.CASCADE, primary_key=True, related_name="+")
+    # These seven fields equal the `User` fields of the same name.
+    id = models.UUIDField(primary_key=True)
     lat = models.FloatField()
     lng = models.FloatField()
+    is_hidden = models.BooleanField()
+    status = models.TextField()
+    gender = models.TextField()
+    meet_preference = models.TextField()
+
     self_count = models.SmallIntegerField()
     ideal_count = models.SmallIntegerField()
-    # One set bit a keyword, at the index that `signatures.compute_bit_index` gives.
-    bits = BitStringField()
+    # One bit for each common keyword: self keywords in the first half, ideal ones in the second.
+    keyword_bits = BitStringField()
+    # The keywords that have no bit: free ones, and later additions to the vocabulary.
+    other_self_keywords = ArrayField(models.TextField())
+    other_ideal_keywords = ArrayField(models.TextField())
 
 
 class RecommendationAction(models.TextChoices):
@@ -99,3 +109,6 @@ class Match(Entity):
 
     def get_partner(self, user: User) -> User:
         return self.user_b if self.user_a_id == user.id else self.user_a
+
+    def get_partner_id(self, user: User) -> UUID:
+        return self.user_b_id if self.user_a_id == user.id else self.user_a_id

@@ -126,19 +126,19 @@ def get_match_page(
     partner_id = Case(When(user_a=viewer, then="user_b_id"), default="user_a_id")
     matches = (
         select_matches(viewer)
-        .annotate(partner_id=partner_id)
+        .alias(partner_id=partner_id)
         .filter(Exists(partners.filter(id=OuterRef("partner_id"))), state=MatchState.ACTIVE)
     )
     page = get_page(matches, cursor=cursor)
     partners = User.objects.select_related("photo", "voice_profile")
     partners_by_id = partners.defer("voice_profile__transcript").in_bulk(
-        [match.partner_id for match in page.results]
+        [match.get_partner_id(viewer) for match in page.results]
     )
     chats = get_chats(viewer, [match.channel_id for match in page.results])
     summaries = [
         MatchSummary(
             match,
-            build_profile(partners_by_id[match.partner_id], viewer=viewer),
+            build_profile(partners_by_id[match.get_partner_id(viewer)], viewer=viewer),
             last_message=chat.last_message,
             unread_count=chat.unread_count,
         )

@@ -9,7 +9,7 @@ from doran.accounts.models import User
 from doran.core.limits import LIMITS
 from doran.matching import selectors
 from doran.matching.models import Recommendation, RecommendationAction
-from doran.matching.ranking import Ranker
+from doran.matching.ranking import rank_candidates
 from doran.matching.services.locks import lock_members
 
 DAILY_RECOMMENDATION_COUNT = LIMITS["matching"]["dailyRecommendationCount"]
@@ -39,7 +39,7 @@ def fill_daily_list(user: User) -> None:
         today = timezone.localdate()
         Recommendation.objects.bulk_create(
             Recommendation(user=user, candidate_id=candidate_id, score=score, date=today)
-            for candidate_id, score in Ranker(user).rank_candidates(missing_count)
+            for candidate_id, score in rank_candidates(user, missing_count)
         )
 
 
