@@ -44,6 +44,7 @@ module.exports = defineConfig([
   {
     files: [
       '*.config.js',
+      'metro.shared.js',
       'dev/*.config.js',
       'dev/kakao/**',
       'dev/scripts/**',
