@@ -82,6 +82,8 @@ button:active {
   text-align: left;
 }
 .id {
+  min-width: 72px;
+  text-align: center;
   padding: 8px 10px;
   border-radius: 12px;
   background: #fee500;
