@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { getDevApiUrl } from '../apiUrl';
 import { ImageViewer } from './ImageViewer';
+import { photoExporter } from './photoExporter';
 import { installPreview } from './preview';
 import { SafeAreaProvider } from './SafeAreaProvider';
 import { tokenStorage } from './tokenStorage';
@@ -18,6 +19,7 @@ export const adapters = {
   ImageViewer,
   linking: undefined,
   openSettings: preview.openSettings,
+  photoExporter,
   SafeAreaProvider,
   SheetTextInput: TextInput,
   tokenStorage,

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { linking } from '../navigation/linking';
 import { ImageViewer } from './ImageViewer';
+import { photoExporter } from './photoExporter';
 import { tokenStorage } from './tokenStorage';
 import { uploadFile } from './uploadFile';
 
@@ -14,6 +15,7 @@ export const phoneAdapters = {
   ImageViewer,
   linking,
   openSettings,
+  photoExporter,
   SafeAreaProvider,
   SheetTextInput: BottomSheetTextInput,
   tokenStorage,

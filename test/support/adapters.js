@@ -28,6 +28,7 @@ export function createFakeAdapters(overrides) {
     apiUrl: 'https://api.doran.test',
     ImageViewer,
     openSettings: jest.fn(),
+    photoExporter: { savePhoto: jest.fn(), sharePhoto: jest.fn() },
     SafeAreaProvider,
     SheetTextInput: TextInput,
     tokenStorage: createMemoryTokenStorage(),

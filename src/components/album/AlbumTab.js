@@ -1,3 +1,71 @@
-export function AlbumTab() {
-  return null;
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAlbumPhotos } from '../../api/albumPhotos';
+import { getItems } from '../../api/paging';
+import { limits } from '../../utils/limits';
+import { pickPhotos } from '../../utils/photos';
+import { Button, EmptyState, Footer, QueryList, showErrorToast, showToast, SkeletonList } from '../ui';
+import { AlbumRow } from './AlbumRow';
+import { buildAlbumRows } from './albumRows';
+import { albumQueue } from './albumUploads';
+import { AlbumViewer } from './AlbumViewer';
+import { UploadPanel } from './UploadPanel';
+
+const { maxUploadCount } = limits.album;
+
+const getRowType = (row) => row.type;
+
+export function AlbumTab({ club }) {
+  const { t } = useTranslation('album');
+  const query = useAlbumPhotos(club.id);
+  const rows = useMemo(() => buildAlbumRows(getItems(query.data)), [query.data]);
+  const listRef = useRef(null);
+  const [openPhotoId, setOpenPhotoId] = useState(null);
+  const renderRow = useCallback(({ item }) => <AlbumRow row={item} onOpen={setOpenPhotoId} />, []);
+
+  async function addPhotos() {
+    const photos = await pickPhotos({ limit: maxUploadCount });
+    if (photos.length === 0) return;
+    albumQueue.addUploads(photos.map(({ uri }) => ({ uri, clubId: club.id })));
+    listRef.current?.scrollToOffset({ offset: 0 });
+    // The picker drops further photos without a word.
+    if (photos.length === maxUploadCount) {
+      showToast(t('upload.limit', { maxUploadCount }), { tone: 'info' });
+    }
+  }
+
+  return (
+    <>
+      <QueryList
+        ref={listRef}
+        query={query}
+        items={rows}
+        renderItem={renderRow}
+        getItemType={getRowType}
+        ItemSeparatorComponent={null}
+        header={<UploadPanel clubId={club.id} />}
+        skeleton={<SkeletonList variant="grid" />}
+        empty={
+          <EmptyState illustration="cosmos" title={t('empty.title')} message={t('empty.message')} />
+        }
+      />
+      <Footer>
+        <Button
+          label={t('addPhotos')}
+          icon="images"
+          requiresConnection
+          onPress={() => addPhotos().catch(showErrorToast)}
+        />
+      </Footer>
+      {openPhotoId && (
+        <AlbumViewer
+          query={query}
+          initialPhotoId={openPhotoId}
+          isHost={club.role === 'host'}
+          onClose={() => setOpenPhotoId(null)}
+        />
+      )}
+    </>
+  );
 }

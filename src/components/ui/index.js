@@ -37,6 +37,7 @@ export { ButtonRow, Inline, Stack } from './Stack';
 export { StepIndicator } from './StepIndicator';
 export { TabStrip } from './TabStrip';
 export { Text } from './Text';
+export { TextEditSheet } from './TextEditSheet';
 export { CharacterCounter, FormTextField, TextField } from './TextField';
 export { showErrorToast, showToast } from './toast';
 export { Touchable } from './Touchable';

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { usePostSearch } from '../../api/posts';
+import { spacing } from '../../theme';
+import { limits } from '../../utils/limits';
+import { countCharacters, normalizeText } from '../../utils/text';
+import { EmptyState, Header, QueryList, Screen, SearchField } from '../ui';
+import { useDebouncedValue } from '../ui/hooks/useDebouncedValue';
+import { PostCard } from './PostCard';
+
+const { searchMaxLength } = limits.board;
+
+function SearchResults({ clubId, search, onClear }) {
+  const { t } = useTranslation('board');
+  const query = usePostSearch(clubId, search);
+  return (
+    <QueryList
+      query={query}
+      renderItem={({ item }) => <PostCard post={item} search={search} />}
+      empty={
+        <EmptyState
+          isCompact
+          illustration="book"
+          title={t('search.emptyTitle')}
+          message={t('search.emptyMessage')}
+          action={{ label: t('search.again'), variant: 'secondary', onPress: onClear }}
+        />
+      }
+    />
+  );
+}
+
+export function BoardSearchScreen({ route }) {
+  const { t } = useTranslation('board');
+  const [text, setText] = useState('');
+  const search = useDebouncedValue(normalizeText(text));
+  const isTooLong = countCharacters(search) > searchMaxLength;
+  return (
+    <Screen header={<Header title={t('search.title')} />}>
+      <SearchField
+        label={t('search.label')}
+        value={text}
+        onChangeText={setText}
+        autoFocus
+        style={styles.field}
+      />
+      {search && !isTooLong ? (
+        <SearchResults clubId={route.params.clubId} search={search} onClear={() => setText('')} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.hint}>
+          <EmptyState
+            isCompact
+            illustration="book"
+            title={t('search.hintTitle')}
+            message={
+              isTooLong
+                ? t('common:validation.tooLong', { max: searchMaxLength })
+                : t('search.hintMessage')
+            }
+          />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  hint: { padding: spacing.gutter },
+});

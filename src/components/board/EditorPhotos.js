@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+
+import { limits } from '../../utils/limits';
+import { pickPhotos } from '../../utils/photos';
+import { UploadRow } from '../album/UploadRow';
+import { Button, ButtonRow, Card, Field, showErrorToast } from '../ui';
+
+const { postMaxPhotoCount } = limits.board;
+
+function swapWithNext(items, index) {
+  return [...items.slice(0, index), items[index + 1], items[index], ...items.slice(index + 2)];
+}
+
+/** The photos of the post editor: add, reorder, remove, and the progress of each. */
+export function EditorPhotos({ queue, uploads, disabled }) {
+  const { t } = useTranslation('board');
+  const freeCount = postMaxPhotoCount - uploads.length;
+  const buttonProps = { variant: 'neutral', size: 'medium', disabled };
+
+  async function addPhotos() {
+    const photos = await pickPhotos({ limit: freeCount });
+    queue.addUploads(photos.map(({ uri }) => ({ uri })));
+  }
+
+  function renderUpload(upload, index) {
+    const isThisUpload = ({ id }) => id === upload.id;
+    return (
+      <Card key={upload.id}>
+        <UploadRow
+          upload={upload}
+          name={t('album:upload.photoName', { photoNumber: index + 1 })}
+          onRetry={() => queue.retryUploads(isThisUpload)}
+        >
+          <ButtonRow>
+            {index > 0 && (
+              <Button
+                label={t('editor.moveUp')}
+                onPress={() => queue.setUploads((current) => swapWithNext(current, index - 1))}
+                {...buttonProps}
+              />
+            )}
+            {index < uploads.length - 1 && (
+              <Button
+                label={t('editor.moveDown')}
+                onPress={() => queue.setUploads((current) => swapWithNext(current, index))}
+                {...buttonProps}
+              />
+            )}
+            <Button
+              label={t('album:upload.remove')}
+              onPress={() => queue.removeUploads(isThisUpload)}
+              {...buttonProps}
+            />
+          </ButtonRow>
+        </UploadRow>
+      </Card>
+    );
+  }
+
+  return (
+    <Field
+      label={t('editor.photos', { photoCount: uploads.length, maxCount: postMaxPhotoCount })}
+      hint={freeCount === 0 ? t('editor.photosFull', { maxCount: postMaxPhotoCount }) : undefined}
+    >
+      {uploads.map(renderUpload)}
+      {freeCount > 0 && (
+        <Button
+          label={t('editor.addPhotos')}
+          icon="images"
+          variant="secondary"
+          requiresConnection
+          disabled={disabled}
+          onPress={() => addPhotos().catch(showErrorToast)}
+        />
+      )}
+    </Field>
+  );
+}
