@@ -5,4 +5,6 @@ SEED_MODULE_NAMES: list[str] = [
     "likes",
     "clubs",
     "meetups",
+    "albums",
+    "boards",
 ]
