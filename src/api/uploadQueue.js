@@ -19,12 +19,19 @@ export const MAX_PARALLEL_UPLOADS = 3;
 /** @returns {Upload} */
 export function createUpload(fields) {
   const isDone = Boolean(fields.media);
-  return { id: createId(), status: isDone ? 'done' : 'waiting', progress: Number(isDone), ...fields };
+  return {
+    id: createId(),
+    status: isDone ? 'done' : 'waiting',
+    progress: Number(isDone),
+    ...fields,
+  };
 }
 
 /** Returns whether sending the same file again can succeed; a refused file stays refused. */
 export function canRetryUpload({ status, error }) {
-  return status === 'failed' && error.code !== 'photo_unreadable' && ![400, 413].includes(error.status);
+  return (
+    status === 'failed' && error.code !== 'photo_unreadable' && ![400, 413].includes(error.status)
+  );
 }
 
 /**
@@ -90,7 +97,8 @@ export function createUploadQueue({ initialUploads = [], onUploaded } = {}) {
     getUploads,
     setUploads,
     startUploads,
-    addUploads: (fieldsList) => setUploads((uploads) => [...uploads, ...fieldsList.map(createUpload)]),
+    addUploads: (fieldsList) =>
+      setUploads((uploads) => [...uploads, ...fieldsList.map(createUpload)]),
     removeUploads: (shouldRemove) =>
       setUploads((uploads) => uploads.filter((upload) => !shouldRemove(upload))),
     retryUploads: (shouldRetry) =>

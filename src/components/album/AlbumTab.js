@@ -5,7 +5,15 @@ import { useAlbumPhotos } from '../../api/albumPhotos';
 import { getItems } from '../../api/paging';
 import { limits } from '../../utils/limits';
 import { pickPhotos } from '../../utils/photos';
-import { Button, EmptyState, Footer, QueryList, showErrorToast, showToast, SkeletonList } from '../ui';
+import {
+  Button,
+  EmptyState,
+  Footer,
+  QueryList,
+  showErrorToast,
+  showToast,
+  SkeletonList,
+} from '../ui';
 import { AlbumRow } from './AlbumRow';
 import { buildAlbumRows } from './albumRows';
 import { albumQueue } from './albumUploads';

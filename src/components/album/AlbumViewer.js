@@ -51,7 +51,9 @@ export function AlbumViewer({ query, initialPhotoId, isHost, onClose }) {
   const me = useMe();
   const albumPhotos = useStablePhotos(query);
   const photos = useMemo(() => albumPhotos.map(({ photo }) => photo), [albumPhotos]);
-  const [index, setIndex] = useState(() => albumPhotos.findIndex(({ id }) => id === initialPhotoId));
+  const [index, setIndex] = useState(() =>
+    albumPhotos.findIndex(({ id }) => id === initialPhotoId),
+  );
   const [editedPhoto, setEditedPhoto] = useState(null);
   const updateCaption = useUpdateCaption();
   const deletePhoto = useDeleteAlbumPhoto();

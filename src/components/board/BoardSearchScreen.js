@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import { usePostSearch } from '../../api/posts';
 import { spacing } from '../../theme';
 import { limits } from '../../utils/limits';
 import { countCharacters, normalizeText } from '../../utils/text';
 import { EmptyState, Header, QueryList, Screen, SearchField } from '../ui';
-import { useDebouncedValue } from '../ui/hooks/useDebouncedValue';
 import { PostCard } from './PostCard';
 
 const { searchMaxLength } = limits.board;
+const SEARCH_DELAY_MS = 400;
 
 function SearchResults({ clubId, search, onClear }) {
   const { t } = useTranslation('board');
@@ -35,7 +36,7 @@ function SearchResults({ clubId, search, onClear }) {
 export function BoardSearchScreen({ route }) {
   const { t } = useTranslation('board');
   const [text, setText] = useState('');
-  const search = useDebouncedValue(normalizeText(text));
+  const [search] = useDebounce(normalizeText(text), SEARCH_DELAY_MS);
   const isTooLong = countCharacters(search) > searchMaxLength;
   return (
     <Screen header={<Header title={t('search.title')} />}>

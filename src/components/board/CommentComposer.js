@@ -23,7 +23,9 @@ export function CommentComposer({ ref, postId, onSent }) {
   const isTooLong = length > commentMaxLength;
 
   function setTarget(comment) {
-    updateDraft({ target: comment ? { id: comment.id, name: getMemberName(comment.author) } : null });
+    updateDraft({
+      target: comment ? { id: comment.id, name: getMemberName(comment.author) } : null,
+    });
     createComment.reset();
   }
 

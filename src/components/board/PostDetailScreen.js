@@ -69,7 +69,10 @@ export function PostDetailScreen({ route, navigation }) {
       footer={post && <CommentComposer ref={composerRef} postId={postId} onSent={revealComment} />}
       isFooterRaised
     >
-      <QueryView query={{ ...postQuery, refetch }} skeleton={<SkeletonList variant="card" count={1} />}>
+      <QueryView
+        query={{ ...postQuery, refetch }}
+        skeleton={<SkeletonList variant="card" count={1} />}
+      >
         {() => (
           <PostThread
             post={post}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,17 +20,26 @@ export function TextEditSheet({ title, label, initialText, min, max, onSave, onC
   const { control, handleSubmit, formState } = useForm({ defaultValues: { text: initialText } });
   const { isDirty, isSubmitting } = formState;
 
+  const isClosed = useRef(false);
+
+  function closeSheet() {
+    isClosed.current = true;
+    onClose();
+  }
+
   async function saveText({ text }) {
     setError(null);
     try {
       await onSave(normalizeText(text));
-      onClose();
+      closeSheet();
     } catch (saveError) {
       setError(saveError);
     }
   }
 
   async function requestClose() {
+    // Unmounting the sheet dismisses it, which calls this again.
+    if (isClosed.current) return;
     const shouldClose =
       !isDirty ||
       (await confirm({
@@ -40,7 +49,7 @@ export function TextEditSheet({ title, label, initialText, min, max, onSave, onC
         cancelLabel: t('unsaved.stay'),
         isDestructive: true,
       }));
-    if (shouldClose) onClose();
+    if (shouldClose) closeSheet();
   }
 
   return (
@@ -58,7 +67,7 @@ export function TextEditSheet({ title, label, initialText, min, max, onSave, onC
         label={t('actions.save')}
         requiresConnection
         isLoading={isSubmitting}
-        onPress={handleSubmit(saveText)}
+        onPress={() => handleSubmit(saveText)()}
       />
     </Sheet>
   );

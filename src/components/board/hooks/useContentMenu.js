@@ -49,7 +49,9 @@ export function useContentMenu() {
     ];
     return showActionMenu({
       title: t(`menu.${context}.title`),
-      actions: allActions.filter(Boolean).map((action) => ({ ...action, requiresConnection: true })),
+      actions: allActions
+        .filter(Boolean)
+        .map((action) => ({ ...action, requiresConnection: true })),
     });
   };
 }
