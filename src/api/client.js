@@ -83,7 +83,13 @@ apiClient.interceptors.request.use((config) => {
   return Object.assign(config, { userId });
 });
 
-apiClient.interceptors.response.use(undefined, async (error) => {
+/** A response that outlived its session must not reach the next account's cache. */
+function rejectStaleResponse(response) {
+  if (response.config.userId !== useSession.getState().userId) throw new AppError('cancelled');
+  return response;
+}
+
+apiClient.interceptors.response.use(rejectStaleResponse, async (error) => {
   const { config, response } = error;
   const { tokens, userId } = useSession.getState();
   const canRetry =

@@ -9,7 +9,7 @@ import { setPreferences, usePreferences } from '../stores/preferences';
  * Keeps the account in step with this device: the server transcribes in `me.language`. A device
  * without its own font size takes the account's.
  */
-export function usePreferenceSync({ data: me, dataUpdatedAt }) {
+export function usePreferenceSync({ data: me, isFetching }) {
   const { language } = useTranslation().i18n;
   const fontScale = usePreferences((preferences) => preferences.fontScale);
   const isOnline = useIsOnline();
@@ -17,10 +17,10 @@ export function usePreferenceSync({ data: me, dataUpdatedAt }) {
   const savedFontScale = me?.fontScale;
   const isOutdated = Boolean(me) && (me.language !== language || savedFontScale !== fontScale);
 
-  // `dataUpdatedAt` repeats a failed update after the next fetch of `me`.
+  // Runs again after each fetch of `me`, which repeats a failed update.
   useEffect(() => {
     if (!isOutdated) return;
     if (fontScale === null) setPreferences({ fontScale: savedFontScale });
-    else if (isOnline) updateMe({ language, fontScale });
-  }, [isOutdated, language, fontScale, savedFontScale, isOnline, updateMe, dataUpdatedAt]);
+    else if (isOnline && !isFetching) updateMe({ language, fontScale });
+  }, [isOutdated, language, fontScale, savedFontScale, isOnline, updateMe, isFetching]);
 }

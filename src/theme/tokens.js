@@ -23,6 +23,7 @@ export const colors = {
   warningSoft: '#fff1d6',
   danger: '#a11212',
   dangerSoft: '#fff0ee',
+  dangerBorder: '#f0b9b4',
   backdrop: 'rgba(31, 26, 36, 0.6)',
   viewerBackground: '#141117',
   kakao: '#fee500',

@@ -87,5 +87,7 @@ export function listRegionEntries([province, district]) {
   // Sejong has no districts to choose from.
   if (regionNames.length === 1)
     return matches.sort((first, second) => (first.name < second.name ? -1 : 1));
-  return (province ? regionNames.sort() : regionNames).map((name) => ({ name }));
+  // Seoul, the first row of the data, stays ahead of the alphabetical order.
+  const leadingNames = province ? [] : regionNames.splice(0, 1);
+  return [...leadingNames, ...regionNames.sort()].map((name) => ({ name }));
 }

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { signUp } from '../../api/auth';
 import { useServiceInfo } from '../../api/serviceInfo';
+import { getTextStyle, useFontScale } from '../../theme';
 import { limits } from '../../utils/limits';
 import {
   Button,
+  Card,
   confirm,
   EmptyState,
   ErrorNotice,
   FormTextField,
   Header,
+  Notice,
   Screen,
   Text,
 } from '../ui';
@@ -36,6 +39,7 @@ function UnderAgeMessage({ onClose }) {
 /** `params` holds the `signupToken` of someone without a Kakao birth year, or `isUnderAge`. */
 export function AgeCheckScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('onboarding');
+  const { fontFamily, fontSize } = getTextStyle('title', useFontScale());
   const { control, handleSubmit } = useForm({ defaultValues: { birthYear: '' } });
   const signUpMutation = useMutation({ mutationFn: signUp, meta: { hasOwnErrorUi: true } });
 
@@ -67,18 +71,24 @@ export function AgeCheckScreen({ navigation, route: { params } }) {
       <Text role="heading" variant="title">
         {t('ageCheck.title')}
       </Text>
-      <Text color="textMuted">{t('ageCheck.message', { minAge: limits.account.minAge })}</Text>
-      <FormTextField
-        control={control}
-        name="birthYear"
-        rules={{ validate: (text) => parseBirthYear(text) !== null || t('ageCheck.invalid') }}
-        label={t('ageCheck.label')}
-        hint={t('ageCheck.hint')}
-        inputMode="numeric"
-        autoComplete="birthdate-year"
-        onSubmitEditing={submitYear}
-      />
+      <Card>
+        <FormTextField
+          control={control}
+          name="birthYear"
+          rules={{ validate: (text) => parseBirthYear(text) !== null || t('ageCheck.invalid') }}
+          label={t('ageCheck.label')}
+          hint={t('ageCheck.hint')}
+          inputMode="numeric"
+          autoComplete="birthdate-year"
+          onSubmitEditing={submitYear}
+          inputStyle={{ fontFamily, fontSize, textAlign: 'center' }}
+        />
+      </Card>
       <ErrorNotice error={signUpMutation.error} />
+      <Notice
+        icon="lock-closed"
+        message={t('ageCheck.message', { minAge: limits.account.minAge })}
+      />
     </Screen>
   );
 }

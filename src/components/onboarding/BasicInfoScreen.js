@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { signOut } from '../../api/auth';
 import { deleteDraft, getDraft, saveDraft } from '../../stores/drafts';
-import { Button, ErrorNotice, Screen, StepIndicator, Text } from '../ui';
+import { Button, confirm, ErrorNotice, Screen, StepIndicator, Text } from '../ui';
 import { BasicInfoFields } from './BasicInfoFields';
 import { useBasicInfoForm } from './hooks/useBasicInfoForm';
 
@@ -27,6 +27,16 @@ export function BasicInfoScreen() {
     };
   }, [subscribe]);
 
+  async function confirmSignOut() {
+    const isConfirmed = await confirm({
+      title: t('basicInfo.signOutTitle'),
+      message: t('common:unsaved.message'),
+      confirmLabel: t('common:actions.signOut'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await signOut();
+  }
+
   const footer = (
     <>
       <ErrorNotice error={basicInfo.saveError} />
@@ -45,7 +55,12 @@ export function BasicInfoScreen() {
         {t('basicInfo.title')}
       </Text>
       <BasicInfoFields basicInfo={basicInfo} />
-      <Button label={t('common:actions.signOut')} variant="plain" size="medium" onPress={signOut} />
+      <Button
+        label={t('common:actions.signOut')}
+        variant="plain"
+        size="medium"
+        onPress={confirmSignOut}
+      />
     </Screen>
   );
 }

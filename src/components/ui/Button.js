@@ -45,7 +45,9 @@ export function Button({
   const lacksConnection = !useIsOnline() && requiresConnection;
   const { color, ...surface } = getAppearance(variant, disabled || lacksConnection);
   const isFilled = FILLED_VARIANTS.includes(variant);
-  const iconName = lacksConnection ? 'cloud-offline-outline' : icon;
+  // A large button has room for the words; a smaller one shows the banner's icon.
+  const offlineIcon = size === 'large' ? null : 'cloud-offline-outline';
+  const iconName = lacksConnection ? offlineIcon : icon;
 
   function handlePress() {
     if (isFilled) Haptics.selectionAsync();

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { Field, fieldStyles } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 function Choice({ option, isSelected, isList, onPress }) {
   const color = isSelected ? 'primaryText' : 'text';
   const listIcon = isSelected ? 'checkmark-circle' : 'ellipse-outline';
-  const icon = isList || isSelected ? listIcon : option.icon;
+  const icon = isList ? listIcon : option.icon;
   return (
     <Touchable
       role="radio"
@@ -33,6 +33,11 @@ function Choice({ option, isSelected, isList, onPress }) {
         </Text>
         {option.description && <Text color="textMuted">{option.description}</Text>}
       </View>
+      {isSelected && !isList && (
+        <View style={styles.mark}>
+          <Icon name="checkmark" size={18} color="onPrimary" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -83,5 +88,14 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   disabled: { borderColor: colors.neutral, backgroundColor: colors.neutral },
+  // Outside the flow, so that a selection changes no width.
+  mark: {
+    position: 'absolute',
+    top: -6,
+    right: -4,
+    padding: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
   labels: { flexShrink: 1 },
 });

@@ -7,10 +7,20 @@ import { colors, radii, spacing } from '../../theme';
 import { Text } from './Text';
 
 /**
- * A centered card over the app: `artwork`, `title`, `message`, then `children` (its buttons).
+ * A centered card over the app: `artwork`, `title`, `message`, and `children`, which scroll above
+ * the buttons in `footer`.
  * `onClose` answers Android's back button; `onClosed` runs once the dialog has left the screen.
  */
-export function Dialog({ isVisible, artwork, title, message, onClose, onClosed, children }) {
+export function Dialog({
+  isVisible,
+  artwork,
+  title,
+  message,
+  onClose,
+  onClosed,
+  footer,
+  children,
+}) {
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const wasVisible = useRef(isVisible);
@@ -40,7 +50,10 @@ export function Dialog({ isVisible, artwork, title, message, onClose, onClosed, 
         ]}
       >
         <View style={styles.card} onAccessibilityEscape={onClose}>
-          <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+          <ScrollView
+            contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
+            alwaysBounceVertical={false}
+          >
             {artwork && <View style={styles.artwork}>{artwork}</View>}
             {title && (
               <Text role="heading" variant="heading" align="center">
@@ -54,6 +67,7 @@ export function Dialog({ isVisible, artwork, title, message, onClose, onClosed, 
             )}
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
     </Modal>
@@ -77,6 +91,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xl },
+  footer: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xs },
   artwork: { alignItems: 'center' },
+  contentAboveFooter: { paddingBottom: spacing.sm },
   message: { marginBottom: spacing.sm },
 });

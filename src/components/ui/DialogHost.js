@@ -16,6 +16,9 @@ function RequestedDialog({ request }) {
       message={request.message}
       onClose={() => close()}
       onClosed={() => finishDialog(request, answer?.value)}
+      footer={request.buttons.map(({ label, variant, value }) => (
+        <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
+      ))}
     >
       {request.actions && (
         <RowGroup isFlat>
@@ -33,9 +36,6 @@ function RequestedDialog({ request }) {
           ))}
         </RowGroup>
       )}
-      {request.buttons.map(({ label, variant, value }) => (
-        <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
-      ))}
     </Dialog>
   );
 }

@@ -7,6 +7,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const SIDE_WIDTH = 76;
+
 /** A text button for either end of a `Header`. */
 export function HeaderButton({ label, icon, trailingIcon, color = 'text', ...props }) {
   return (
@@ -21,7 +23,7 @@ export function HeaderButton({ label, icon, trailingIcon, color = 'text', ...pro
 }
 
 /**
- * Back, a one-line `title`, and More (`onMore`) or another `action`. `children` replace the
+ * Back, a `title` of at most two lines, and More (`onMore`) or another `action`. `children` replace the
  * title. `onBack` defaults to leaving the screen; `hasBack={false}` hides the button.
  */
 export function Header({ title, hasBack = true, backLabel, onBack, onMore, action, children }) {
@@ -29,7 +31,7 @@ export function Header({ title, hasBack = true, backLabel, onBack, onMore, actio
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, !hasBack && styles.spacer]}>
         {hasBack && (
           <HeaderButton
             icon="chevron-back"
@@ -41,12 +43,12 @@ export function Header({ title, hasBack = true, backLabel, onBack, onMore, actio
       <View style={[styles.center, children && styles.customCenter]}>
         {children ??
           (title && (
-            <Text role="heading" variant="subheading" align="center" numberOfLines={1}>
+            <Text role="heading" variant="subheading" align="center" numberOfLines={2}>
               {title}
             </Text>
           ))}
       </View>
-      <View style={[styles.side, styles.end]}>
+      <View style={[styles.side, styles.end, !action && !onMore && styles.spacer]}>
         {action}
         {onMore && <HeaderButton label={t('actions.more')} onPress={() => onMore()} />}
       </View>
@@ -68,10 +70,12 @@ export function TabHeader({ title, action }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: 6 },
-  side: { flexDirection: 'row', minWidth: 76 },
+  side: { flexDirection: 'row', minWidth: SIDE_WIDTH },
   end: { justifyContent: 'flex-end' },
-  center: { flex: 1, paddingHorizontal: spacing.xs },
-  customCenter: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // An empty side centers the title, and gives way to a long one.
+  spacer: { width: SIDE_WIDTH, minWidth: 0, flexShrink: 1000 },
+  center: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  customCenter: { flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

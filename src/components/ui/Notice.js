@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../i18n';
-import { radii, spacing, tones } from '../../theme';
+import { colors, radii, spacing, tones } from '../../theme';
 import { Button } from './Button';
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ export function Notice({ tone = 'primary', icon, title, message, action, style, 
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor }, style]}
+      style={[styles.notice, isAlert && styles.alert, { backgroundColor }, style]}
       {...props}
     >
       <View style={styles.line}>
@@ -47,6 +47,7 @@ export function ErrorNotice({ error, ...props }) {
 
 const styles = StyleSheet.create({
   notice: { gap: spacing.md, padding: 14, borderRadius: radii.button },
+  alert: { borderWidth: 1.5, borderColor: colors.dangerBorder },
   line: { flexDirection: 'row', gap: spacing.sm },
   icon: { marginTop: 2 },
   texts: { flex: 1 },

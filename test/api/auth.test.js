@@ -1,0 +1,81 @@
+import { AuthRequest } from 'expo-auth-session';
+
+import { signInWithKakao, signOut } from '../../src/api/auth';
+import { saveTokens, useSession } from '../../src/stores/session';
+import { ApiRefusal, buildTokens, stubApi } from '../support';
+
+jest.mock('expo-auth-session', () => ({
+  AuthRequest: jest.fn(),
+  makeRedirectUri: () => 'doran://auth',
+}));
+
+function answerPrompt(result) {
+  AuthRequest.mockImplementation(() => ({
+    codeVerifier: 'verifier',
+    promptAsync: async () => result,
+  }));
+}
+
+function refuseAsSuspended() {
+  throw new ApiRefusal(403, 'account_suspended');
+}
+
+beforeEach(() => {
+  stubApi({ 'GET /health': {} });
+  answerPrompt({ type: 'success', params: { code: 'code' } });
+});
+
+test('sign-in exchanges the code with its verifier and starts the session', async () => {
+  const requests = stubApi({ 'POST /auth/kakao': { tokens: buildTokens(), signupToken: null } });
+
+  await signInWithKakao();
+
+  expect(requests.at(-1).body).toEqual({ code: 'code', codeVerifier: 'verifier' });
+  expect(useSession.getState()).toMatchObject({ status: 'signedIn', userId: 'me' });
+});
+
+test('a missing birth year yields a signup token and no session', async () => {
+  stubApi({ 'POST /auth/kakao': { tokens: null, signupToken: 'signup' } });
+  await expect(signInWithKakao()).resolves.toBe('signup');
+  expect(useSession.getState().status).toBe('signedOut');
+});
+
+test.each([
+  [{ type: 'cancel' }, 'sign_in_cancelled'],
+  [{ type: 'dismiss' }, 'sign_in_cancelled'],
+  [{ type: 'error', params: { error: 'access_denied' } }, 'sign_in_cancelled'],
+  [{ type: 'error', params: { code: 'state did not match' } }, 'sign_in_failed'],
+])('the prompt result %j rejects with %s', async (result, code) => {
+  answerPrompt(result);
+  await expect(signInWithKakao()).rejects.toMatchObject({ code });
+});
+
+test('a suspended Kakao id is marked without a session', async () => {
+  stubApi({ 'POST /auth/kakao': refuseAsSuspended });
+  await expect(signInWithKakao()).rejects.toMatchObject({ code: 'account_suspended' });
+  expect(useSession.getState().isSuspended).toBe(true);
+});
+
+test('sign-out revokes the session with a fresh access token', async () => {
+  const freshTokens = buildTokens({ serial: 2 });
+  const requests = stubApi({ 'POST /auth/refresh': freshTokens, 'POST /auth/sign-out': null });
+  await saveTokens(buildTokens());
+
+  await signOut();
+
+  expect(requests.at(-1)).toMatchObject({
+    route: 'POST /auth/sign-out',
+    headers: { Authorization: `Bearer ${freshTokens.accessToken}` },
+  });
+});
+
+test('a suspended member can sign out', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  stubApi({ 'POST /auth/refresh': refuseAsSuspended });
+  await saveTokens(buildTokens());
+
+  await signOut();
+
+  expect(useSession.getState()).toMatchObject({ status: 'signedOut', isSuspended: false });
+  warn.mockRestore();
+});
