@@ -35,8 +35,8 @@ function createConfig(assetDirectory) {
       blockedPermissions: [
         'android.permission.ACCESS_FINE_LOCATION',
         'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
         'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
     plugins: [
@@ -63,6 +63,14 @@ function createConfig(assetDirectory) {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
           motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-media-library',
+        {
+          photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+          savePhotosPermission: permissionTexts.NSPhotoLibraryAddUsageDescription,
+          granularPermissions: [],
         },
       ],
       ['expo-notifications', { icon: `${assetDirectory}/notification-icon.png`, color: '#ae1541' }],
