@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { UTCDate } from '@date-fns/utc';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -9,6 +10,7 @@ import { i18n } from '../i18n';
 
 // Asia/Seoul has no daylight saving time, and a fixed offset needs no time zone data from Hermes.
 const SEOUL_OFFSET = '+09:00';
+const SEOUL_OFFSET_MS = 9 * 60 * 60 * 1000;
 const LOCALES = { ko, en: enUS };
 
 /** Returns `value` (Date, ISO string or timestamp) as a date whose fields are in Asia/Seoul. */
@@ -16,9 +18,17 @@ export function toSeoulDate(value = Date.now()) {
   return new TZDate(new Date(value).getTime(), SEOUL_OFFSET);
 }
 
+/**
+ * Returns a date with the fields of `value` in Asia/Seoul but a shifted timestamp. List rows format
+ * through it because every TZDate operation calls Intl, which Hermes implements in native code.
+ */
+function toWallClock(value) {
+  return new UTCDate(new Date(value).getTime() + SEOUL_OFFSET_MS);
+}
+
 /** Formats `value` in Asia/Seoul and the app's language with a date-fns `pattern`. */
 export function formatWithPattern(value, pattern) {
-  return format(toSeoulDate(value), pattern, { locale: LOCALES[i18n.language] });
+  return format(toWallClock(value), pattern, { locale: LOCALES[i18n.language] });
 }
 
 function formatNamedPattern(value, name) {
@@ -26,11 +36,11 @@ function formatNamedPattern(value, name) {
 }
 
 function isInSameYear(first, second) {
-  return toSeoulDate(first).getFullYear() === toSeoulDate(second).getFullYear();
+  return toWallClock(first).getFullYear() === toWallClock(second).getFullYear();
 }
 
 export function isSameSeoulDay(first, second) {
-  return differenceInCalendarDays(toSeoulDate(first), toSeoulDate(second)) === 0;
+  return differenceInCalendarDays(toWallClock(first), toWallClock(second)) === 0;
 }
 
 /** `오전 9:30` */
@@ -58,7 +68,7 @@ export function formatRelativeTime(value, now = Date.now()) {
   const minutes = differenceInMinutes(now, value);
   if (minutes < 1) return i18n.t('time.justNow');
   if (minutes < 60) return i18n.t('time.minutesAgo', { minutes });
-  const dayCount = differenceInCalendarDays(toSeoulDate(now), toSeoulDate(value));
+  const dayCount = differenceInCalendarDays(toWallClock(now), toWallClock(value));
   if (dayCount === 0) return i18n.t('time.hoursAgo', { hours: Math.floor(minutes / 60) });
   if (dayCount === 1) return i18n.t('time.yesterday');
   return formatNamedPattern(value, isInSameYear(value, now) ? 'shortDate' : 'shortDateWithYear');
