@@ -47,3 +47,11 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def list_all_pages(client, path, **query):
+    """Returns the results of every page of a list."""
+    page = client.get(path, query).json()
+    if page["nextCursor"] is None:
+        return page["results"]
+    return page["results"] + list_all_pages(client, path, **query | {"cursor": page["nextCursor"]})
