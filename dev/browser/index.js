@@ -2,9 +2,12 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { TextInput } from 'react-native';
 
 import { getDevApiUrl } from '../apiUrl';
+import { DateTimeDialog } from './DateTimeDialog';
 import { ImageViewer } from './ImageViewer';
 import { photoExporter } from './photoExporter';
+import { PlaceMap } from './PlaceMap';
 import { installPreview } from './preview';
+import { createReminders } from './reminders';
 import { SafeAreaProvider } from './SafeAreaProvider';
 import { tokenStorage } from './tokenStorage';
 import { uploadFile } from './uploadFile';
@@ -16,10 +19,13 @@ const preview = installPreview();
 
 export const adapters = {
   apiUrl: preview.apiUrl ?? getDevApiUrl(window.location.hostname),
+  DateTimeDialog,
   ImageViewer,
   linking: undefined,
   openSettings: preview.openSettings,
   photoExporter,
+  PlaceMap: preview.isMapUnavailable ? null : PlaceMap,
+  reminders: createReminders(preview),
   SafeAreaProvider,
   SheetTextInput: TextInput,
   tokenStorage,

@@ -4,18 +4,24 @@ import { openSettings } from 'expo-linking';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { linking } from '../navigation/linking';
+import { DateTimeDialog } from './DateTimeDialog';
 import { ImageViewer } from './ImageViewer';
 import { photoExporter } from './photoExporter';
+import { isMapAvailable, PlaceMap } from './PlaceMap';
+import { reminders } from './reminders';
 import { tokenStorage } from './tokenStorage';
 import { uploadFile } from './uploadFile';
 
 /** The phone implementations that an entry point hands to `App`. */
 export const phoneAdapters = {
   apiUrl: Constants.expoConfig.extra.apiUrl,
+  DateTimeDialog,
   ImageViewer,
   linking,
   openSettings,
   photoExporter,
+  PlaceMap: isMapAvailable() ? PlaceMap : null,
+  reminders,
   SafeAreaProvider,
   SheetTextInput: BottomSheetTextInput,
   tokenStorage,

@@ -23,12 +23,24 @@ function ImageViewer({ Header, Footer }) {
   );
 }
 
+export function createFakeReminders({ isGranted = true } = {}) {
+  return {
+    hasPermission: async () => isGranted,
+    requestPermission: jest.fn(async () => isGranted),
+    replaceAll: jest.fn(),
+    onPress: jest.fn(() => () => {}),
+  };
+}
+
 export function createFakeAdapters(overrides) {
   return {
     apiUrl: 'https://api.doran.test',
+    DateTimeDialog: jest.fn(() => null),
     ImageViewer,
     openSettings: jest.fn(),
     photoExporter: { savePhoto: jest.fn(), sharePhoto: jest.fn() },
+    PlaceMap: jest.fn(() => null),
+    reminders: createFakeReminders(),
     SafeAreaProvider,
     SheetTextInput: TextInput,
     tokenStorage: createMemoryTokenStorage(),

@@ -12,6 +12,7 @@ from doran.accounts.models import User
 from doran.chat.services import add_channel_member, remove_channel_member
 from doran.clubs import selectors
 from doran.clubs.models import Club, ClubMember, ClubRole
+from doran.clubs.serializers import ClubEventSerializer
 from doran.core.errors import ConflictError, ForbiddenError, NotFoundError
 from doran.core.limits import LIMITS
 from doran.notifications.events import publish_event
@@ -68,7 +69,9 @@ def delete_membership(*, club: Club, user: User) -> None:
     club.member_count -= 1
     club.save(update_fields=["member_count"])
     remove_channel_member(channel=club.chat_channel, user=user)
-    publish_event(user_ids=[user.id], event_type="club.left", payload={"clubId": str(club.id)})
+    publish_event(
+        user_ids=[user.id], event_type="club.left", payload=ClubEventSerializer(club).data
+    )
 
 
 def get_other_member(club: Club, user_id: UUID) -> ClubMember:

@@ -10,6 +10,7 @@ from doran.core.distance import compute_distance_km
 from doran.core.limits import LIMITS
 from doran.core.pagination import CursorQuerySerializer
 from doran.core.serializers import ApiSerializer, NeighborhoodCodeField, TextField
+from doran.notifications.event_schemas import register_event
 from doran.profiles.serializers import MemberSerializer
 from doran.uploads.serializers import PhotoSerializer
 from doran.voice.serializers import KeywordSerializer
@@ -88,6 +89,11 @@ class ClubSerializer(ClubSummarySerializer):
         members = selectors.select_visible_members(self.context["viewer"], club)
         previews = members.order_by(*selectors.MEMBER_ORDERING)[:MEMBER_PREVIEW_COUNT]
         return ClubMemberSerializer(previews, many=True).data
+
+
+@register_event("club.left")
+class ClubEventSerializer(ApiSerializer):
+    club_id = serializers.UUIDField(source="id")
 
 
 class ClubSearchQuerySerializer(CursorQuerySerializer):

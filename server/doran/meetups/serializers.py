@@ -7,6 +7,7 @@ from doran.core.pagination import CursorQuerySerializer
 from doran.core.serializers import ApiSerializer, LatitudeField, LongitudeField, TextField
 from doran.meetups.models import Meetup, MeetupKind, MeetupState
 from doran.meetups.selectors import can_edit
+from doran.notifications.event_schemas import register_event
 from doran.profiles.serializers import MemberSerializer
 
 MEETUP_LIMITS = LIMITS["meetup"]
@@ -39,6 +40,14 @@ class MeetupSerializer(ApiSerializer):
 
     def get_can_edit(self, meetup: Meetup) -> bool:
         return can_edit(self.context["viewer"], meetup)
+
+
+@register_event("meetup.updated")
+@register_event("meetup.cancelled")
+class MeetupEventSerializer(ApiSerializer):
+    meetup_id = serializers.UUIDField(source="id")
+    club_id = serializers.UUIDField()
+    title = serializers.CharField()
 
 
 class MeetupListQuerySerializer(CursorQuerySerializer):

@@ -15,6 +15,7 @@ from doran.core.limits import LIMITS
 from doran.meetups.attendance import announce_open_seat, lock_meetup, require_scheduled
 from doran.meetups.models import Meetup, MeetupKind, MeetupState
 from doran.meetups.selectors import can_edit, list_attendee_ids
+from doran.meetups.serializers import MeetupEventSerializer
 from doran.notifications.events import publish_event
 from doran.notifications.models import NoticeKind
 from doran.notifications.services import send_notice
@@ -102,7 +103,7 @@ def validate_start(starts_at: datetime) -> None:
 
 def publish_meetup_event(meetup: Meetup, event_type: str) -> None:
     """Reaches attendees whatever their notice switches, so that their reminders stay right."""
-    payload = {"meetupId": str(meetup.id), "clubId": str(meetup.club_id), "title": meetup.title}
+    payload = MeetupEventSerializer(meetup).data
     publish_event(user_ids=list_attendee_ids(meetup), event_type=event_type, payload=payload)
 
 

@@ -1,8 +1,76 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen, TabHeader } from '../ui';
+import { useUnreadBoardClubIds } from '../../api/posts';
+import { spacing } from '../../theme';
+import { NextMeetupCard } from '../meetups/NextMeetupCard';
+import { Button, QueryList, Screen, SkeletonList, TabHeader } from '../ui';
+import { ClubCard, JoinedClubCard } from './ClubCard';
+import { ClubFilters, RADII_KM } from './ClubFilters';
+import { ClubsEmptyState } from './ClubsEmptyState';
+import { useClubList } from './hooks/useClubList';
+import { CATEGORIES } from './labels';
 
-export function ClubsScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Clubs')} />} />;
+export function ClubsScreen({ navigation }) {
+  const { t } = useTranslation('clubs');
+  const [filters, setFilters] = useState({ searchText: '', radiusKm: RADII_KM[0], scope: 'all' });
+  const { query, items, search } = useClubList(filters);
+  const unreadClubIds = useUnreadBoardClubIds();
+  const isJoinedScope = filters.scope === 'joined';
+  const category = CATEGORIES.find((value) => value === filters.scope);
+
+  const changeFilters = (changes) => setFilters((current) => ({ ...current, ...changes }));
+  const openEditor = () => navigation.navigate('ClubEditor', { category });
+
+  function renderClub({ item }) {
+    if (!isJoinedScope) return <ClubCard club={item} />;
+    return <JoinedClubCard club={item} hasNewPosts={unreadClubIds.includes(item.id)} />;
+  }
+
+  const createButton = (
+    <Button
+      label={t('list.create')}
+      icon="add"
+      variant="secondary"
+      size="pill"
+      requiresConnection
+      onPress={openEditor}
+    />
+  );
+
+  return (
+    <Screen header={<TabHeader title={t('list.title')} action={createButton} />}>
+      <QueryList
+        query={query}
+        items={items}
+        renderItem={renderClub}
+        getItemType={() => (isJoinedScope ? 'joined' : 'nearby')}
+        contentContainerStyle={styles.content}
+        header={
+          <>
+            <ClubFilters
+              filters={filters}
+              hasNewPosts={unreadClubIds.length > 0}
+              onChange={changeFilters}
+            />
+            {!category && !filters.searchText && <NextMeetupCard />}
+          </>
+        }
+        skeleton={<SkeletonList variant={isJoinedScope ? 'row' : 'card'} count={3} />}
+        empty={
+          <ClubsEmptyState
+            filters={filters}
+            search={search}
+            onChange={changeFilters}
+            onCreate={openEditor}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs },
+});

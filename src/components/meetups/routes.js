@@ -1,2 +1,7 @@
-/** Stack screens as `{name, component, options}`. */
-export const meetupRoutes = [];
+import { MeetupDetailScreen } from './MeetupDetailScreen';
+import { MeetupEditorScreen } from './MeetupEditorScreen';
+
+export const meetupRoutes = [
+  { name: 'MeetupDetail', component: MeetupDetailScreen },
+  { name: 'MeetupEditor', component: MeetupEditorScreen },
+];

@@ -11,6 +11,7 @@ export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
 export { Field, SelectField } from './Field';
 export { Footer } from './Footer';
+export { FullScreenModal } from './FullScreenModal';
 export { Header, HeaderButton, TabHeader } from './Header';
 export { useAnnouncement } from './hooks/useAnnouncement';
 export { useBottomInset } from './hooks/useBottomInset';
