@@ -2572,6 +2572,18 @@ components:
       - memberLimit
       - name
       - neighborhoodCode
+    ClubEvent:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        clubId:
+          type: string
+          format: uuid
+      required:
+      - clubId
     ClubMember:
       type: object
       description: |-
@@ -3309,6 +3321,25 @@ components:
       - kind
       - placeName
       - startsAt
+      - title
+    MeetupEvent:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and are camelCase on the wire.
+
+        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
+      properties:
+        meetupId:
+          type: string
+          format: uuid
+        clubId:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - clubId
+      - meetupId
       - title
     MeetupPage:
       type: object
@@ -4300,6 +4331,8 @@ components:
           $ref: '#/components/schemas/ChatReference'
         chat.read:
           $ref: '#/components/schemas/ChatRead'
+        club.left:
+          $ref: '#/components/schemas/ClubEvent'
         error:
           $ref: '#/components/schemas/SocketError'
         history.changed:
@@ -4310,6 +4343,10 @@ components:
           $ref: '#/components/schemas/Match'
         match.ended:
           $ref: '#/components/schemas/MemberEvent'
+        meetup.cancelled:
+          $ref: '#/components/schemas/MeetupEvent'
+        meetup.updated:
+          $ref: '#/components/schemas/MeetupEvent'
         message.ack:
           $ref: '#/components/schemas/Message'
         message.new:
@@ -4319,11 +4356,14 @@ components:
       required:
       - chat.changed
       - chat.read
+      - club.left
       - error
       - history.changed
       - like.received
       - match.created
       - match.ended
+      - meetup.cancelled
+      - meetup.updated
       - message.ack
       - message.new
       - notice.new
