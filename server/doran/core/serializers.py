@@ -19,12 +19,10 @@ def convert_to_camel_case(name: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
+# Fields are declared and validated in snake_case, and are camelCase on the wire. DRF looks up
+# `validate_<field>` by the wire name, so use `validators` or `validate` instead. This is not a
+# docstring because every subclass would inherit it as its OpenAPI description.
 class ApiSerializer(serializers.Serializer):
-    """Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-    DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
-    """
-
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = {}
         for name, field in super().get_fields().items():
