@@ -2120,10 +2120,6 @@ components:
   schemas:
     AgeBand:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         decade:
           type: integer
@@ -2139,10 +2135,6 @@ components:
       - part
     AlbumPhoto:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -2167,10 +2159,6 @@ components:
       - uploader
     AlbumPhotoCreateRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         mediaId:
           type: string
@@ -2180,10 +2168,6 @@ components:
       - mediaId
     AlbumPhotoPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -2197,10 +2181,6 @@ components:
       - results
     Attendee:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         member:
           $ref: '#/components/schemas/Member'
@@ -2208,10 +2188,6 @@ components:
       - member
     AttendeePage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -2225,10 +2201,6 @@ components:
       - results
     Audio:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -2253,10 +2225,6 @@ components:
       - url
     Board:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         pinnedPosts:
           type: array
@@ -2271,10 +2239,6 @@ components:
       - seenUntil
     BoardVisitRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         seenUntil:
           type: string
@@ -2284,10 +2248,6 @@ components:
       - seenUntil
     CaptionRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         caption:
           type: string
@@ -2296,10 +2256,6 @@ components:
       - caption
     Chat:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -2364,10 +2320,6 @@ components:
       - unreadCount
     ChatPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -2381,10 +2333,6 @@ components:
       - results
     ChatRead:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         channelId:
           type: string
@@ -2400,10 +2348,6 @@ components:
       - userId
     ChatReference:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         channelId:
           type: string
@@ -2412,10 +2356,6 @@ components:
       - channelId
     ClientEvents:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         message.send:
           $ref: '#/components/schemas/MessageSend'
@@ -2423,10 +2363,6 @@ components:
       - message.send
     Club:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -2528,10 +2464,6 @@ components:
       - role
     ClubCreateRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         name:
           type: string
@@ -2574,10 +2506,6 @@ components:
       - neighborhoodCode
     ClubEvent:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         clubId:
           type: string
@@ -2586,10 +2514,6 @@ components:
       - clubId
     ClubMember:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         member:
           $ref: '#/components/schemas/Member'
@@ -2608,10 +2532,6 @@ components:
       - role
     ClubMemberPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -2625,10 +2545,6 @@ components:
       - results
     ClubRemoval:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         member:
           $ref: '#/components/schemas/Member'
@@ -2640,10 +2556,6 @@ components:
       - removedAt
     ClubRemovalPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -2657,10 +2569,6 @@ components:
       - results
     ClubSummary:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -2720,10 +2628,6 @@ components:
       - role
     ClubSummaryPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -2737,10 +2641,6 @@ components:
       - results
     Comment:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -2777,10 +2677,6 @@ components:
       - parentId
     CommentBodyRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         body:
           type: string
@@ -2790,10 +2686,6 @@ components:
       - body
     CommentCreateRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         body:
           type: string
@@ -2813,10 +2705,6 @@ components:
       - id
     CommentPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -2830,10 +2718,6 @@ components:
       - results
     ConsentsRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         kinds:
           type: array
@@ -2850,10 +2734,6 @@ components:
       - kinds
     DeviceRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         token:
           type: string
@@ -2871,10 +2751,6 @@ components:
       - token
     ExtractedKeyword:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         keyword:
           $ref: '#/components/schemas/Keyword'
@@ -2897,10 +2773,6 @@ components:
       - start
     HostTransferRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         userId:
           type: string
@@ -2909,10 +2781,6 @@ components:
       - userId
     KakaoSignInRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         code:
           type: string
@@ -2941,10 +2809,6 @@ components:
       - labelKo
     KeywordSelectionRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         selfKeywords:
           type: array
@@ -2965,10 +2829,6 @@ components:
       - selfKeywords
     Like:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         profile:
           allOf:
@@ -2982,10 +2842,6 @@ components:
       - profile
     LikeCreationRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         toId:
           type: string
@@ -2994,10 +2850,6 @@ components:
       - toId
     LikePage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -3011,10 +2863,6 @@ components:
       - results
     LikeResult:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         match:
           allOf:
@@ -3028,10 +2876,6 @@ components:
       - remainingLikeCount
     Match:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -3061,10 +2905,6 @@ components:
       - unreadCount
     MatchPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -3267,10 +3107,6 @@ components:
       - title
     MeetupCreateRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         kind:
           enum:
@@ -3324,10 +3160,6 @@ components:
       - title
     MeetupEvent:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         meetupId:
           type: string
@@ -3343,10 +3175,6 @@ components:
       - title
     MeetupPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -3390,10 +3218,6 @@ components:
       - photo
     MemberEvent:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         userId:
           type: string
@@ -3508,10 +3332,6 @@ components:
       - sequence
     MessageRange:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -3530,10 +3350,6 @@ components:
       - results
     MessageSend:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         clientId:
           type: string
@@ -3632,10 +3448,6 @@ components:
       - shouldNotify
     Notice:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -3678,10 +3490,6 @@ components:
       - subjectTitle
     NoticeActor:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -3693,10 +3501,6 @@ components:
       - nickname
     NoticePage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -3714,10 +3518,6 @@ components:
       - unreadCount
     NoticesReadRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         until:
           type: string
@@ -3727,10 +3527,6 @@ components:
       - until
     PatchedClubUpdateRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         name:
           type: string
@@ -3763,10 +3559,6 @@ components:
           minimum: 2
     PatchedMeUpdateRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         meetPreference:
           enum:
@@ -3827,10 +3619,6 @@ components:
           minimum: -180
     PatchedMeetupUpdateRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         kind:
           enum:
@@ -3872,10 +3660,6 @@ components:
           minimum: 1
     Photo:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -3903,10 +3687,6 @@ components:
       - width
     PinnedPost:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -3971,10 +3751,6 @@ components:
       - photos
     PostClub:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -3991,10 +3767,6 @@ components:
       - name
     PostContentRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         body:
           type: string
@@ -4012,10 +3784,6 @@ components:
       - body
     PostCreateRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         body:
           type: string
@@ -4038,10 +3806,6 @@ components:
       - id
     PostHeart:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -4053,10 +3817,6 @@ components:
       - member
     PostHeartPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -4070,10 +3830,6 @@ components:
       - results
     PostPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         results:
           type: array
@@ -4087,10 +3843,6 @@ components:
       - results
     Profile:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         member:
           $ref: '#/components/schemas/Member'
@@ -4117,10 +3869,6 @@ components:
       - sharedKeywordIds
     ProfileDetail:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         profile:
           $ref: '#/components/schemas/Profile'
@@ -4150,10 +3898,6 @@ components:
       - relation
     ProfileSummary:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         member:
           $ref: '#/components/schemas/Member'
@@ -4177,10 +3921,6 @@ components:
       - sharedKeywordIds
     ReadMarkRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         sequence:
           type: integer
@@ -4190,10 +3930,6 @@ components:
       - sequence
     Reason:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         kind:
           enum:
@@ -4213,10 +3949,6 @@ components:
       - kind
     Recommendation:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         profile:
           $ref: '#/components/schemas/Profile'
@@ -4239,10 +3971,6 @@ components:
       - score
     RecommendationList:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         date:
           type: string
@@ -4261,10 +3989,6 @@ components:
       - results
     RecordingConfirmationRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         selfKeywords:
           type: array
@@ -4290,10 +4014,6 @@ components:
       - selfKeywords
     RecordingSubmissionRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         audioId:
           type: string
@@ -4309,10 +4029,6 @@ components:
       - language
     RefreshRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         refreshToken:
           type: string
@@ -4322,10 +4038,6 @@ components:
       - refreshToken
     ServerEvents:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         chat.changed:
           $ref: '#/components/schemas/ChatReference'
@@ -4369,10 +4081,6 @@ components:
       - notice.new
     ServiceInfo:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         operatorName:
           type: string
@@ -4384,10 +4092,6 @@ components:
       - operatorName
     SharedKeyword:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         id:
           type: string
@@ -4401,10 +4105,6 @@ components:
       - labelKo
     SignInResult:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         tokens:
           allOf:
@@ -4419,10 +4119,6 @@ components:
       - tokens
     SignUpRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         signupToken:
           type: string
@@ -4435,10 +4131,6 @@ components:
       - signupToken
     SocketError:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         code:
           type: string
@@ -4454,10 +4146,6 @@ components:
       - message
     SocketTicket:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         token:
           type: string
@@ -4466,10 +4154,6 @@ components:
       - token
     TokenPair:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         accessToken:
           type: string
@@ -4480,10 +4164,6 @@ components:
       - refreshToken
     UnreadBoards:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         clubIds:
           type: array
@@ -4494,10 +4174,6 @@ components:
       - clubIds
     UploadRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         file:
           type: string
@@ -4517,10 +4193,6 @@ components:
       - $ref: '#/components/schemas/Audio'
     Vocabulary:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         keywords:
           type: array
@@ -4554,10 +4226,6 @@ components:
       - labelKo
     VoiceProfile:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         audio:
           $ref: '#/components/schemas/Audio'
@@ -4575,10 +4243,6 @@ components:
       - selfKeywords
     VoiceRecording:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         audio:
           $ref: '#/components/schemas/Audio'
@@ -4626,10 +4290,6 @@ components:
       - transcript
     VoiceState:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and are camelCase on the wire.
-
-        DRF looks up `validate_<field>` by the wire name, so use `validators` or `validate` instead.
       properties:
         profile:
           allOf:
