@@ -29,9 +29,10 @@ export function HeaderButton({ label, icon, trailingIcon, color = 'text', ...pro
 export function Header({ title, hasBack = true, backLabel, onBack, onMore, action, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isEndEmpty = !action && !onMore;
   return (
     <View style={styles.header}>
-      <View style={[styles.side, !hasBack && styles.spacer]}>
+      <View style={styles.side}>
         {hasBack && (
           <HeaderButton
             icon="chevron-back"
@@ -40,7 +41,12 @@ export function Header({ title, hasBack = true, backLabel, onBack, onMore, actio
           />
         )}
       </View>
-      <View style={[styles.center, children && styles.customCenter]}>
+      <View
+        style={[
+          isEndEmpty && !children ? styles.wideCenter : styles.center,
+          children && styles.customCenter,
+        ]}
+      >
         {children ??
           (title && (
             <Text role="heading" variant="subheading" align="center" numberOfLines={2}>
@@ -48,7 +54,7 @@ export function Header({ title, hasBack = true, backLabel, onBack, onMore, actio
             </Text>
           ))}
       </View>
-      <View style={[styles.side, styles.end, !action && !onMore && styles.spacer]}>
+      <View style={[styles.side, styles.end, isEndEmpty && styles.spacer]}>
         {action}
         {onMore && <HeaderButton label={t('actions.more')} onPress={() => onMore()} />}
       </View>
@@ -73,9 +79,10 @@ const styles = StyleSheet.create({
   side: { flexDirection: 'row', minWidth: SIDE_WIDTH },
   end: { justifyContent: 'flex-end' },
   // An empty side centers the title, and gives way to a long one.
-  spacer: { width: SIDE_WIDTH, minWidth: 0, flexShrink: 1000 },
-  center: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
-  customCenter: { flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  spacer: { width: SIDE_WIDTH, minWidth: 0, flexShrink: 1 },
+  center: { flex: 1, paddingHorizontal: spacing.xs },
+  wideCenter: { flexGrow: 1, maxWidth: '72%', paddingHorizontal: spacing.xs },
+  customCenter: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
