@@ -67,6 +67,8 @@ class Recommendation(models.Model):
 class Like(Entity):
     sender = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
     recipient = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
+    # The recipient has opened Hearts since it arrived. The sender never learns this.
+    is_seen = models.BooleanField(default=False)
 
     class Meta:
         constraints = [

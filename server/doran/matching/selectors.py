@@ -43,6 +43,7 @@ class ProfileDetail:
 class LikeSummary:
     profile: Profile
     created_at: datetime
+    is_new: bool
 
 
 @dataclass(frozen=True)
@@ -96,7 +97,11 @@ def get_like_page(
     likes = likes.select_related(f"{member_field}__photo", f"{member_field}__voice_profile")
     page = get_page(likes.defer(f"{member_field}__voice_profile__transcript"), cursor=cursor)
     summaries = [
-        LikeSummary(build_profile(getattr(like, member_field), viewer=viewer), like.created_at)
+        LikeSummary(
+            build_profile(getattr(like, member_field), viewer=viewer),
+            created_at=like.created_at,
+            is_new=direction == "received" and not like.is_seen,
+        )
         for like in page.results
     ]
     return summaries, page.next_cursor

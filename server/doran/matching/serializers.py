@@ -52,6 +52,7 @@ class RecommendationListSerializer(ApiSerializer):
 class LikeSerializer(ApiSerializer):
     profile = ProfileSummarySerializer(help_text="The other member.")
     created_at = serializers.DateTimeField()
+    is_new = serializers.BooleanField(help_text="Received and not seen yet.")
 
 
 class LikeCreationSerializer(ApiSerializer):

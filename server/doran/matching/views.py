@@ -103,6 +103,13 @@ class SentLikesView(LikeListView):
     direction = "sent"
 
 
+class SeenLikesView(ApiView):
+    @extend_schema(operation_id="mark_likes_seen", request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        services.mark_likes_seen(user=self.viewer)
+        return Response(status=204)
+
+
 class MatchesView(ApiView):
     @extend_schema(
         operation_id="list_matches",

@@ -129,6 +129,19 @@ class TestLikeLists:
 
         assert list_member_ids(client, "/likes/received") == []
 
+    def test_received_like_is_new_until_it_is_seen(self, client, member):
+        LikeFactory(recipient=member)
+        assert client.get("/likes/received").json()["results"][0]["isNew"]
+
+        client.post("/likes/received/seen")
+
+        assert not client.get("/likes/received").json()["results"][0]["isNew"]
+
+    def test_sender_cannot_tell_whether_a_like_was_seen(self, client, member):
+        LikeFactory(sender=member, is_seen=False)
+
+        assert not client.get("/likes/sent").json()["results"][0]["isNew"]
+
     def test_pages_hold_every_like_newest_first(self, client, member):
         senders = [LikeFactory(recipient=member).sender for _ in range(21)]
 

@@ -1,4 +1,4 @@
-from doran.matching.services.likes import create_like
+from doran.matching.services.likes import create_like, mark_likes_seen
 from doran.matching.services.matches import (
     delete_matching_data,
     disconnect_members,
@@ -16,6 +16,7 @@ __all__ = [
     "delete_matching_data",
     "disconnect_members",
     "leave_match",
+    "mark_likes_seen",
     "mark_shown",
     "pass_candidate",
     "prepare_recommendations",

@@ -42,6 +42,10 @@ def create_like(*, sender: User, recipient_id: UUID) -> Match | None:
     return None
 
 
+def mark_likes_seen(*, user: User) -> None:
+    Like.objects.filter(recipient=user, is_seen=False).update(is_seen=True)
+
+
 def get_recipient(sender: User, recipient_id: UUID) -> User:
     users = User.objects.filter(id=recipient_id).exclude(id=sender.id)
     recipient = exclude_undiscoverable(users, sender, user_field="id").first()
