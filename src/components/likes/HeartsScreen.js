@@ -1,8 +1,24 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen, TabHeader } from '../ui';
+import { spacing } from '../../theme';
+import { Screen, Segments, TabHeader } from '../ui';
+import { LikeList } from './LikeList';
+import { MatchList } from './MatchList';
+
+const SEGMENTS = ['received', 'sent', 'matches'];
 
 export function HeartsScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Hearts')} />} />;
+  const { t } = useTranslation('likes');
+  const [segment, setSegment] = useState('received');
+  const options = SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }));
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.Hearts')} />}>
+      <Segments options={options} value={segment} onChange={setSegment} style={styles.segments} />
+      {segment === 'matches' ? <MatchList /> : <LikeList key={segment} direction={segment} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ segments: { marginHorizontal: spacing.gutter } });

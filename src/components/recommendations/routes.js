@@ -1,2 +1,3 @@
-/** Stack screens as `{name, component, options}`. */
-export const recommendationRoutes = [];
+import { ProfileDetailScreen } from './ProfileDetailScreen';
+
+export const recommendationRoutes = [{ name: 'ProfileDetail', component: ProfileDetailScreen }];

@@ -1,4 +1,7 @@
-/** Returns the number of new Likes that the Hearts tab announces. */
+import { useLikes } from '../../../api/likes';
+import { getItems } from '../../../api/paging';
+
+/** Returns the number of received Likes that the member has not seen. */
 export function useHeartsBadge() {
-  return 0;
+  return getItems(useLikes('received').data).filter((like) => like.isNew).length;
 }

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../theme';
+import { Card, Icon, Photo, Text, Touchable } from '../ui';
+import { VoicePlayer } from '../voice/VoicePlayer';
+import { KeywordChips } from './KeywordChips';
+import { selectKeywords } from './keywords';
+import { MemberHeading } from './MemberHeading';
+
+const KEYWORD_COUNT = 5;
+const MIN_PHOTO_HEIGHT_RATIO = 0.3;
+// Faces are usually above the middle of a portrait.
+export const PORTRAIT_POSITION = { top: '30%', left: '50%' };
+
+/**
+ * A member's Meet card. The photo takes whatever height `style` leaves; with `onOpen` it is a
+ * button.
+ * @param {{profile: import('../../api/schema').Profile, onOpen?: () => void}} props
+ */
+export function ProfileCard({ profile, onOpen, style }) {
+  const { t } = useTranslation('recommendations');
+  const { height } = useWindowDimensions();
+  const { member } = profile;
+  const photoStyle = [styles.photoArea, { minHeight: height * MIN_PHOTO_HEIGHT_RATIO }];
+  const photo = (
+    <Photo
+      photo={member.photo}
+      contentPosition={PORTRAIT_POSITION}
+      pointerEvents="none"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+
+  return (
+    <Card isFlush style={style}>
+      {onOpen ? (
+        <Touchable
+          aria-label={t('card.openProfile', { nickname: member.nickname })}
+          onPress={onOpen}
+          style={photoStyle}
+        >
+          {photo}
+          <View style={styles.openHint}>
+            <Text variant="label">{t('card.details')}</Text>
+            <Icon name="chevron-forward" size={20} />
+          </View>
+        </Touchable>
+      ) : (
+        <View style={photoStyle}>{photo}</View>
+      )}
+      <View style={styles.body}>
+        <MemberHeading member={member} />
+        <KeywordChips
+          keywords={selectKeywords(profile, KEYWORD_COUNT)}
+          sharedKeywordIds={profile.sharedKeywordIds}
+        />
+        <VoicePlayer audio={profile.audio} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photoArea: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  openHint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: spacing.md,
+    paddingVertical: spacing.xs,
+    paddingLeft: 14,
+    paddingRight: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+  body: { gap: 10, paddingTop: spacing.md, paddingHorizontal: 18, paddingBottom: spacing.lg },
+});

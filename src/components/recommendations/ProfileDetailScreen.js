@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { useProfile } from '../../api/profiles';
+import { useSafetyActions } from '../safety/hooks/useSafetyActions';
+import { EmptyState, Header, Notice, QueryView, Screen, showActionMenu } from '../ui';
+import { ProfileCardSkeleton } from './ProfileCardSkeleton';
+import { ProfileSections } from './ProfileSections';
+import { RelationAction } from './RelationAction';
+
+export function ProfileDetailScreen({ route, navigation }) {
+  const { t } = useTranslation('recommendations');
+  const { confirmBlock, openReport } = useSafetyActions();
+  const query = useProfile(route.params.userId);
+  const isUnavailable = query.error?.status === 404;
+  const isOtherMember = !isUnavailable && query.data && query.data.relation !== 'self';
+
+  function openMenu() {
+    const { member } = query.data.profile;
+    async function blockMember() {
+      if (await confirmBlock(member)) navigation.popToTop();
+    }
+    showActionMenu({
+      title: member.nickname,
+      actions: [
+        {
+          label: t('actions.report'),
+          icon: 'flag-outline',
+          requiresConnection: true,
+          onPress: () => openReport({ context: 'profile', targetRef: member.id, member }),
+        },
+        {
+          label: t('actions.block'),
+          icon: 'ban-outline',
+          isDestructive: true,
+          requiresConnection: true,
+          onPress: blockMember,
+        },
+      ],
+    });
+  }
+
+  return (
+    <Screen
+      scroll
+      header={<Header title={t('profile.title')} onMore={isOtherMember ? openMenu : undefined} />}
+      footer={isOtherMember && <RelationAction detail={query.data} />}
+    >
+      {isUnavailable ? (
+        <EmptyState
+          illustration="pond"
+          title={t('profile.unavailable')}
+          action={{ label: t('profile.goBack'), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <QueryView query={query} skeleton={<ProfileCardSkeleton />} isInline>
+          {(detail) => (
+            <>
+              {detail.relation === 'like_received' && (
+                <Notice icon="heart" message={t('profile.likeReceived')} />
+              )}
+              <ProfileSections detail={detail} />
+            </>
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
