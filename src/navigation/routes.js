@@ -3,7 +3,6 @@ import { boardRoutes } from '../components/board/routes';
 import { chatRoutes } from '../components/chat/routes';
 import { clubRoutes } from '../components/clubs/routes';
 import { legalRoutes } from '../components/legal/routes';
-import { likeRoutes } from '../components/likes/routes';
 import { meetupRoutes } from '../components/meetups/routes';
 import { noticeRoutes } from '../components/notices/routes';
 import { basicInfoRoutes, consentRoutes, signInRoutes } from '../components/onboarding/routes';
@@ -28,7 +27,6 @@ export const ROUTES_BY_STAGE = {
     ...chatRoutes,
     ...clubRoutes,
     ...legalRoutes,
-    ...likeRoutes,
     ...meetupRoutes,
     ...noticeRoutes,
     ...recommendationRoutes,

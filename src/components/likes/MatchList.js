@@ -26,7 +26,11 @@ export function MatchList() {
   );
 
   return (
-    <QueryList query={query} renderItem={renderMatch} empty={<HeartsEmptyState segment="matches" />} />
+    <QueryList
+      query={query}
+      renderItem={renderMatch}
+      empty={<HeartsEmptyState segment="matches" />}
+    />
   );
 }
 

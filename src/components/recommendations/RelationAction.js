@@ -17,7 +17,8 @@ export function RelationAction({ detail: { profile, relation, channelId } }) {
     return <Button label={t('actions.openChat')} icon="chatbubbles" onPress={openChat} />;
   }
   if (relation === 'like_sent') return <Notice icon="heart" message={t('profile.likeSent')} />;
-  if (relation === 'ended') return <Notice tone="neutral" message={t('likes:errors.match_ended')} />;
+  if (relation === 'ended')
+    return <Notice tone="neutral" message={t('likes:errors.match_ended')} />;
   return (
     <Button
       label={t(relation === 'like_received' ? 'actions.likeBack' : 'actions.like')}

@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { useCreateLike } from '../../../api/likes';
 import { limits } from '../../../utils/limits';
