@@ -8,7 +8,7 @@ const VIEWER = {
 const CANDIDATE = {
   nickname: '봄날',
   selfKeywords: ['hiking', 'travel', 'choir'],
-  idealKeywords: [],
+  idealKeywords: ['humorous', 'travel'],
 };
 const LONG_CANDIDATE = {
   nickname: '가나다라마바사아자차카산',
@@ -22,7 +22,7 @@ const LONG_CANDIDATE = {
     'catholic',
     'free:분재',
   ],
-  idealKeywords: ['humorous', 'friendship', 'travel', 'financially_stable'],
+  idealKeywords: ['humorous', 'friendship', 'honest', 'financially_stable'],
 };
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });

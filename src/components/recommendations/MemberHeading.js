@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
 });
