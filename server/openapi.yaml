@@ -1069,6 +1069,20 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Failure'
+  /likes/received/seen:
+    post:
+      operationId: markLikesSeen
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - likes
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /likes/sent:
     get:
       operationId: listSentLikes
@@ -2837,8 +2851,12 @@ components:
         createdAt:
           type: string
           format: date-time
+        isNew:
+          type: boolean
+          description: Received and not seen yet.
       required:
       - createdAt
+      - isNew
       - profile
     LikeCreationRequest:
       type: object
