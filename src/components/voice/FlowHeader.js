@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { useMe } from '../../api/me';
+import { Header, StepIndicator } from '../ui';
+
+/** The onboarding progress at `step`; a header with Back for a member, or when `onBack` is set. */
+export function FlowHeader({ step, onBack }) {
+  const { t } = useTranslation('voice');
+  const isMember = useMe().status === 'active';
+  if (isMember || onBack) return <Header title={t('headerTitle')} onBack={onBack} />;
+  return <StepIndicator step={step} />;
+}

@@ -1,0 +1,21 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { getAudioKey, stopPlayback, togglePlayback, usePlayback } from '../audio/playback';
+
+/** The playback state of `audio`, which stops when the calling screen is left. */
+export function usePlayer(audio) {
+  const audioKey = getAudioKey(audio);
+  const phase = usePlayback((state) => (state.audioKey === audioKey ? state.phase : 'idle'));
+  const positionSec = usePlayback((state) => (state.audioKey === audioKey ? state.positionSec : 0));
+  useFocusEffect(useCallback(() => () => stopPlayback(audioKey), [audioKey]));
+
+  const shownSeconds = phase === 'idle' ? audio.durationSec : positionSec;
+  return {
+    isLoading: phase === 'loading',
+    isActive: phase === 'playing' || phase === 'loading',
+    shownSeconds,
+    progress: shownSeconds / audio.durationSec,
+    toggle: () => togglePlayback(audio),
+  };
+}

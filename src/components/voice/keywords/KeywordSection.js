@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../../theme';
+import { getKeywordLabel } from '../../../utils/labels';
+import { Button, Chip, Inline, showActionMenu, Stack, Text, useAnnouncement } from '../../ui';
+import { getOtherSide, isFull, SIDE_TONES } from './selection';
+
+const MOVE_ICONS = { self: 'arrow-down', ideal: 'arrow-up' };
+
+function UndoBar({ change, onUndo }) {
+  const { t } = useTranslation('voice');
+  const message = t(`keywords.changes.${change.type}`, { label: getKeywordLabel(change.keyword) });
+  useAnnouncement(message);
+  return (
+    <Inline wrap gap="xs" style={styles.undoBar}>
+      <Text style={styles.undoMessage}>{message}</Text>
+      <Button
+        label={t('keywords.undo')}
+        icon="arrow-undo"
+        variant="plain"
+        size="pill"
+        onPress={onUndo}
+      />
+    </Inline>
+  );
+}
+
+/** The chips of one `side`, with remove, add, move, and undo of a change made on that side. */
+export function KeywordSection({ side, editor, onAdd, children }) {
+  const { t } = useTranslation('voice');
+  const { selection, lastChange, edit } = editor;
+  const keywords = selection[side];
+  const title = t(`keywords.sides.${side}`);
+  const moveTitle = t('keywords.moveTo', { side: t(`keywords.sides.${getOtherSide(side)}`) });
+
+  function chooseKeywordToMove() {
+    showActionMenu({
+      title: moveTitle,
+      message: t('keywords.moveMessage'),
+      actions: keywords.map((keyword) => ({
+        label: getKeywordLabel(keyword),
+        icon: MOVE_ICONS[side],
+        onPress: () => edit({ type: 'move', side, keyword }),
+      })),
+    });
+  }
+
+  return (
+    <Stack role="group" aria-label={title} gap="sm">
+      <Inline gap="xs" style={styles.header}>
+        <Text role="heading" variant="subheading" style={styles.title}>
+          {title}
+        </Text>
+        {keywords.length > 0 && (
+          <Button
+            label={t('keywords.move')}
+            aria-label={moveTitle}
+            icon={MOVE_ICONS[side]}
+            variant="plain"
+            size="pill"
+            onPress={chooseKeywordToMove}
+            style={styles.move}
+          />
+        )}
+      </Inline>
+      <Inline wrap>
+        {keywords.map((keyword) => (
+          <Chip
+            key={keyword.id}
+            label={getKeywordLabel(keyword)}
+            tone={SIDE_TONES[side]}
+            onRemove={() => edit({ type: 'remove', side, keyword })}
+          />
+        ))}
+        {!isFull(selection) && (
+          <Chip
+            label={t('keywords.add')}
+            aria-label={t('keywords.addTo', { side: title })}
+            icon="add"
+            tone="dashed"
+            onPress={onAdd}
+          />
+        )}
+      </Inline>
+      {lastChange?.side === side && <UndoBar change={lastChange} onUndo={editor.undo} />}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.target, marginBottom: -spacing.sm },
+  title: { flex: 1 },
+  move: { paddingHorizontal: 0 },
+  undoBar: {
+    justifyContent: 'flex-end',
+    paddingLeft: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+  undoMessage: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,102 @@
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { deleteDraft, getDraft, saveDraft } from '../../../stores/drafts';
+import {
+  Button,
+  ButtonRow,
+  ErrorNotice,
+  RowGroup,
+  Screen,
+  Text,
+  useAnnouncement,
+} from '../../ui';
+import { KeepCurrentButton } from '../ExitButtons';
+import { FlowHeader } from '../FlowHeader';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useKeywordSelection } from '../hooks/useKeywordSelection';
+import { VoicePlayer } from '../VoicePlayer';
+import { CardPreviewRow } from './CardPreviewRow';
+import { KeywordEditor } from './KeywordEditor';
+import { createSelection } from './selection';
+import { TranscriptCard } from './TranscriptCard';
+
+const DRAFT_KEY = 'voice.keywords';
+
+/** Edits that survive a restart, for as long as `recording` is the one under review. */
+function useReviewedSelection(recording, original) {
+  const audioId = recording.audio.id;
+  const draft = getDraft(DRAFT_KEY);
+  const editor = useKeywordSelection(draft?.audioId === audioId ? draft.selection : original);
+  const { selection } = editor;
+  useEffect(() => saveDraft(DRAFT_KEY, { audioId, selection }), [audioId, selection]);
+  return editor;
+}
+
+/** Keyword review. A recording whose analysis failed has no transcript, and starts empty. */
+export function ReviewStep({ recording, confirmation, onRerecord }) {
+  const { t } = useTranslation('voice');
+  const isShortScreen = useIsShortScreen();
+  const original = useMemo(() => createSelection(recording.keywords), [recording.keywords]);
+  const editor = useReviewedSelection(recording, original);
+  const { selection } = editor;
+  const wasHeard = recording.state === 'ready';
+  const title = t(wasHeard ? 'review.title' : 'review.pickTitle');
+  const isBusy = confirmation.isPending || confirmation.isSuccess;
+  useAnnouncement(title);
+
+  function confirmKeywords() {
+    confirmation.mutate({ recording, selection }, { onSuccess: () => deleteDraft(DRAFT_KEY) });
+  }
+
+  const rerecordButton = (
+    <Button label={t('rerecord')} variant="surface" disabled={isBusy} onPress={onRerecord} />
+  );
+  const footer = (
+    <>
+      <ErrorNotice error={confirmation.error} />
+      <ButtonRow>
+        {!isShortScreen && rerecordButton}
+        <Button
+          label={t('review.confirm')}
+          disabled={selection.self.length === 0}
+          requiresConnection
+          isLoading={isBusy}
+          onPress={confirmKeywords}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen
+      scroll
+      header={<FlowHeader step="keywords" />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
+        {title}
+      </Text>
+      {wasHeard && <TranscriptCard recording={recording} selection={selection} />}
+      <KeywordEditor editor={editor} original={original} wasHeard={wasHeard} />
+      <RowGroup style={styles.preview}>
+        <CardPreviewRow audio={recording.audio} selection={selection} />
+      </RowGroup>
+      <VoicePlayer audio={recording.audio} label={t('player.playOwn')} />
+      {isShortScreen && rerecordButton}
+      {wasHeard && (
+        <Text color="textMuted" align="center">
+          {t('review.private')}
+        </Text>
+      )}
+      <KeepCurrentButton />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12 },
+  preview: { marginTop: 8 },
+});

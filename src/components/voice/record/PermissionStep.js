@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAdapters } from '../../../context/adapters';
+import { Badge, Button, Card, Inline, Screen, Text } from '../../ui';
+import { NewcomerSignOutButton } from '../ExitButtons';
+import { FlowHeader } from '../FlowHeader';
+import { StepIntro } from '../StepIntro';
+
+/** Explains a denied microphone. `permission` is the result of `useMicrophonePermission`. */
+export function PermissionStep({ permission, onBack }) {
+  const { t } = useTranslation('voice');
+  const { openSettings } = useAdapters();
+  return (
+    <Screen
+      scroll
+      header={<FlowHeader step="voice" onBack={onBack} />}
+      footer={
+        <Button
+          label={t('common:actions.openSettings')}
+          icon="settings-outline"
+          onPress={openSettings}
+        />
+      }
+    >
+      <StepIntro icon="mic-off" title={t('permission.title')} message={t('permission.message')} />
+      <Card>
+        {t('permission.steps', { returnObjects: true }).map((step, index) => (
+          <Inline key={step} gap="md">
+            <Badge count={index + 1} tone="primary" />
+            <Text style={styles.step}>{step}</Text>
+          </Inline>
+        ))}
+      </Card>
+      {permission.canAskAgain && (
+        <Button
+          label={t('permission.askAgain')}
+          variant="secondary"
+          size="medium"
+          onPress={permission.request}
+        />
+      )}
+      <NewcomerSignOutButton />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconTile, Inline, Text } from '../../ui';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { SIDE_TONES } from '../keywords/selection';
+
+export const PROMPT_INTERVAL_MS = 7000;
+const ICONS = { self: 'person', ideal: 'heart' };
+
+function Prompt({ side, kind, index }) {
+  const { t } = useTranslation('voice');
+  const isShortScreen = useIsShortScreen();
+  const lines = t(`prompts.${side}.${kind}`, { returnObjects: true });
+  return (
+    <Inline gap="md">
+      <IconTile icon={ICONS[side]} tone={SIDE_TONES[side]} size={isShortScreen ? 32 : 48} />
+      <View style={styles.texts}>
+        <Text variant="label">{t(`prompts.${side}.title`)}</Text>
+        <Text color="textMuted">{lines[index % lines.length]}</Text>
+      </View>
+    </Inline>
+  );
+}
+
+/** What to talk about: examples before the recording, and questions during it. */
+export function PromptCard({ isRecording }) {
+  const [turn, setTurn] = useState(0);
+  const kind = isRecording ? 'questions' : 'examples';
+
+  useEffect(() => {
+    const timer = setInterval(() => setTurn((current) => current + 1), PROMPT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  // The two lines take turns, so that only one changes at a time.
+  return (
+    <Card>
+      <Prompt side="self" kind={kind} index={Math.ceil(turn / 2)} />
+      <Prompt side="ideal" kind={kind} index={Math.floor(turn / 2)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+});
