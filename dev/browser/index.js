@@ -6,6 +6,7 @@ import { DateTimeDialog } from './DateTimeDialog';
 import { ImageViewer } from './ImageViewer';
 import { photoExporter } from './photoExporter';
 import { PlaceMap } from './PlaceMap';
+import { localFiles } from './localFiles';
 import { installPreview } from './preview';
 import { createReminders } from './reminders';
 import { SafeAreaProvider } from './SafeAreaProvider';
@@ -22,6 +23,7 @@ export const adapters = {
   DateTimeDialog,
   ImageViewer,
   linking: undefined,
+  localFiles,
   openSettings: preview.openSettings,
   photoExporter,
   PlaceMap: preview.isMapUnavailable ? null : PlaceMap,

@@ -9,6 +9,7 @@ import { ImageViewer } from './ImageViewer';
 import { photoExporter } from './photoExporter';
 import { isMapAvailable, PlaceMap } from './PlaceMap';
 import { reminders } from './reminders';
+import { localFiles } from './localFiles';
 import { tokenStorage } from './tokenStorage';
 import { uploadFile } from './uploadFile';
 
@@ -18,6 +19,7 @@ export const phoneAdapters = {
   DateTimeDialog,
   ImageViewer,
   linking,
+  localFiles,
   openSettings,
   photoExporter,
   PlaceMap: isMapAvailable() ? PlaceMap : null,

@@ -1,12 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import { Icon, Text, Touchable } from '../ui';
-import { getAudioKey, stopPlayback, togglePlayback, usePlayback } from './audio/playback';
+import { usePlayer } from './hooks/usePlayer';
 import { Waveform } from './Waveform';
 
 const APPEARANCES = {
@@ -21,14 +19,9 @@ const APPEARANCES = {
  */
 export function VoicePlayer({ audio, label, variant = 'default', isInverse, style, ...props }) {
   const { t } = useTranslation('voice');
-  const audioKey = getAudioKey(audio);
-  const phase = usePlayback((state) => (state.audioKey === audioKey ? state.phase : 'idle'));
-  const positionSec = usePlayback((state) => (state.audioKey === audioKey ? state.positionSec : 0));
-  useFocusEffect(useCallback(() => () => stopPlayback(audioKey), [audioKey]));
-
+  const { isLoading, isActive, shownSeconds, progress, toggle } = usePlayer(audio);
   const appearance = APPEARANCES[isInverse ? 'inverse' : 'default'];
   const isCompact = variant === 'compact';
-  const isActive = phase === 'playing' || phase === 'loading';
   const playLabel = label ?? t(isCompact ? 'player.playShort' : 'player.play');
   const shownLabel = isActive ? t('player.pause') : playLabel;
 
@@ -36,12 +29,12 @@ export function VoicePlayer({ audio, label, variant = 'default', isInverse, styl
     <Touchable
       aria-label={shownLabel}
       accessibilityHint={t('player.duration', { seconds: Math.floor(audio.durationSec) })}
-      onPress={() => togglePlayback(audio)}
+      onPress={toggle}
       style={[styles.player, isCompact ? styles.compact : styles.pill, style]}
       {...props}
     >
       <View style={[styles.button, { backgroundColor: colors[appearance.button] }]}>
-        {phase === 'loading' ? (
+        {isLoading ? (
           <ActivityIndicator aria-hidden color={colors[appearance.icon]} />
         ) : (
           <Icon
@@ -56,13 +49,13 @@ export function VoicePlayer({ audio, label, variant = 'default', isInverse, styl
       </Text>
       <Waveform
         peaks={audio.peaks}
-        progress={phase === 'idle' ? 1 : positionSec / audio.durationSec}
+        progress={progress}
         color={appearance.bars}
         restColor={isInverse ? 'accent' : 'primaryBorder'}
         style={styles.waveform}
       />
       <Text color={appearance.text} style={styles.time}>
-        {formatDuration(phase === 'idle' ? audio.durationSec : positionSec)}
+        {formatDuration(shownSeconds)}
       </Text>
     </Touchable>
   );

@@ -3,15 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { deleteDraft, getDraft, saveDraft } from '../../../stores/drafts';
-import {
-  Button,
-  ButtonRow,
-  ErrorNotice,
-  RowGroup,
-  Screen,
-  Text,
-  useAnnouncement,
-} from '../../ui';
+import { Button, ButtonRow, ErrorNotice, RowGroup, Screen, Text, useAnnouncement } from '../../ui';
 import { KeepCurrentButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';

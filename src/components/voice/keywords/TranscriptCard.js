@@ -12,7 +12,9 @@ const COLLAPSED_LINE_COUNT = 4;
 const MAX_UNCOLLAPSED_LENGTHS = { hangul: 110, latin: 190 };
 
 function isLong(transcript) {
-  return transcript.length > MAX_UNCOLLAPSED_LENGTHS[/[가-힣]/.test(transcript) ? 'hangul' : 'latin'];
+  return (
+    transcript.length > MAX_UNCOLLAPSED_LENGTHS[/[가-힣]/.test(transcript) ? 'hangul' : 'latin']
+  );
 }
 
 /** The transcript of `recording`, with the words of each keyword in `selection` highlighted. */

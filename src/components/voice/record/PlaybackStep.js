@@ -117,7 +117,9 @@ export function PlaybackStep({ recording, onRerecord, onSubmitted }) {
       </Text>
       <ErrorNotice error={upload.error} title={t('preview.kept')} />
       {isTooShort && <Notice tone="warning" message={t('preview.tooShort', { minSeconds })} />}
-      {recording.endReason !== 'stopped' && <Notice message={t(`preview.${recording.endReason}`)} />}
+      {recording.endReason !== 'stopped' && (
+        <Notice message={t(`preview.${recording.endReason}`)} />
+      )}
       <RecordingCard recording={recording} />
       {!isTooShort && (
         <Text color="textMuted" align="center">
