@@ -37,6 +37,7 @@ export function createFakeAdapters(overrides) {
     apiUrl: 'https://api.doran.test',
     DateTimeDialog: jest.fn(() => null),
     ImageViewer,
+    localFiles: { hasFile: async () => true, deleteFile: jest.fn(async () => {}) },
     openSettings: jest.fn(),
     photoExporter: { savePhoto: jest.fn(), sharePhoto: jest.fn() },
     PlaceMap: jest.fn(() => null),

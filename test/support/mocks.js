@@ -19,6 +19,5 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 // The real icon loads its font and then updates outside act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
-// Importing the real module needs its native part; a test that plays audio mocks it again.
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => require('./expoAudio'));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./modalMock'));

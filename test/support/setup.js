@@ -8,6 +8,7 @@ import { setPreferences } from '../../src/stores/preferences';
 import { clearSession, restoreSession } from '../../src/stores/session';
 import { createFakeAdapters } from './adapters';
 import { resetApiStubs } from './api';
+import { fakeAudio } from './expoAudio';
 
 // Infinite gcTime starts no timer that would keep Jest running.
 const { queries, mutations } = queryClient.getDefaultOptions();
@@ -20,6 +21,7 @@ beforeEach(async () => {
   const adapters = createFakeAdapters();
   configureApi(adapters);
   resetApiStubs();
+  fakeAudio.reset();
   await restoreSession(adapters.tokenStorage);
 });
 
