@@ -1,6 +1,6 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { expect, test } from './fixtures';
+import { expect, test } from '@playwright/test';
 
 const INTRODUCTION_PATH = path.join(__dirname, '../fixtures/introduction-en.wav');
 // Past the header of any WAV file, and within the fixture's leading silence.

@@ -51,7 +51,7 @@ function KeywordForm({ profile, header }) {
   );
 
   return (
-    <Screen scroll header={header} footer={footer}>
+    <Screen scroll header={header} footer={footer} isFooterRaised>
       <Text color="textMuted">{t('edit.message')}</Text>
       <KeywordEditor editor={editor} original={original} />
       <RowGroup>

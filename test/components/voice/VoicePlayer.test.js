@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { VoicePlayer } from '../../../src/components/voice/VoicePlayer';
 import { renderScreen } from '../../support';
@@ -12,7 +13,7 @@ async function playFirstOfTwo() {
       <VoicePlayer audio={buildAudio('first')} label="First" />
       <VoicePlayer audio={{ ...buildAudio('second'), durationSec: 20 }} label="Second" />
     </>,
-    { routes: [{ name: 'Other', component: () => null }] },
+    { routes: [{ name: 'Other', component: View }] },
   );
   await pressButton('First');
   return { ...rendered, player: fakeAudio.players[0] };

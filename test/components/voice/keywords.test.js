@@ -44,6 +44,17 @@ describe('splitTranscript', () => {
     ]);
   });
 
+  test('includes the ending of a Korean word, up to the next keyword', () => {
+    const keywords = [buildSpan(hiking, 0, 2), buildSpan(cooking, 3, 5)];
+
+    const parts = splitTranscript(
+      { transcript: '등산과요리를 해요', keywords },
+      { self: [hiking, cooking], ideal: [] },
+    );
+
+    expect(parts.map(({ text }) => text)).toEqual(['등산과', '요리를', ' 해요']);
+  });
+
   test('follows a moved keyword', () => {
     const recording = { transcript: '등산', keywords: [buildSpan(hiking, 0, 2)] };
 

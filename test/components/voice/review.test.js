@@ -113,7 +113,7 @@ describe('review', () => {
     await renderReview();
 
     await pressButton('Move to “Hoping to meet”');
-    await pressButton('Cooking');
+    await fireEventAsync.press(await screen.findByLabelText('Cooking'));
 
     const idealSection = within(screen.getByLabelText('Hoping to meet'));
     expect(await idealSection.findByText('Cooking')).toBeOnTheScreen();

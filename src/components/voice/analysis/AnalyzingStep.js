@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useVoiceState } from '../../../api/voice';
-import { colors } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { Card, Icon, Inline, Notice, Screen, Text } from '../../ui';
 import { FlowHeader } from '../FlowHeader';
 import { StepIntro } from '../StepIntro';
@@ -81,7 +81,7 @@ export function AnalyzingStep({ stage }) {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  stages: { gap: 16, paddingVertical: 24 },
+  stages: { gap: spacing.lg, paddingVertical: spacing.xl },
   mark: { alignItems: 'center', justifyContent: 'center', width: 32, height: 32 },
   label: { flex: 1 },
 });

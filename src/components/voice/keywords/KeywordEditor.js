@@ -2,36 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useVocabulary } from '../../../api/voice';
-import { getKeywordLabel } from '../../../utils/labels';
-import { Chip, Inline, Notice, Stack, Text } from '../../ui';
+import { Notice, Stack, Text } from '../../ui';
 import { KeywordPicker } from './KeywordPicker';
 import { KeywordSection } from './KeywordSection';
 import { hasKeyword, isFull, MAX_KEYWORD_COUNT } from './selection';
-
-function IdealSuggestions({ editor, message }) {
-  const { t } = useTranslation('voice');
-  const suggestions = (useVocabulary().data?.idealSuggestions ?? []).filter(
-    (keyword) => !hasKeyword(editor.selection.ideal, keyword),
-  );
-  if (suggestions.length === 0 || isFull(editor.selection)) return null;
-  return (
-    <Stack gap="sm">
-      <Text color="textMuted">{message}</Text>
-      <Inline wrap>
-        {suggestions.map((keyword) => (
-          <Chip
-            key={keyword.id}
-            label={getKeywordLabel(keyword)}
-            aria-label={t('keywords.addKeyword', { label: getKeywordLabel(keyword) })}
-            icon="add"
-            tone="surface"
-            onPress={() => editor.edit({ type: 'add', side: 'ideal', keyword })}
-          />
-        ))}
-      </Inline>
-    </Stack>
-  );
-}
 
 /**
  * Both sides of `editor`, a result of `useKeywordSelection`. `original` is the selection before any
@@ -41,24 +15,37 @@ export function KeywordEditor({ editor, original, wasHeard = false }) {
   const { t } = useTranslation('voice');
   const [pickerSide, setPickerSide] = useState(null);
   const { selection } = editor;
-  const hadNoIdeal = original.ideal.length === 0;
-  const isIdealUnheard = wasHeard && hadNoIdeal && selection.ideal.length === 0;
+  const idealSuggestions = useVocabulary().data?.idealSuggestions ?? [];
+  const isSuggesting = original.ideal.length === 0 && !isFull(selection);
+  const suggestions = idealSuggestions.filter((keyword) => !hasKeyword(selection.ideal, keyword));
+
+  const selfNote =
+    original.self.length === 0 ? (
+      <Text color="textMuted">{t('keywords.selfSuggestion')}</Text>
+    ) : (
+      selection.self.length === 0 && <Notice tone="warning" message={t('keywords.selfRequired')} />
+    );
+  const idealNote = isSuggesting && (
+    <Text color="textMuted">
+      {t(wasHeard ? 'keywords.idealNotHeard' : 'keywords.idealSuggestions')}
+    </Text>
+  );
 
   return (
     <Stack gap="sm">
-      <KeywordSection side="self" editor={editor} onAdd={() => setPickerSide('self')}>
-        {selection.self.length === 0 && (
-          <Notice tone="warning" message={t('keywords.selfRequired')} />
-        )}
-      </KeywordSection>
-      <KeywordSection side="ideal" editor={editor} onAdd={() => setPickerSide('ideal')}>
-        {(hadNoIdeal || selection.ideal.length === 0) && (
-          <IdealSuggestions
-            editor={editor}
-            message={t(isIdealUnheard ? 'keywords.idealNotHeard' : 'keywords.idealSuggestions')}
-          />
-        )}
-      </KeywordSection>
+      <KeywordSection
+        side="self"
+        editor={editor}
+        note={selfNote}
+        onAdd={() => setPickerSide('self')}
+      />
+      <KeywordSection
+        side="ideal"
+        editor={editor}
+        note={idealNote}
+        suggestions={isSuggesting ? suggestions : []}
+        onAdd={() => setPickerSide('ideal')}
+      />
       {isFull(selection) && (
         <Text color="textMuted">{t('keywords.full', { max: MAX_KEYWORD_COUNT })}</Text>
       )}

@@ -37,7 +37,7 @@ function KeywordGroup({ group, selectedKeywords, onToggle }) {
               key={keyword.id}
               role="checkbox"
               label={getKeywordLabel(keyword)}
-              icon={isSelected ? 'checkmark' : undefined}
+              icon={isSelected ? 'checkmark' : 'add'}
               isSelected={isSelected}
               onPress={() => onToggle(keyword)}
             />

@@ -26,8 +26,11 @@ function UndoBar({ change, onUndo }) {
   );
 }
 
-/** The chips of one `side`, with remove, add, move, and undo of a change made on that side. */
-export function KeywordSection({ side, editor, onAdd, children }) {
+/**
+ * The chips of one `side`, with remove, add, move, and undo of a change made on that side. The
+ * `note` element stands above them, and `suggestions` are keywords that one press adds.
+ */
+export function KeywordSection({ side, editor, note, suggestions = [], onAdd }) {
   const { t } = useTranslation('voice');
   const { selection, lastChange, edit } = editor;
   const keywords = selection[side];
@@ -64,6 +67,7 @@ export function KeywordSection({ side, editor, onAdd, children }) {
           />
         )}
       </Inline>
+      {note}
       <Inline wrap>
         {keywords.map((keyword) => (
           <Chip
@@ -71,6 +75,16 @@ export function KeywordSection({ side, editor, onAdd, children }) {
             label={getKeywordLabel(keyword)}
             tone={SIDE_TONES[side]}
             onRemove={() => edit({ type: 'remove', side, keyword })}
+          />
+        ))}
+        {suggestions.map((keyword) => (
+          <Chip
+            key={keyword.id}
+            label={getKeywordLabel(keyword)}
+            aria-label={t('keywords.addKeyword', { label: getKeywordLabel(keyword) })}
+            icon="add"
+            tone="surface"
+            onPress={() => edit({ type: 'add', side, keyword })}
           />
         ))}
         {!isFull(selection) && (
@@ -84,7 +98,6 @@ export function KeywordSection({ side, editor, onAdd, children }) {
         )}
       </Inline>
       {lastChange?.side === side && <UndoBar change={lastChange} onUndo={editor.undo} />}
-      {children}
     </Stack>
   );
 }

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { deleteDraft, getDraft, saveDraft } from '../../../stores/drafts';
+import { spacing } from '../../../theme';
 import { Button, ButtonRow, ErrorNotice, RowGroup, Screen, Text, useAnnouncement } from '../../ui';
 import { KeepCurrentButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useKeywordSelection } from '../hooks/useKeywordSelection';
+import { StepTitle } from '../StepTitle';
 import { VoicePlayer } from '../VoicePlayer';
 import { CardPreviewRow } from './CardPreviewRow';
 import { KeywordEditor } from './KeywordEditor';
@@ -43,7 +45,7 @@ export function ReviewStep({ recording, confirmation, onRerecord }) {
   }
 
   const rerecordButton = (
-    <Button label={t('rerecord')} variant="surface" disabled={isBusy} onPress={onRerecord} />
+    <Button label={t('rerecord')} variant="secondary" disabled={isBusy} onPress={onRerecord} />
   );
   const footer = (
     <>
@@ -66,11 +68,10 @@ export function ReviewStep({ recording, confirmation, onRerecord }) {
       scroll
       header={<FlowHeader step="keywords" />}
       footer={footer}
+      isFooterRaised
       contentStyle={styles.content}
     >
-      <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
-        {title}
-      </Text>
+      <StepTitle title={title} />
       {wasHeard && <TranscriptCard recording={recording} selection={selection} />}
       <KeywordEditor editor={editor} original={original} wasHeard={wasHeard} />
       <RowGroup style={styles.preview}>
@@ -89,6 +90,6 @@ export function ReviewStep({ recording, confirmation, onRerecord }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12 },
-  preview: { marginTop: 8 },
+  content: { gap: spacing.md },
+  preview: { marginTop: spacing.sm },
 });

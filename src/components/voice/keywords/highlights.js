@@ -1,5 +1,8 @@
 import { getOtherSide, hasKeyword } from './selection';
 
+// A Korean span ends at a stem, which looks broken without its ending: 잘 웃|는.
+const WORD_ENDING_PATTERN = /^[가-힣]{0,4}/;
+
 function findCurrentSide({ keyword, side }, selection) {
   return [side, getOtherSide(side)].find((candidate) => hasKeyword(selection[candidate], keyword));
 }
@@ -20,12 +23,14 @@ export function splitTranscript({ transcript, keywords }, selection) {
     position = end;
   }
 
-  for (const span of [...keywords].sort((first, second) => first.start - second.start)) {
+  const spans = [...keywords].sort((first, second) => first.start - second.start);
+  spans.forEach((span, index) => {
     const side = findCurrentSide(span, selection);
-    if (!side) continue;
+    if (!side) return;
+    const gap = codePoints.slice(span.end, spans[index + 1]?.start).join('');
     appendPart(span.start);
-    appendPart(span.end, side);
-  }
+    appendPart(span.end + gap.match(WORD_ENDING_PATTERN)[0].length, side);
+  });
   appendPart(codePoints.length);
   return parts;
 }

@@ -21,6 +21,7 @@ import { FlowHeader } from '../FlowHeader';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { usePlayer } from '../hooks/usePlayer';
 import { useRecordingUpload } from '../hooks/useRecordingUpload';
+import { StepTitle } from '../StepTitle';
 import { Waveform } from '../Waveform';
 
 const { minSeconds } = limits.voice;
@@ -74,7 +75,6 @@ function UploadProgress({ upload }) {
 /** Plays the local `recording` back and submits it. */
 export function PlaybackStep({ recording, onRerecord, onSubmitted }) {
   const { t } = useTranslation('voice');
-  const isShortScreen = useIsShortScreen();
   const upload = useRecordingUpload({ uri: recording.uri, onSubmitted });
   const isTooShort = recording.durationSec < minSeconds;
 
@@ -112,9 +112,7 @@ export function PlaybackStep({ recording, onRerecord, onSubmitted }) {
       header={<FlowHeader step="voice" />}
       footer={upload.isPending ? <UploadProgress upload={upload} /> : actions}
     >
-      <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
-        {t(isTooShort ? 'preview.shortTitle' : 'preview.title')}
-      </Text>
+      <StepTitle title={t(isTooShort ? 'preview.shortTitle' : 'preview.title')} />
       <ErrorNotice error={upload.error} title={t('preview.kept')} />
       {isTooShort && <Notice tone="warning" message={t('preview.tooShort', { minSeconds })} />}
       {recording.endReason !== 'stopped' && (

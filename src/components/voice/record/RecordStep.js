@@ -2,13 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { hasConsent, useGiveConsents, useMe } from '../../../api/me';
+import { hasConsent, useMe } from '../../../api/me';
+import { spacing } from '../../../theme';
 import { limits } from '../../../utils/limits';
-import { confirm, ErrorNotice, Icon, Inline, Screen, Text, useUnsavedChangesGuard } from '../../ui';
+import { ErrorNotice, Icon, Inline, Screen, Text, useUnsavedChangesGuard } from '../../ui';
 import { FlowHeader } from '../FlowHeader';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useMicrophonePermission } from '../hooks/useMicrophonePermission';
 import { useVoiceRecorder } from '../hooks/useVoiceRecorder';
+import { StepTitle } from '../StepTitle';
+import { ConsentStep } from './ConsentStep';
 import { PermissionStep } from './PermissionStep';
 import { PlaybackStep } from './PlaybackStep';
 import { PromptCard } from './PromptCard';
@@ -20,7 +23,7 @@ export function RecordStep({ local, onSubmitted, onBack }) {
   const me = useMe();
   const isShortScreen = useIsShortScreen();
   const permission = useMicrophonePermission();
-  const consents = useGiveConsents({ meta: { hasOwnErrorUi: true } });
+  const [isAskingConsent, setIsAskingConsent] = useState(false);
   const [recorderError, setRecorderError] = useState(null);
   const recorder = useVoiceRecorder({
     maxSeconds: limits.voice.maxSeconds,
@@ -35,15 +38,10 @@ export function RecordStep({ local, onSubmitted, onBack }) {
     cancelLabel: t('record.leaveDialog.stay'),
   });
 
-  async function startRecording() {
+  function startRecording() {
+    setIsAskingConsent(false);
     setRecorderError(null);
-    if (hasConsent(me, 'voice')) return recorder.start();
-    const isAgreed = await confirm({
-      title: t('consent.title'),
-      message: t('consent.message'),
-      confirmLabel: t('consent.agree'),
-    });
-    if (isAgreed) consents.mutate(['voice'], { onSuccess: recorder.start });
+    recorder.start();
   }
 
   function handleSubmitted() {
@@ -61,22 +59,24 @@ export function RecordStep({ local, onSubmitted, onBack }) {
     );
   }
   if (permission.isDenied) return <PermissionStep permission={permission} onBack={onBack} />;
+  if (isAskingConsent) {
+    return <ConsentStep onAgreed={startRecording} onBack={() => setIsAskingConsent(false)} />;
+  }
 
   return (
     <Screen
       scroll
       header={<FlowHeader step="voice" onBack={isRecording ? undefined : onBack} />}
       footer={
-        <RecorderPanel recorder={recorder} isBusy={consents.isPending} onStart={startRecording} />
+        <RecorderPanel
+          recorder={recorder}
+          onStart={hasConsent(me, 'voice') ? startRecording : () => setIsAskingConsent(true)}
+        />
       }
       contentStyle={styles.content}
     >
-      <ErrorNotice error={recorderError ?? consents.error} />
-      {!(isShortScreen && isRecording) && (
-        <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
-          {t('record.title')}
-        </Text>
-      )}
+      <ErrorNotice error={recorderError} />
+      {!(isShortScreen && isRecording) && <StepTitle title={t('record.title')} />}
       <PromptCard isRecording={isRecording} />
       {!isRecording && (
         <Inline style={styles.note}>
@@ -91,7 +91,7 @@ export function RecordStep({ local, onSubmitted, onBack }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12 },
+  content: { gap: spacing.md },
   note: { alignItems: 'flex-start' },
   noteIcon: { marginTop: 2 },
   noteText: { flex: 1 },

@@ -22,12 +22,12 @@ const HINT_APPEARANCES = {
 };
 
 // Nothing here is announced: the screen reader's voice would end up in the recording.
-function Hint({ meter, align }) {
+function Hint({ meter }) {
   const { t } = useTranslation('voice');
   const { name, seconds } = useStore(meter, useShallow(getRecordingHint));
   const { color, icon } = HINT_APPEARANCES[name];
   return (
-    <Text variant="label" color={color} align={align} isScalable={false}>
+    <Text variant="label" color={color} align="center">
       {icon && <Icon name={icon} size={20} color={color} />}
       {icon && ' '}
       {t(`record.hints.${name}`, { seconds })}
@@ -36,13 +36,13 @@ function Hint({ meter, align }) {
 }
 
 /** The timer, live waveform, hint and microphone button. Only these parts follow the ticks. */
-export function RecorderPanel({ recorder, isBusy, onStart }) {
+export function RecorderPanel({ recorder, onStart }) {
   const isShortScreen = useIsShortScreen();
   const { phase, meter } = recorder;
   const isRecording = phase === 'recording' || phase === 'stopping';
 
   const time = (
-    <Inline style={[styles.time, !isShortScreen && styles.centered]}>
+    <Inline wrap style={styles.time}>
       <RecordingTimer
         meter={meter}
         variant={isShortScreen ? 'title' : 'display'}
@@ -58,7 +58,7 @@ export function RecorderPanel({ recorder, isBusy, onStart }) {
       meter={meter}
       size={isShortScreen ? 120 : 148}
       isRecording={isRecording}
-      isBusy={isBusy || phase === 'starting' || phase === 'stopping'}
+      isBusy={phase === 'starting' || phase === 'stopping'}
       onPress={isRecording ? recorder.stop : onStart}
     />
   );
@@ -66,7 +66,7 @@ export function RecorderPanel({ recorder, isBusy, onStart }) {
   if (isShortScreen) {
     return (
       <View>
-        <Hint meter={meter} align="center" />
+        <Hint meter={meter} />
         <Inline gap="xs">
           <View style={styles.fill}>
             {time}
@@ -80,16 +80,15 @@ export function RecorderPanel({ recorder, isBusy, onStart }) {
   return (
     <View style={styles.panel}>
       {time}
-      <LiveWaveform meter={meter} height={48} barWidth={5} />
-      <Hint meter={meter} align="center" />
+      <LiveWaveform meter={meter} height={56} barWidth={5} />
+      <Hint meter={meter} />
       {button}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.xs, marginTop: -spacing.md },
+  panel: { gap: spacing.sm, marginTop: -spacing.md },
   fill: { flex: 1 },
-  time: { alignItems: 'baseline' },
-  centered: { justifyContent: 'center' },
+  time: { alignItems: 'baseline', justifyContent: 'center', rowGap: 0 },
 });
