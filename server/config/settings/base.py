@@ -148,6 +148,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "doran.boards.tasks.delete_closed_club_content",
         "schedule": timedelta(hours=6),
     },
+    "retry-kakao-unlinks": {
+        "task": "doran.safety.tasks.retry_kakao_unlinks",
+        "schedule": timedelta(minutes=15),
+    },
+    "purge-expired-data": {
+        "task": "doran.safety.tasks.purge_expired_data",
+        "schedule": timedelta(hours=1),
+    },
     "delete-unattached-media": {
         "task": "doran.uploads.tasks.delete_unattached_media",
         "schedule": timedelta(hours=1),

@@ -3,7 +3,6 @@ from django.urls import path
 from doran.profiles import views
 
 urlpatterns = [
-    path("me", views.MeView.as_view()),
     path("me/consents", views.ConsentsView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
 ]

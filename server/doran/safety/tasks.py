@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from doran.accounts.models import User
+from doran.safety import kakao, mail
+from doran.safety.models import AccountDeletion, Report
+from doran.safety.services import deletion, reports
+
+
+@shared_task
+def delete_under_age_account(user_id: str) -> None:
+    """Deletes an account whose birth year from Kakao turned out to fail the age check."""
+    for user in User.objects.filter(id=user_id):
+        deletion.delete_account(user=user)
+
+
+@shared_task
+def unlink_kakao_account(user_id: str) -> None:
+    kakao.complete_unlink(user_id=user_id)
+
+
+@shared_task
+def retry_kakao_unlinks() -> None:
+    """Reads the pending unlinks from the database, so they survive a lost queue."""
+    pending_deletions = AccountDeletion.objects.exclude(linked_kakao_id="")
+    for user_id in pending_deletions.values_list("user_id", flat=True):
+        unlink_kakao_account.delay(str(user_id))
+
+
+@shared_task
+def purge_expired_data() -> None:
+    """Queues one task an account, so that a failure holds up no other purge."""
+    for user_id in deletion.list_purgeable_user_ids():
+        purge_account.delay(str(user_id))
+    deletion.delete_abandoned_chats()
+    reports.delete_expired_reports()
+
+
+@shared_task
+def purge_account(user_id: str) -> None:
+    deletion.purge_account(user_id=UUID(user_id))
+
+
+@shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=8)
+def mail_moderators(report_id: str) -> None:
+    mail.send_auto_hide_mail(Report.objects.get(id=report_id))
