@@ -147,6 +147,75 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Failure'
+  /blocks:
+    get:
+      operationId: listBlocks
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: blockMember
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - blocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
+  /blocks/{userId}:
+    delete:
+      operationId: unblockMember
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /boards/unread:
     get:
       operationId: listUnreadBoards
@@ -1193,6 +1262,19 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteMe
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /me/clubs:
     get:
       operationId: listJoinedClubs
@@ -2072,6 +2154,30 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Failure'
+  /reports:
+    post:
+      operationId: createReport
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          $ref: '#/components/responses/Failure'
   /service-info:
     get:
       operationId: getServiceInfo
@@ -2237,6 +2343,38 @@ components:
       - id
       - peaks
       - url
+    Block:
+      type: object
+      properties:
+        member:
+          $ref: '#/components/schemas/Member'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - member
+    BlockCreateRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
+    BlockPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Board:
       type: object
       properties:
@@ -4054,6 +4192,61 @@ components:
           maxLength: 1000
       required:
       - refreshToken
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - open
+          - actioned
+          - dismissed
+          type: string
+          x-spec-enum-id: ea4e43900113df92
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - state
+    ReportCreateRequest:
+      type: object
+      properties:
+        context:
+          enum:
+          - profile
+          - chat
+          - post
+          - comment
+          - photo
+          - club
+          type: string
+          x-spec-enum-id: 622cf5ab47ad9d6c
+        targetRef:
+          type: string
+          format: uuid
+          description: 'By `context`: the id of a user, message, post, comment, album
+            photo or club.'
+        reason:
+          enum:
+          - money_request
+          - harassment
+          - sexual_content
+          - fake_profile
+          - spam
+          - other
+          type: string
+          x-spec-enum-id: 3526b71d63ab0651
+        note:
+          type: string
+          description: At most 500 graphemes.
+      required:
+      - context
+      - reason
+      - targetRef
     ServerEvents:
       type: object
       properties:
