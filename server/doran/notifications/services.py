@@ -6,6 +6,7 @@ from django.db.models import Q
 
 from doran.accounts.models import Session, User, UserStatus
 from doran.accounts.selectors import exclude_blocked
+from doran.core.errors import NotFoundError
 from doran.notifications.events import publish_user_events
 from doran.notifications.models import DevicePlatform, DeviceToken, Notice, NoticeKind
 from doran.notifications.serializers import NoticeSerializer
@@ -51,6 +52,11 @@ def send_notice(
 
 def mark_notices_read(*, user: User, until: datetime) -> None:
     Notice.objects.filter(recipient=user, created_at__lte=until, is_read=False).update(is_read=True)
+
+
+def mark_notice_read(*, user: User, notice_id: UUID) -> None:
+    if not Notice.objects.filter(recipient=user, id=notice_id).update(is_read=True):
+        raise NotFoundError("Notice")
 
 
 def register_device(*, session: Session, token: str, platform: DevicePlatform) -> None:

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -32,6 +34,13 @@ class NoticesReadView(ApiView):
     def post(self, request: Request) -> Response:
         body = parse_body(request, serializers.NoticesReadSerializer)
         services.mark_notices_read(user=self.viewer, **body)
+        return Response(status=204)
+
+
+class NoticeReadView(ApiView):
+    @extend_schema(operation_id="mark_notice_read", request=None, responses={204: None})
+    def put(self, request: Request, notice_id: UUID) -> Response:
+        services.mark_notice_read(user=self.viewer, notice_id=notice_id)
         return Response(status=204)
 
 

@@ -46,6 +46,16 @@ def test_marking_read_spares_a_notice_that_arrived_later(client, member):
     assert list_notices(client, "isRead") == [False, True]
 
 
+def test_only_the_recipient_marks_one_notice_read(client, member):
+    create_notice(member)
+    path = f"/notices/{create_notice(member).id}/read"
+    assert create_client(UserFactory()).put(path).status_code == 404
+
+    client.put(path)
+
+    assert list_notices(client, "isRead") == [True, False]
+
+
 def test_notices_expire(client, member):
     create_notice(member, created_at=timezone.now() - NOTICE_RETENTION - timedelta(minutes=1))
     recent_notice = create_notice(member)
