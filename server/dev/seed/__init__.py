@@ -7,4 +7,5 @@ SEED_MODULE_NAMES: list[str] = [
     "meetups",
     "albums",
     "boards",
+    "chats",
 ]

@@ -1,0 +1,59 @@
+"""Conversations in the seeded matches and clubs."""
+
+import uuid
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import yaml
+from django.utils import timezone
+
+from dev.seed.members import ASSET_DIRECTORY, get_member
+from doran.accounts.models import User
+from doran.chat.models import Channel, Message, MessageKind
+from doran.chat.services import send_message
+from doran.uploads.services import create_audio, create_photo
+
+LINE_INTERVAL = timedelta(minutes=2)
+
+
+def seed() -> None:
+    for row in yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8")):
+        channel = find_channel(row)
+        lines = [(get_member(nickname), content) for nickname, content in row["lines"]]
+        send_lines(channel, lines, hours_ago=row["hours_ago"])
+        channel.members.update(read_sequence=len(lines) - row.get("unread", 0))
+
+
+def find_channel(row: dict[str, Any]) -> Channel:
+    if "club" in row:
+        return Channel.objects.get(title=row["club"])
+    nickname, partner_nickname = row["pair"]
+    return Channel.objects.get(
+        members__user__nickname=nickname, members__partner__nickname=partner_nickname
+    )
+
+
+def send_lines(channel: Channel, lines: list[tuple[User, Any]], *, hours_ago: float) -> None:
+    """Sends each `(sender, content)`, dated so that the last one is `hours_ago` old."""
+    last_time = timezone.now() - timedelta(hours=hours_ago)
+    for index, (sender, content) in enumerate(lines, start=1):
+        message = send_message(
+            sender=sender,
+            message_id=uuid.uuid4(),
+            channel_id=channel.id,
+            **build_message_fields(sender, content),
+        )
+        sent_at = last_time - (len(lines) - index) * LINE_INTERVAL
+        Message.objects.filter(id=message.id).update(created_at=sent_at)
+    Channel.objects.filter(id=channel.id).update(last_activity_at=last_time)
+
+
+def build_message_fields(sender: User, content: str | dict[str, str]) -> dict[str, Any]:
+    if isinstance(content, str):
+        return {"kind": MessageKind.TEXT, "body": content}
+    if "photo" in content:
+        with (ASSET_DIRECTORY / "illustrations" / f"{content['photo']}.jpg").open("rb") as file:
+            return {"kind": MessageKind.PHOTO, "media_id": create_photo(owner=sender, file=file).id}
+    with (ASSET_DIRECTORY / "voices" / f"{content['voice']}.ogg").open("rb") as file:
+        return {"kind": MessageKind.VOICE, "media_id": create_audio(owner=sender, file=file).id}
