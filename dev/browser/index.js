@@ -1,6 +1,8 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { TextInput } from 'react-native';
 
+import { createSocket } from '../../src/adapters/createSocket';
+import { pushGateway } from '../../src/adapters/pushGateway';
 import { getDevApiUrl } from '../apiUrl';
 import { DateTimeDialog } from './DateTimeDialog';
 import { ImageViewer } from './ImageViewer';
@@ -20,6 +22,7 @@ const preview = installPreview();
 
 export const adapters = {
   apiUrl: preview.apiUrl ?? getDevApiUrl(window.location.hostname),
+  createSocket,
   DateTimeDialog,
   ImageViewer,
   linking: undefined,
@@ -27,6 +30,7 @@ export const adapters = {
   openSettings: preview.openSettings,
   photoExporter,
   PlaceMap: preview.isMapUnavailable ? null : PlaceMap,
+  pushGateway,
   reminders: createReminders(preview),
   SafeAreaProvider,
   SheetTextInput: TextInput,

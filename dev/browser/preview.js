@@ -6,6 +6,7 @@ import { showToast } from '../../src/components/ui';
 const PHONE_STYLES = `
   body { word-break: keep-all; }
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
   #root { max-width: 480px; margin: 0 auto; }
 `;
 

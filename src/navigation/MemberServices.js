@@ -1,5 +1,7 @@
 import { MatchAnnouncer } from '../components/likes/MatchAnnouncer';
 import { MeetupServices } from '../components/meetups/MeetupServices';
+import { RealtimeConnection } from '../components/chat/RealtimeConnection';
+import { NoticeBanners } from '../components/notices/NoticeBanners';
 
 /** The feature parts that stay mounted while an active member uses the app. */
 export function MemberServices() {
@@ -7,6 +9,8 @@ export function MemberServices() {
     <>
       <MatchAnnouncer />
       <MeetupServices />
+      <RealtimeConnection />
+      <NoticeBanners />
     </>
   );
 }

@@ -1,6 +1,9 @@
 import { TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { createEchoServer } from '../../dev/realtime/echoServer';
+import { createFakePushGateway } from '../../dev/realtime/fakePushGateway';
+
 export function createMemoryTokenStorage(initialTokens = null) {
   let storedTokens = initialTokens;
   return {
@@ -35,12 +38,14 @@ export function createFakeReminders({ isGranted = true } = {}) {
 export function createFakeAdapters(overrides) {
   return {
     apiUrl: 'https://api.doran.test',
+    createSocket: createEchoServer().createSocket,
     DateTimeDialog: jest.fn(() => null),
     ImageViewer,
     localFiles: { hasFile: async () => true, deleteFile: jest.fn(async () => {}) },
     openSettings: jest.fn(),
     photoExporter: { savePhoto: jest.fn(), sharePhoto: jest.fn() },
     PlaceMap: jest.fn(() => null),
+    pushGateway: createFakePushGateway(),
     reminders: createFakeReminders(),
     SafeAreaProvider,
     SheetTextInput: TextInput,

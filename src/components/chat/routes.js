@@ -1,2 +1,4 @@
+import { ChatRoomScreen } from './ChatRoomScreen';
+
 /** Stack screens as `{name, component, options}`. */
-export const chatRoutes = [];
+export const chatRoutes = [{ name: 'ChatRoom', component: ChatRoomScreen }];

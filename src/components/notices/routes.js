@@ -1,2 +1,4 @@
+import { NoticesScreen } from './NoticesScreen';
+
 /** Stack screens as `{name, component, options}`. */
-export const noticeRoutes = [];
+export const noticeRoutes = [{ name: 'Notices', component: NoticesScreen }];

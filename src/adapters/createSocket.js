@@ -1,0 +1,3 @@
+export function createSocket(url) {
+  return new WebSocket(url);
+}

@@ -1,0 +1,111 @@
+import {
+  applyMessageToChat,
+  applyReadMark,
+  CHAT_LIST_KEY,
+  CHATS_KEY,
+  findListedChat,
+} from '../api/chats';
+import {
+  fetchTimeline,
+  getTimelineKey,
+  OLDER_MESSAGES_KEY,
+  TIMELINES_KEY,
+  updateTimeline,
+} from '../api/messages';
+import { queryClient } from '../api/queryClient';
+import { subscribeToEvent } from './events';
+import { hasGap, insertMessage, trimTimeline } from './timeline';
+
+const catchingUpChannelIds = new Set();
+
+/** Calls `applyEvent` now, and again after a fetch in flight, whose older response would undo it. */
+function applyAroundFetch(queryKey, applyEvent) {
+  applyEvent();
+  if (!queryClient.isFetching({ queryKey })) return;
+  queryClient
+    .refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false })
+    .then(applyEvent);
+}
+
+/** Unlike a plain invalidation, also restarts a first fetch, which may predate the change. */
+async function restartQueries(queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+function findOpenTimelines(queryKey) {
+  return queryClient.getQueryCache().findAll({ queryKey, type: 'active' });
+}
+
+/** Fetches what follows the cursor of a cached timeline, until no gap is left. */
+async function catchUp(channelId) {
+  const queryKey = getTimelineKey(channelId);
+  const { cursor } = queryClient.getQueryData(queryKey);
+  catchingUpChannelIds.add(channelId);
+  try {
+    const timeline = await fetchTimeline(channelId, { after: cursor });
+    updateTimeline(channelId, () => timeline);
+    if (hasGap(timeline) && timeline.cursor > cursor) await catchUp(channelId);
+  } catch {
+    // The query retries, and then shows the failure.
+    queryClient.invalidateQueries({ queryKey });
+  } finally {
+    catchingUpChannelIds.delete(channelId);
+  }
+}
+
+function addMessageToTimeline(message) {
+  const { channelId } = message;
+  const queryKey = getTimelineKey(channelId);
+  updateTimeline(channelId, (timeline) => insertMessage(timeline, message));
+  if (findOpenTimelines(queryKey).length === 0) {
+    updateTimeline(channelId, trimTimeline);
+    return;
+  }
+  const timeline = queryClient.getQueryData(queryKey);
+  if (timeline && hasGap(timeline) && !catchingUpChannelIds.has(channelId)) catchUp(channelId);
+}
+
+function catchUpOnEverything() {
+  restartQueries(CHATS_KEY);
+  for (const { queryKey, state } of findOpenTimelines(TIMELINES_KEY)) {
+    if (state.data) catchUp(queryKey.at(-1));
+    else restartQueries(queryKey);
+  }
+}
+
+function reloadHistory({ channelId }) {
+  restartQueries(CHATS_KEY);
+  queryClient.removeQueries({ queryKey: getTimelineKey(channelId), type: 'inactive' });
+  restartQueries(getTimelineKey(channelId));
+  restartQueries([...OLDER_MESSAGES_KEY, channelId]);
+}
+
+/** Keeps the cached chats of `userId` in step with the socket; returns the function that stops it. */
+export function startChatSync(userId) {
+  function receiveMessage(message) {
+    const { channelId, senderId } = message;
+    applyAroundFetch(getTimelineKey(channelId), () => addMessageToTimeline(message));
+    applyAroundFetch(CHATS_KEY, () =>
+      applyMessageToChat(queryClient, message, { isOwn: senderId === userId }),
+    );
+    if (!findListedChat(queryClient, channelId))
+      queryClient.invalidateQueries({ queryKey: CHAT_LIST_KEY }, { cancelRefetch: false });
+  }
+
+  function receiveReadMark(mark) {
+    applyAroundFetch(CHATS_KEY, () =>
+      applyReadMark(queryClient, mark, { isOwn: mark.userId === userId }),
+    );
+  }
+
+  const unsubscribers = Object.entries({
+    ready: catchUpOnEverything,
+    'message.new': receiveMessage,
+    'message.ack': receiveMessage,
+    'chat.read': receiveReadMark,
+    'chat.changed': () => restartQueries(CHATS_KEY),
+    'history.changed': reloadHistory,
+  }).map(([type, handler]) => subscribeToEvent(type, handler));
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
