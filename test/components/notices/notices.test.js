@@ -9,9 +9,10 @@ import { emitEvent } from '../../../src/realtime/events';
 import { buildMember, renderScreen, stubApi } from '../../support';
 
 const ACTOR = buildMember();
+const EmptyScreen = () => null;
 const ROUTES = ['ChatRoom', 'MeetupDetail', 'PostDetail'].map((name) => ({
   name,
-  component: () => null,
+  component: EmptyScreen,
 }));
 
 function buildNotice(overrides) {
