@@ -1755,6 +1755,27 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Failure'
+  /notices/{noticeId}/read:
+    put:
+      operationId: markNoticeRead
+      description: A view for signed-in members; active ones only, unless `permission_classes`
+        differs.
+      parameters:
+      - in: path
+        name: noticeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notices
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /notices/read:
     post:
       operationId: markNoticesRead
