@@ -2,7 +2,7 @@ import { AuthRequest } from 'expo-auth-session';
 
 import { signInWithKakao, signOut } from '../../src/api/auth';
 import { saveTokens, useSession } from '../../src/stores/session';
-import { ApiRefusal, buildTokens, stubApi } from '../support';
+import { buildTokens, refuseWith, stubApi } from '../support';
 
 jest.mock('expo-auth-session', () => ({
   AuthRequest: jest.fn(),
@@ -16,9 +16,7 @@ function answerPrompt(result) {
   }));
 }
 
-function refuseAsSuspended() {
-  throw new ApiRefusal(403, 'account_suspended');
-}
+const refuseAsSuspended = refuseWith(403, 'account_suspended');
 
 beforeEach(() => {
   stubApi({ 'GET /health': {} });

@@ -1,14 +1,8 @@
 import { api, resolveUrl } from '../../src/api/client';
 import { clearSession, saveTokens, useSession } from '../../src/stores/session';
-import { ApiRefusal, buildTokens, stubApi } from '../support';
+import { ApiRefusal, buildTokens, refuseWith, stubApi } from '../support';
 
 const NEW_TOKENS = buildTokens({ serial: 2 });
-
-function refuseWith(status, code, details) {
-  return () => {
-    throw new ApiRefusal(status, code, details);
-  };
-}
 
 function failWith(code) {
   return () => {

@@ -40,3 +40,10 @@ export function stubApi(newHandlers) {
   Object.assign(handlers, newHandlers);
   return requests;
 }
+
+/** Returns a `stubApi` handler that always refuses. */
+export function refuseWith(status, code, details) {
+  return () => {
+    throw new ApiRefusal(status, code, details);
+  };
+}

@@ -3,15 +3,9 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { usePagedQuery } from '../../../src/api/paging';
 import { QueryList, Text } from '../../../src/components/ui';
-import { ApiRefusal, renderScreen, stubApi } from '../../support';
+import { refuseWith, renderScreen, stubApi } from '../../support';
 
 const buildPage = (id, nextCursor = null) => ({ results: [{ id }], nextCursor });
-
-function refuseWith(status, code) {
-  return () => {
-    throw new ApiRefusal(status, code);
-  };
-}
 
 function ClubList() {
   const query = usePagedQuery({ queryKey: ['clubs'], url: '/clubs' });
