@@ -1,0 +1,35 @@
+import { MutationObserver } from '@tanstack/react-query';
+
+import { ME_QUERY_KEY } from '../../src/api/me';
+import { queryClient } from '../../src/api/queryClient';
+import { showErrorToast } from '../../src/components/ui/toast';
+import { AppError } from '../../src/utils/AppError';
+import { buildMe } from '../support';
+
+jest.mock('../../src/components/ui/toast');
+
+test.each([
+  ['profile_not_active', true],
+  ['club_full', false],
+])('after the refusal %s, me is invalidated: %s', async (code, expected) => {
+  queryClient.setQueryData(ME_QUERY_KEY, buildMe());
+
+  await queryClient.prefetchQuery({
+    queryKey: ['clubs'],
+    queryFn: () => Promise.reject(new AppError(code)),
+  });
+
+  expect(queryClient.getQueryState(ME_QUERY_KEY).isInvalidated).toBe(expected);
+});
+
+test.each([
+  [undefined, 1],
+  [{ hasOwnErrorUi: true }, 0],
+])('a failed mutation with meta %j shows %d toasts', async (meta, expectedCount) => {
+  showErrorToast.mockClear();
+  const mutationFn = () => Promise.reject(new AppError('club_full'));
+
+  await expect(new MutationObserver(queryClient, { mutationFn, meta }).mutate()).rejects.toThrow();
+
+  expect(showErrorToast).toHaveBeenCalledTimes(expectedCount);
+});
