@@ -1,12 +1,10 @@
 import { MutationObserver } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
 import { ME_QUERY_KEY } from '../../src/api/me';
 import { queryClient } from '../../src/api/queryClient';
-import { showErrorToast } from '../../src/components/ui/toast';
 import { AppError } from '../../src/utils/AppError';
-import { buildMe } from '../support';
-
-jest.mock('../../src/components/ui/toast');
+import { buildMe, renderScreen } from '../support';
 
 test.each([
   ['profile_not_active', true],
@@ -26,10 +24,11 @@ test.each([
   [undefined, 1],
   [{ hasOwnErrorUi: true }, 0],
 ])('a failed mutation with meta %j shows %d toasts', async (meta, expectedCount) => {
-  showErrorToast.mockClear();
+  await renderScreen(() => null);
   const mutationFn = () => Promise.reject(new AppError('club_full'));
 
-  await expect(new MutationObserver(queryClient, { mutationFn, meta }).mutate()).rejects.toThrow();
+  const mutation = new MutationObserver(queryClient, { mutationFn, meta });
+  await act(() => expect(mutation.mutate()).rejects.toThrow());
 
-  expect(showErrorToast).toHaveBeenCalledTimes(expectedCount);
+  expect(screen.queryAllByTestId('toast')).toHaveLength(expectedCount);
 });
