@@ -10,10 +10,10 @@ export async function createMatch(createApiClient, member, partner) {
 }
 
 /** Drags the top card of Meet by `distance` pixels, to the right when positive. */
-export async function dragTopCard(page, distance, { release = true } = {}) {
+export async function dragTopCard(page, distance) {
   const { x, y, width } = await page.getByTestId('top-card').boundingBox();
   await page.mouse.move(x + width / 2, y + 120);
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + distance, y + 120, { steps: 10 });
-  if (release) await page.mouse.up();
+  await page.mouse.up();
 }

@@ -8,7 +8,7 @@ const VIEWER = {
 const CANDIDATE = {
   nickname: '봄날',
   selfKeywords: ['hiking', 'travel', 'choir'],
-  idealKeywords: ['humorous', 'travel'],
+  idealKeywords: ['hiking', 'travel'],
 };
 const LONG_CANDIDATE = {
   nickname: '가나다라마바사아자차카산',

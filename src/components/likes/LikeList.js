@@ -41,13 +41,14 @@ function LikeCard({ profile }) {
   // Renders again when the language changes.
   useTranslation();
   const { member, sharedKeywordIds } = profile;
+  const keywords = selectKeywords(profile, KEYWORD_COUNT);
   return (
-    <HeartCard member={member} onPress={() => navigate('ProfileDetail', { userId: member.id })}>
+    <HeartCard
+      member={member}
+      footer={<KeywordChips keywords={keywords} sharedKeywordIds={sharedKeywordIds} />}
+      onPress={() => navigate('ProfileDetail', { userId: member.id })}
+    >
       <Text color="textMuted">{formatMemberSummary(member)}</Text>
-      <KeywordChips
-        keywords={selectKeywords(profile, KEYWORD_COUNT)}
-        sharedKeywordIds={sharedKeywordIds}
-      />
     </HeartCard>
   );
 }

@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { navigate } from '../../navigation/navigationRef';
 import { colors, radii, spacing } from '../../theme';
 import { formatMemberSummary, joinLabels } from '../../utils/labels';
-import { Button, Photo, useAnnouncement } from '../ui';
+import { Photo, useAnnouncement } from '../ui';
 import { SwipeableCard } from './SwipeableCard';
 
 /** Shows the top card of `stack`, a result of `useCardStack`, over the next one. */
 export function CardStack({ stack }) {
-  const { t } = useTranslation('recommendations');
   const { profile } = stack.topCard;
   useAnnouncement(joinLabels([profile.member.nickname, formatMemberSummary(profile.member)]));
 
@@ -29,18 +27,6 @@ export function CardStack({ stack }) {
         onExited={stack.finishExit}
         onOpen={() => navigate('ProfileDetail', { userId: profile.member.id })}
       />
-      {stack.undoPass && (
-        <Button
-          label={t('actions.undo')}
-          aria-label={t('actions.undoPass')}
-          icon="arrow-undo"
-          variant="surface"
-          size="pill"
-          requiresConnection
-          onPress={stack.undoPass}
-          style={styles.undo}
-        />
-      )}
     </View>
   );
 }
@@ -60,5 +46,4 @@ const styles = StyleSheet.create({
   },
   // Also loads the next photo ahead of its card.
   nextPhoto: { height: '55%', marginHorizontal: spacing.sm, borderRadius: radii.button },
-  undo: { position: 'absolute', top: 22, left: spacing.md },
 });

@@ -2,18 +2,17 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../api/connection';
 import { navigate } from '../../navigation/navigationRef';
 import { colors, spacing } from '../../theme';
-import { Button, EmptyState, Notice, QueryView, Screen, TabHeader, Text } from '../ui';
+import { Button, EmptyState, Notice, QueryView, Screen } from '../ui';
 import { CardStack } from './CardStack';
 import { useCardStack } from './hooks/useCardStack';
+import { MeetHeader } from './MeetHeader';
 import { ProfileCardSkeleton } from './ProfileCardSkeleton';
 
 export function MeetScreen() {
   const { t } = useTranslation('recommendations');
   const stack = useCardStack();
-  const isOnline = useIsOnline();
   const scrollRef = useRef(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -28,15 +27,13 @@ export function MeetScreen() {
   }
 
   return (
-    <Screen
-      header={<TabHeader title={t('title')} action={stack.topCard && <Counter stack={stack} />} />}
-    >
+    <Screen header={<MeetHeader stack={stack} />}>
       <ScrollView
         ref={scrollRef}
         contentContainerStyle={styles.content}
         refreshControl={
           <RefreshControl
-            refreshing={isRefreshing && isOnline}
+            refreshing={isRefreshing && stack.isOnline}
             onRefresh={refreshCards}
             colors={[colors.primary]}
             tintColor={colors.primary}
@@ -52,18 +49,6 @@ export function MeetScreen() {
       </ScrollView>
       {stack.topCard && <DecisionButtons stack={stack} />}
     </Screen>
-  );
-}
-
-function Counter({ stack: { cardNumber, cardCount } }) {
-  const { t } = useTranslation('recommendations');
-  return (
-    <Text color="textMuted" aria-label={t('counter', { cardNumber, cardCount })}>
-      <Text color="primaryText" weight="extraBold">
-        {cardNumber}
-      </Text>
-      {` / ${cardCount}`}
-    </Text>
   );
 }
 

@@ -45,6 +45,10 @@ export function useCardStack() {
     else pass.mutate(topMember.id);
   }
 
+  function restorePassedCard() {
+    if (!exit) undoPass.mutate(passedCard.profile.member.id);
+  }
+
   function finishExit() {
     setExit(null);
     setExitCount((count) => count + 1);
@@ -52,6 +56,7 @@ export function useCardStack() {
 
   return {
     query,
+    isOnline,
     topCard,
     nextCard,
     // Changes after each exit, so that a card whose decision failed enters anew.
@@ -63,6 +68,6 @@ export function useCardStack() {
     exitAction: exit?.action,
     decide,
     finishExit,
-    undoPass: passedCard && !exit ? () => undoPass.mutate(passedCard.profile.member.id) : undefined,
+    undoPass: passedCard ? restorePassedCard : undefined,
   };
 }

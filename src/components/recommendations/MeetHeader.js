@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { HeaderButton, Inline, TabHeader, Text } from '../ui';
+import { useIsNarrow } from './hooks/useIsNarrow';
+
+/** The title, and while `stack` has a card, Undo and the position in the day's list. */
+export function MeetHeader({ stack: { topCard, cardNumber, cardCount, undoPass, isOnline } }) {
+  const { t } = useTranslation('recommendations');
+  const title = t(useIsNarrow() ? 'common:tabs.Meet' : 'title');
+  if (!topCard) return <TabHeader title={title} />;
+
+  const action = (
+    <Inline gap="xs">
+      {undoPass && isOnline && (
+        <HeaderButton
+          label={t('actions.undo')}
+          icon="arrow-undo"
+          color="primaryText"
+          onPress={undoPass}
+        />
+      )}
+      <Text color="textMuted" aria-label={t('counter', { cardNumber, cardCount })}>
+        <Text color="primaryText" weight="extraBold">
+          {cardNumber}
+        </Text>
+        {` / ${cardCount}`}
+      </Text>
+    </Inline>
+  );
+  return <TabHeader title={title} action={action} />;
+}

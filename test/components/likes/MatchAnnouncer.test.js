@@ -1,0 +1,51 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { HeartsScreen } from '../../../src/components/likes/HeartsScreen';
+import { MatchAnnouncer } from '../../../src/components/likes/MatchAnnouncer';
+import { emitEvent } from '../../../src/realtime/events';
+import { renderScreen, stubApi } from '../../support';
+import { buildMatch, buildProfile } from '../../support/matching';
+
+const announceMatch = (nickname) =>
+  act(async () => emitEvent('match.created', buildMatch(nickname)));
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('a match that is reported twice is shown once', async () => {
+  await renderScreen(MatchAnnouncer);
+  await announceMatch('봄날');
+  await announceMatch('봄날');
+  await announceMatch('한결');
+
+  pressButton('Later');
+
+  expect(await screen.findByText('You and 한결 like each other.')).toBeOnTheScreen();
+});
+
+test('Say hello opens the chat of the match', async () => {
+  const routes = [{ name: 'ChatRoom', component: () => null }];
+  const { navigation } = await renderScreen(MatchAnnouncer, { routes });
+  await announceMatch('봄날');
+
+  pressButton('Say hello');
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute().params).toEqual({ channelId: 'channel-봄날' }),
+  );
+});
+
+test('a new match leaves the received Likes', async () => {
+  const like = { profile: buildProfile('봄날'), isNew: false };
+  stubApi({ 'GET /likes/received': { results: [like], nextCursor: null } });
+  await renderScreen(
+    <>
+      <HeartsScreen />
+      <MatchAnnouncer />
+    </>,
+  );
+  await screen.findByText('봄날');
+
+  await announceMatch('봄날');
+  pressButton('Later');
+
+  expect(await screen.findByText('No Likes yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,99 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { removeMemberFromRecommendations } from '../../../src/api/recommendations';
+import { MeetScreen } from '../../../src/components/recommendations/MeetScreen';
+import { ApiRefusal, renderScreen, stubApi } from '../../support';
+import { buildRecommendationList } from '../../support/matching';
+
+const EXIT_WAIT = { timeout: 5000 };
+
+async function renderMeet(actionsByNickname, { handlers, ...listOverrides } = {}) {
+  const requests = stubApi({
+    'GET /recommendations': buildRecommendationList(actionsByNickname, listOverrides),
+    'POST /likes': { match: null, remainingLikeCount: 29 },
+    'POST /recommendations/봄날/pass': null,
+    'DELETE /recommendations/봄날/pass': null,
+    ...handlers,
+  });
+  const { queryClient } = await renderScreen(MeetScreen);
+  await screen.findByRole('button', { name: 'Pass' });
+  return { queryClient, requests, listRoutes: () => requests.map(({ route }) => route) };
+}
+
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('the stack resumes at the first undecided card', async () => {
+  await renderMeet({ 봄날: 'like', 한결: 'none', 목련: 'none' });
+
+  expect(screen.getByText('한결')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Person 2 of 3')).toBeOnTheScreen();
+});
+
+test('only the top card is reported as shown', async () => {
+  const { listRoutes } = await renderMeet({ 봄날: 'none', 한결: 'none' });
+
+  await waitFor(() =>
+    expect(listRoutes().filter((route) => route.endsWith('/shown'))).toEqual([
+      'POST /recommendations/봄날/shown',
+    ]),
+  );
+});
+
+test('two quick presses send one Like', async () => {
+  const { requests } = await renderMeet({ 봄날: 'none', 한결: 'none' });
+
+  pressButton('Like');
+  pressButton('Like');
+
+  await screen.findByText('한결', {}, EXIT_WAIT);
+  const likes = requests.filter(({ route }) => route === 'POST /likes');
+  expect(likes.map(({ body }) => body)).toEqual([{ toId: '봄날' }]);
+});
+
+test('a long drag to the left passes', async () => {
+  const { listRoutes } = await renderMeet({ 봄날: 'none', 한결: 'none' });
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('card-pan'), [{ translationX: -200 }]),
+  );
+
+  await screen.findByText('한결', {}, EXIT_WAIT);
+  expect(listRoutes()).toContain('POST /recommendations/봄날/pass');
+});
+
+test('Undo brings back the last passed card', async () => {
+  await renderMeet({ 목련: 'pass', 봄날: 'pass', 한결: 'none' });
+
+  pressButton('Undo');
+
+  expect(await screen.findByText('봄날')).toBeOnTheScreen();
+});
+
+test('without Likes left, only Pass is enabled', async () => {
+  await renderMeet({ 봄날: 'none' }, { remainingLikeCount: 0 });
+
+  expect(screen.getByRole('button', { name: 'Like' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Pass' })).toBeEnabled();
+});
+
+test('a refusal at the daily limit is explained and keeps the card', async () => {
+  const refuseLike = () => Promise.reject(new ApiRefusal(429, 'like_limit_reached'));
+  const { queryClient } = await renderMeet(
+    { 봄날: 'none', 한결: 'none' },
+    { handlers: { 'POST /likes': refuseLike } },
+  );
+
+  pressButton('Like');
+
+  expect(await screen.findByText("That's all your Likes for today")).toBeOnTheScreen();
+  expect(queryClient.getQueryData(['recommendations']).results[0].action).toBe('none');
+});
+
+test('a blocked member leaves the stack at once', async () => {
+  const { queryClient } = await renderMeet({ 봄날: 'none', 한결: 'none' });
+
+  await act(async () => removeMemberFromRecommendations(queryClient, '봄날'));
+
+  expect(await screen.findByText('한결')).toBeOnTheScreen();
+});
