@@ -21,8 +21,10 @@ test('a match that is reported twice is shown once', async () => {
   expect(await screen.findByText('You and 한결 like each other.')).toBeOnTheScreen();
 });
 
+const ChatRoom = () => null;
+
 test('Say hello opens the chat of the match', async () => {
-  const routes = [{ name: 'ChatRoom', component: () => null }];
+  const routes = [{ name: 'ChatRoom', component: ChatRoom }];
   const { navigation } = await renderScreen(MatchAnnouncer, { routes });
   await announceMatch('봄날');
 
