@@ -111,6 +111,7 @@ test('edits of a Korean review survive a restart and are confirmed', async ({
   await getButton(page, 'Remove Cooking').click();
   await getButton(page, 'Move to “Hoping to meet”').click();
   await getButton(page, 'Travel').click();
+  await page.getByText('Moved Travel').waitFor();
   await getButton(page, 'Add to “About me”').click();
   await page.getByLabel('Search keywords').fill('바둑');
   await page.getByRole('checkbox', { name: 'Baduk' }).click();
