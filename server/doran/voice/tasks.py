@@ -21,7 +21,7 @@ MAX_ATTEMPT_COUNT = 3
 ANALYSIS_TIMEOUT = timedelta(minutes=10)
 
 
-@shared_task(time_limit=ANALYSIS_TIMEOUT.total_seconds())
+@shared_task(time_limit=int(ANALYSIS_TIMEOUT.total_seconds()))
 def analyze_recording(recording_id: str) -> None:
     analysis.run_analysis(recording_id=UUID(recording_id))
 

@@ -9,49 +9,139 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
     dependencies = [
-        ('accounts', '0002_initial'),
-        ('uploads', '0001_initial'),
+        ("accounts", "0002_initial"),
+        ("uploads", "0001_initial"),
     ]
 
     operations = [
         migrations.CreateModel(
-            name='VoiceProfile',
+            name="VoiceProfile",
             fields=[
-                ('user', models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, primary_key=True, related_name='voice_profile', serialize=False, to='accounts.user')),
-                ('transcript', models.TextField(blank=True)),
-                ('self_keywords', django.contrib.postgres.fields.ArrayField(base_field=models.TextField(), size=None)),
-                ('ideal_keywords', django.contrib.postgres.fields.ArrayField(base_field=models.TextField(), default=list, size=None)),
-                ('updated_at', models.DateTimeField(auto_now=True)),
-                ('audio', models.ForeignKey(on_delete=django.db.models.deletion.RESTRICT, related_name='+', to='uploads.media')),
+                (
+                    "user",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        primary_key=True,
+                        related_name="voice_profile",
+                        serialize=False,
+                        to="accounts.user",
+                    ),
+                ),
+                ("transcript", models.TextField(blank=True)),
+                (
+                    "self_keywords",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.TextField(), size=None
+                    ),
+                ),
+                (
+                    "ideal_keywords",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.TextField(), default=list, size=None
+                    ),
+                ),
+                ("updated_at", models.DateTimeField(auto_now=True)),
+                (
+                    "audio",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.RESTRICT,
+                        related_name="+",
+                        to="uploads.media",
+                    ),
+                ),
             ],
             options={
-                'constraints': [models.CheckConstraint(condition=models.Q(('self_keywords__len__gte', 1)), name='voice_profile_has_self_keyword')],
+                "constraints": [
+                    models.CheckConstraint(
+                        condition=models.Q(("self_keywords__len__gte", 1)),
+                        name="voice_profile_has_self_keyword",
+                    )
+                ],
             },
         ),
         migrations.CreateModel(
-            name='VoiceRecording',
+            name="VoiceRecording",
             fields=[
-                ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
-                ('created_at', models.DateTimeField(default=django.utils.timezone.now, editable=False)),
-                ('language', models.TextField(choices=[('ko', 'Korean'), ('en', 'English')])),
-                ('state', models.TextField(choices=[('uploaded', 'Uploaded'), ('analyzing', 'Analyzing'), ('ready', 'Ready'), ('failed', 'Failed')], default='uploaded')),
-                ('stage', models.TextField(choices=[('queued', 'Queued'), ('detecting_speech', 'Detecting Speech'), ('transcribing', 'Transcribing'), ('extracting_keywords', 'Extracting Keywords')], default='queued')),
-                ('failure_reason', models.TextField(blank=True, choices=[('no_speech', 'No Speech'), ('not_understood', 'Not Understood'), ('unavailable', 'Unavailable')])),
-                ('has_speech', models.BooleanField(default=False)),
-                ('transcript', models.TextField(blank=True)),
-                ('keywords', models.JSONField(default=list)),
-                ('attempt_count', models.PositiveSmallIntegerField(default=0)),
-                ('failure_count', models.PositiveIntegerField(default=0)),
-                ('updated_at', models.DateTimeField(default=django.utils.timezone.now)),
-                ('audio', models.ForeignKey(on_delete=django.db.models.deletion.RESTRICT, related_name='+', to='uploads.media')),
-                ('user', models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, related_name='voice_recording', to='accounts.user')),
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "created_at",
+                    models.DateTimeField(default=django.utils.timezone.now, editable=False),
+                ),
+                ("language", models.TextField(choices=[("ko", "Korean"), ("en", "English")])),
+                (
+                    "state",
+                    models.TextField(
+                        choices=[
+                            ("uploaded", "Uploaded"),
+                            ("analyzing", "Analyzing"),
+                            ("ready", "Ready"),
+                            ("failed", "Failed"),
+                        ],
+                        default="uploaded",
+                    ),
+                ),
+                (
+                    "stage",
+                    models.TextField(
+                        choices=[
+                            ("queued", "Queued"),
+                            ("detecting_speech", "Detecting Speech"),
+                            ("transcribing", "Transcribing"),
+                            ("extracting_keywords", "Extracting Keywords"),
+                        ],
+                        default="queued",
+                    ),
+                ),
+                (
+                    "failure_reason",
+                    models.TextField(
+                        blank=True,
+                        choices=[
+                            ("no_speech", "No Speech"),
+                            ("not_understood", "Not Understood"),
+                            ("unavailable", "Unavailable"),
+                        ],
+                    ),
+                ),
+                ("has_speech", models.BooleanField(default=False)),
+                ("transcript", models.TextField(blank=True)),
+                ("keywords", models.JSONField(default=list)),
+                ("attempt_count", models.PositiveSmallIntegerField(default=0)),
+                ("failure_count", models.PositiveIntegerField(default=0)),
+                ("updated_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "audio",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.RESTRICT,
+                        related_name="+",
+                        to="uploads.media",
+                    ),
+                ),
+                (
+                    "user",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="voice_recording",
+                        to="accounts.user",
+                    ),
+                ),
             ],
             options={
-                'indexes': [models.Index(condition=models.Q(('state__in', ('uploaded', 'analyzing'))), fields=['updated_at'], name='voice_recording_unfinished')],
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("state__in", ("uploaded", "analyzing"))),
+                        fields=["updated_at"],
+                        name="voice_recording_unfinished",
+                    )
+                ],
             },
         ),
     ]

@@ -1,10 +1,9 @@
-/** Returns `count` heights that span `peaks`; each is the highest of the peaks that it covers. */
+/** Returns `count` evenly spaced samples of `peaks`. Averaging would flatten speech into a block. */
 export function resamplePeaks(peaks, count) {
-  return Array.from({ length: count }, (_, index) => {
-    const start = Math.floor((index * peaks.length) / count);
-    const end = Math.max(Math.floor(((index + 1) * peaks.length) / count), start + 1);
-    return Math.max(0, ...peaks.slice(start, end));
-  });
+  return Array.from(
+    { length: count },
+    (_, index) => peaks[Math.floor(((index + 0.5) * peaks.length) / count)] ?? 0,
+  );
 }
 
 const SILENCE_DB = -55;

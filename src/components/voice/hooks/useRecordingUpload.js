@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { uploadMedia } from '../../../api/media';
 import { useSubmitRecording } from '../../../api/voice';
@@ -9,6 +9,9 @@ export function useRecordingUpload({ uri, onSubmitted }) {
   const [progress, setProgress] = useState(0);
   const audioId = useRef(null);
   const abortController = useRef(null);
+
+  // Leaving the screen cancels the upload. The recording stays on the phone.
+  useEffect(() => () => abortController.current?.abort(), []);
 
   async function getAudioId() {
     if (audioId.current) return audioId.current;

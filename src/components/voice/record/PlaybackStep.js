@@ -64,6 +64,7 @@ function UploadProgress({ upload }) {
           label={t('common:actions.cancel')}
           variant="plain"
           size="pill"
+          disabled={upload.progress >= 1}
           onPress={upload.cancel}
         />
       </Inline>
