@@ -1,0 +1,70 @@
+import { failRequests, goOffline, holdRequests } from '../../support';
+import {
+  choosePhotos,
+  CORRUPT_PHOTO,
+  createClubWithMember,
+  listPhotoFiles,
+  pressButton,
+} from '../../support/boards';
+
+async function openFilledAlbum(fixtures) {
+  const club = await createClubWithMember(fixtures);
+  const photos = { clubId: club.clubId, count: 17, daysApart: 2.5 };
+  await fixtures.runScenario('boards.create_album_photos', photos);
+  const page = await club.openTab('album');
+  await page.getByRole('button', { name: /^Photo by/ }).first().waitFor();
+  return page;
+}
+
+export default {
+  grid: async ({ capture, ...fixtures }) => {
+    const page = await openFilledAlbum(fixtures);
+    await capture(page);
+    await goOffline(page);
+    await capture(page, 'offline');
+  },
+  viewer: async ({ capture, ...fixtures }) => {
+    const page = await openFilledAlbum(fixtures);
+    await page.getByRole('button', { name: /^Photo by 은하수/ }).first().click();
+    await capture(page);
+    await pressButton(page, 'More');
+    await capture(page, 'menu');
+    await pressButton(page, 'Edit the caption');
+    await page.getByRole('textbox').waitFor();
+    await capture(page, 'caption');
+  },
+  upload: async ({ capture, ...fixtures }) => {
+    const page = await openFilledAlbum(fixtures);
+    let uploadCount = 0;
+    const releaseUploads = await holdRequests(page, '/media');
+    await page.route(/\/media$/, (route) => (++uploadCount <= 2 ? route.continue() : route.fallback()));
+    await choosePhotos(page, 'Add photos', listPhotoFiles(6));
+    await page.getByText('2 / 6').waitFor();
+    await capture(page);
+    await pressButton(page, 'Show each');
+    await capture(page, 'expanded');
+    releaseUploads();
+    await page.getByText('6 photos were added to the album.').waitFor();
+    await failRequests(page, '/media');
+    await choosePhotos(page, 'Add photos', [...listPhotoFiles(1), CORRUPT_PHOTO]);
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await page.getByTestId('toast').waitFor({ state: 'hidden' });
+    await capture(page, 'failed');
+  },
+  states: async ({ capture, ...fixtures }) => {
+    const club = await createClubWithMember(fixtures);
+    let releaseRequests;
+    const beforeLoad = async (page) => (releaseRequests = await holdRequests(page, /\/photos$/));
+    const page = await club.openTab('album', { beforeLoad });
+    await page.getByRole('button', { name: 'Add photos' }).waitFor();
+    await capture(page, 'loading');
+    releaseRequests();
+    await page.getByText('No photos yet').waitFor();
+    await capture(page, 'empty');
+    const failingPage = await club.openTab('album', {
+      beforeLoad: (newPage) => failRequests(newPage, /\/photos$/),
+    });
+    await failingPage.getByRole('button', { name: 'Try again' }).waitFor();
+    await capture(failingPage, 'error');
+  },
+};

@@ -1,0 +1,62 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { addAlbumPhoto, removeMemberFromAlbums } from '../../../src/api/albumPhotos';
+import { AlbumTab } from '../../../src/components/album/AlbumTab';
+import { AppError } from '../../../src/utils/AppError';
+import { renderScreen, stubApi } from '../../support';
+import { buildAlbumPhoto, buildPage } from '../../support/boardBuilders';
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+async function openViewer({ albumPhoto = buildAlbumPhoto(), role = 'member', adapters } = {}) {
+  stubApi({ 'GET /clubs/club-1/photos': buildPage([albumPhoto]) });
+  const result = await renderScreen(<AlbumTab club={{ id: 'club-1', role }} />, { adapters });
+  await pressButton(/^Photo by/);
+  return result;
+}
+
+test('the viewer names a deleted uploader "Deleted member"', async () => {
+  await openViewer({ albumPhoto: buildAlbumPhoto({ uploader: null }) });
+
+  expect(screen.getByText('Deleted member')).toBeOnTheScreen();
+});
+
+test.each([
+  ['host', 1],
+  ['member', 0],
+])("a %s has %i Delete action for someone else's photo", async (role, expectedCount) => {
+  await openViewer({ role });
+
+  await pressButton('More');
+
+  expect(screen.queryAllByRole('button', { name: 'Delete' })).toHaveLength(expectedCount);
+});
+
+test('a finished upload does not change the open photo', async () => {
+  const { queryClient } = await openViewer({ albumPhoto: buildAlbumPhoto({ caption: '백운대' }) });
+  const createdAt = '2027-01-11T10:00:00+09:00';
+  stubApi({ 'POST /clubs/club-1/photos': buildAlbumPhoto({ id: 'newer', createdAt }) });
+
+  await act(() => addAlbumPhoto(queryClient, { clubId: 'club-1', mediaId: 'media' }));
+
+  await screen.findByLabelText(/Jan 11/);
+  expect(screen.getByText('백운대')).toBeOnTheScreen();
+});
+
+test('a denied library permission offers the settings', async () => {
+  const savePhoto = jest.fn().mockRejectedValue(new AppError('photo_library_denied'));
+  const { adapters } = await openViewer({ adapters: { photoExporter: { savePhoto } } });
+
+  await pressButton('Save');
+  await pressButton('Open settings');
+
+  expect(adapters.openSettings).toHaveBeenCalled();
+});
+
+test("a block removes the uploader's photos at once", async () => {
+  const { queryClient } = await openViewer();
+
+  act(() => removeMemberFromAlbums(queryClient, 'member-1'));
+
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+});
