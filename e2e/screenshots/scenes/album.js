@@ -12,7 +12,10 @@ async function openFilledAlbum(fixtures) {
   const photos = { clubId: club.clubId, count: 17, daysApart: 2.5 };
   await fixtures.runScenario('boards.create_album_photos', photos);
   const page = await club.openTab('album');
-  await page.getByRole('button', { name: /^Photo by/ }).first().waitFor();
+  await page
+    .getByRole('button', { name: /^Photo by/ })
+    .first()
+    .waitFor();
   return page;
 }
 
@@ -25,7 +28,10 @@ export default {
   },
   viewer: async ({ capture, ...fixtures }) => {
     const page = await openFilledAlbum(fixtures);
-    await page.getByRole('button', { name: /^Photo by 은하수/ }).first().click();
+    await page
+      .getByRole('button', { name: /^Photo by 은하수/ })
+      .first()
+      .click();
     await capture(page);
     await pressButton(page, 'More');
     await capture(page, 'menu');
@@ -37,7 +43,9 @@ export default {
     const page = await openFilledAlbum(fixtures);
     let uploadCount = 0;
     const releaseUploads = await holdRequests(page, '/media');
-    await page.route(/\/media$/, (route) => (++uploadCount <= 2 ? route.continue() : route.fallback()));
+    await page.route(/\/media$/, (route) =>
+      ++uploadCount <= 2 ? route.continue() : route.fallback(),
+    );
     await choosePhotos(page, 'Add photos', listPhotoFiles(6));
     await page.getByText('2 / 6').waitFor();
     await capture(page);

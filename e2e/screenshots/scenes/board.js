@@ -81,7 +81,10 @@ export default {
     await capture(page, 'delete');
     await pressButton(page, 'Cancel');
     await pressButton(page, 'Liked by');
-    await page.getByText(/Bulgwang/).first().waitFor();
+    await page
+      .getByText(/Bulgwang/)
+      .first()
+      .waitFor();
     await capture(page, 'hearts');
     await pressButton(page, 'Back');
     await pressButton(page, `Reply to ${LONGEST_NICKNAME}`);
@@ -117,6 +120,7 @@ export default {
     await pressButton(page, 'Remove');
     await pressButton(page, 'Back');
     await pressButton(page, 'Write a post');
+    await page.getByTestId('toast').waitFor({ state: 'hidden' });
     await capture(page, 'draft');
     await holdRequests(page, '/media');
     await choosePhotos(page, 'Choose photos', listPhotoFiles(3).slice(1));

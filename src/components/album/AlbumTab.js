@@ -16,7 +16,7 @@ import {
 } from '../ui';
 import { AlbumRow } from './AlbumRow';
 import { buildAlbumRows } from './albumRows';
-import { albumQueue } from './albumUploads';
+import { albumQueue, useHasAlbumUploads } from './albumUploads';
 import { AlbumViewer } from './AlbumViewer';
 import { UploadPanel } from './UploadPanel';
 
@@ -28,6 +28,7 @@ export function AlbumTab({ club }) {
   const { t } = useTranslation('album');
   const query = useAlbumPhotos(club.id);
   const rows = useMemo(() => buildAlbumRows(getItems(query.data)), [query.data]);
+  const hasUploads = useHasAlbumUploads(club.id);
   const listRef = useRef(null);
   const [openPhotoId, setOpenPhotoId] = useState(null);
   const renderRow = useCallback(({ item }) => <AlbumRow row={item} onOpen={setOpenPhotoId} />, []);
@@ -52,20 +53,22 @@ export function AlbumTab({ club }) {
         renderItem={renderRow}
         getItemType={getRowType}
         ItemSeparatorComponent={null}
-        header={<UploadPanel clubId={club.id} />}
+        header={hasUploads && <UploadPanel clubId={club.id} />}
         skeleton={<SkeletonList variant="grid" />}
         empty={
           <EmptyState illustration="cosmos" title={t('empty.title')} message={t('empty.message')} />
         }
       />
-      <Footer>
-        <Button
-          label={t('addPhotos')}
-          icon="images"
-          requiresConnection
-          onPress={() => addPhotos().catch(showErrorToast)}
-        />
-      </Footer>
+      {!query.isLoadingError && (
+        <Footer>
+          <Button
+            label={t('addPhotos')}
+            icon="images"
+            requiresConnection
+            onPress={() => addPhotos().catch(showErrorToast)}
+          />
+        </Footer>
+      )}
       {openPhotoId && (
         <AlbumViewer
           query={query}

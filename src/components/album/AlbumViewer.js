@@ -8,15 +8,21 @@ import { getItems } from '../../api/paging';
 import { formatRelativeTime } from '../../utils/dates';
 import { getMemberName } from '../../utils/labels';
 import { limits } from '../../utils/limits';
-import { Inline, PhotoViewer, Text, TextEditSheet } from '../ui';
 import { useContentMenu } from '../board/hooks/useContentMenu';
+import { Inline, PhotoViewer, Text, TextEditSheet } from '../ui';
+import { usePhotoExport } from './hooks/usePhotoExport';
 import { PhotoExportButtons } from './PhotoExportButtons';
 
 /** The next page loads when this many photos remain. */
 const PREFETCH_DISTANCE = 5;
-const CAPTION_HEIGHT_RATIO = 0.15;
+const CAPTION_HEIGHT_RATIO = 0.12;
+/** On a shorter screen the bar would cover the photo, so Save and Share move into the menu. */
+const EXPORT_BUTTONS_MIN_HEIGHT = 700;
 
-function PhotoDetails({ albumPhoto: { id, photo, uploader, caption, createdAt } }) {
+function PhotoDetails({
+  albumPhoto: { id, photo, uploader, caption, createdAt },
+  hasExportButtons,
+}) {
   const maxHeight = useWindowDimensions().height * CAPTION_HEIGHT_RATIO;
   return (
     <>
@@ -31,7 +37,7 @@ function PhotoDetails({ albumPhoto: { id, photo, uploader, caption, createdAt } 
         </Text>
         <Text color="track">{formatRelativeTime(createdAt)}</Text>
       </Inline>
-      <PhotoExportButtons photo={photo} />
+      {hasExportButtons && <PhotoExportButtons photo={photo} />}
     </>
   );
 }
@@ -58,6 +64,8 @@ export function AlbumViewer({ query, initialPhotoId, isHost, onClose }) {
   const updateCaption = useUpdateCaption();
   const deletePhoto = useDeleteAlbumPhoto();
   const showContentMenu = useContentMenu();
+  const listExportActions = usePhotoExport();
+  const hasExportButtons = useWindowDimensions().height >= EXPORT_BUTTONS_MIN_HEIGHT;
 
   const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const isNearEnd = hasNextPage && index >= photos.length - PREFETCH_DISTANCE;
@@ -82,6 +90,7 @@ export function AlbumViewer({ query, initialPhotoId, isHost, onClose }) {
       author: albumPhoto.uploader,
       isHost,
       actions: [
+        ...(hasExportButtons ? [] : listExportActions(albumPhoto.photo)),
         albumPhoto.uploader?.id === me.id && {
           label: t(albumPhoto.caption ? 'caption.edit' : 'caption.add'),
           icon: 'create-outline',
@@ -115,7 +124,9 @@ export function AlbumViewer({ query, initialPhotoId, isHost, onClose }) {
       onIndexChange={handleIndexChange}
       onMore={showMenu}
       onClose={onClose}
-      renderFooter={(photoIndex) => <PhotoDetails albumPhoto={albumPhotos[photoIndex]} />}
+      renderFooter={(photoIndex) => (
+        <PhotoDetails albumPhoto={albumPhotos[photoIndex]} hasExportButtons={hasExportButtons} />
+      )}
     />
   );
 }

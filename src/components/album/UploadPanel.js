@@ -11,22 +11,18 @@ function AlbumUploadRow({ upload, photoNumber }) {
   const { t } = useTranslation('album');
   const isThisUpload = ({ id }) => id === upload.id;
   const isFailed = upload.status === 'failed';
+  // Once the server has the file, adding it to the album cannot be cancelled.
+  const removeAction = (isFailed || !upload.media) && {
+    label: t(isFailed ? 'upload.remove' : 'common:actions.cancel'),
+    onPress: () => albumQueue.removeUploads(isThisUpload),
+  };
   return (
     <UploadRow
       upload={upload}
       name={t('upload.photoName', { photoNumber })}
       onRetry={() => albumQueue.retryUploads(isThisUpload)}
-    >
-      {/* Once the server has the file, adding it to the album cannot be called off. */}
-      {(isFailed || !upload.media) && (
-        <Button
-          label={t(isFailed ? 'upload.remove' : 'common:actions.cancel')}
-          variant="neutral"
-          size="medium"
-          onPress={() => albumQueue.removeUploads(isThisUpload)}
-        />
-      )}
-    </UploadRow>
+      actions={[removeAction]}
+    />
   );
 }
 
@@ -41,7 +37,7 @@ export function UploadPanel({ clubId }) {
   const doneCount = uploads.filter(({ status }) => status === 'done').length;
   const progress = uploads.reduce((sum, upload) => sum + upload.progress, 0) / totalCount;
   return (
-    <Card style={styles.panel}>
+    <Card>
       {uploads.some(isActiveUpload) ? (
         <>
           <Inline wrap style={styles.summary}>
@@ -76,7 +72,6 @@ export function UploadPanel({ clubId }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { marginBottom: spacing.md },
   summary: { justifyContent: 'space-between' },
   toggle: { marginVertical: -spacing.sm },
 });

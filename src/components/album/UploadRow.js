@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { canRetryUpload } from '../../api/uploadQueue';
 import { getErrorMessage } from '../../i18n';
 import { radii } from '../../theme';
-import { Button, Icon, Inline, Photo, ProgressBar, Stack, Text } from '../ui';
+import { Button, ButtonRow, Icon, Inline, Photo, ProgressBar, Stack, Text } from '../ui';
 
 const THUMBNAIL_SIZE = 84;
 
-function UploadStatus({ upload: { status, progress, error }, name }) {
+function UploadStatus({ upload: { status, progress }, name }) {
   const { t } = useTranslation('album');
-  if (status === 'failed') return <Text color="danger">{getErrorMessage(error)}</Text>;
+  if (status === 'failed') return <Text color="danger">{t('upload.notSent')}</Text>;
   if (status === 'waiting') return <Text color="textMuted">{t('upload.waiting')}</Text>;
   if (status === 'uploading') {
     return <ProgressBar progress={progress} label={name} style={styles.progress} />;
@@ -23,9 +23,16 @@ function UploadStatus({ upload: { status, progress, error }, name }) {
   );
 }
 
-/** One photo of an upload queue: its picture, `name`, state and retry, then `children`. */
-export function UploadRow({ upload, name, onRetry, children }) {
+/** One photo of an upload queue: its picture, `name`, state, and a row of `actions` (`Button` props). */
+export function UploadRow({ upload, name, onRetry, actions }) {
   const { t } = useTranslation();
+  const retryAction = canRetryUpload(upload) && {
+    label: t('actions.retry'),
+    variant: 'secondary',
+    requiresConnection: true,
+    onPress: onRetry,
+  };
+  const buttons = [retryAction, ...actions].filter(Boolean);
   return (
     <Stack gap="sm" role="group" aria-label={name}>
       <Inline gap="md">
@@ -35,17 +42,14 @@ export function UploadRow({ upload, name, onRetry, children }) {
           <UploadStatus upload={upload} name={name} />
         </Stack>
       </Inline>
-      {canRetryUpload(upload) && (
-        <Button
-          label={t('actions.retry')}
-          icon="refresh"
-          variant="secondary"
-          size="medium"
-          requiresConnection
-          onPress={onRetry}
-        />
+      {upload.status === 'failed' && <Text color="danger">{getErrorMessage(upload.error)}</Text>}
+      {buttons.length > 0 && (
+        <ButtonRow>
+          {buttons.map((action) => (
+            <Button key={action.label} variant="neutral" size="medium" {...action} />
+          ))}
+        </ButtonRow>
       )}
-      {children}
     </Stack>
   );
 }

@@ -24,6 +24,12 @@ export function useAlbumUploads(clubId) {
   );
 }
 
+export function useHasAlbumUploads(clubId) {
+  return useStore(albumQueue.store, ({ uploads }) =>
+    uploads.some((upload) => upload.clubId === clubId),
+  );
+}
+
 /** Reports the result for `clubId`, and keeps only its failed uploads in the queue. */
 function finishBatch(clubId) {
   const uploads = albumQueue.getUploads().filter((upload) => upload.clubId === clubId);

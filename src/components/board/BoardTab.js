@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/me';
 import { getItems } from '../../api/paging';
 import { useBoard, usePosts } from '../../api/posts';
+import { spacing } from '../../theme';
 import { Button, EmptyState, Footer, QueryList, SkeletonList } from '../ui';
 import { useNewPostMarker } from './hooks/useNewPostMarker';
 import { PinnedPosts } from './PinnedPosts';
@@ -58,18 +59,20 @@ export function BoardTab({ club }) {
           <EmptyState illustration="coffee" title={t('empty.title')} message={t('empty.message')} />
         }
       />
-      <Footer>
-        <Button
-          label={t('write')}
-          icon="create"
-          requiresConnection
-          onPress={() => navigation.navigate('PostEditor', { clubId })}
-        />
-      </Footer>
+      {!postsQuery.isLoadingError && (
+        <Footer>
+          <Button
+            label={t('write')}
+            icon="create"
+            requiresConnection
+            onPress={() => navigation.navigate('PostEditor', { clubId })}
+          />
+        </Footer>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { justifyContent: 'flex-start', paddingHorizontal: 16 },
+  search: { justifyContent: 'flex-start', paddingHorizontal: spacing.lg },
 });

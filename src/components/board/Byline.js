@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
 import { getMemberName, joinLabels } from '../../utils/labels';
 import { Avatar, Badge, Inline, Text } from '../ui';
@@ -13,7 +14,7 @@ export function Byline({ content, hostId, isNew = false, avatarSize }) {
     <Inline gap="md">
       <Avatar member={author} size={avatarSize} />
       <View style={styles.texts}>
-        <Inline wrap style={styles.line}>
+        <View style={styles.line}>
           <Text variant="label" color={author ? 'text' : 'textMuted'} style={styles.shrink}>
             {getMemberName(author)}
           </Text>
@@ -22,13 +23,13 @@ export function Byline({ content, hostId, isNew = false, avatarSize }) {
               {t('host')}
             </Text>
           )}
-        </Inline>
-        <Inline wrap style={styles.line}>
+        </View>
+        <View style={styles.line}>
           <Text color="textMuted" style={styles.shrink}>
             {joinLabels([formatRelativeTime(createdAt), editedAt && t('edited')])}
           </Text>
           {isNew && <Badge label={t('new')} tone="primary" />}
-        </Inline>
+        </View>
       </View>
     </Inline>
   );
@@ -36,6 +37,6 @@ export function Byline({ content, hostId, isNew = false, avatarSize }) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
-  line: { rowGap: 0 },
-  shrink: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  shrink: { maxWidth: '100%' },
 });

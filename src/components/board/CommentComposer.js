@@ -52,7 +52,7 @@ export function CommentComposer({ ref, postId, onSent }) {
       <ErrorNotice error={createComment.error} />
       {draft.target && (
         <Inline style={styles.target}>
-          <Text variant="label" color="primaryText" numberOfLines={2} style={styles.grow}>
+          <Text variant="label" color="primaryText" numberOfLines={1} style={styles.grow}>
             {t('comments.replyTo', { name: draft.target.name })}
           </Text>
           <Button
@@ -97,7 +97,7 @@ export function CommentComposer({ ref, postId, onSent }) {
 
 const styles = StyleSheet.create({
   target: { marginVertical: -spacing.sm },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   line: { alignItems: 'flex-end' },
   input: {
     flex: 1,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '../../utils/limits';
 import { pickPhotos } from '../../utils/photos';
 import { UploadRow } from '../album/UploadRow';
-import { Button, ButtonRow, Card, Field, showErrorToast } from '../ui';
+import { Button, Card, Field, showErrorToast } from '../ui';
 
 const { postMaxPhotoCount } = limits.board;
 
@@ -15,7 +15,6 @@ function swapWithNext(items, index) {
 export function EditorPhotos({ queue, uploads, disabled }) {
   const { t } = useTranslation('board');
   const freeCount = postMaxPhotoCount - uploads.length;
-  const buttonProps = { variant: 'neutral', size: 'medium', disabled };
 
   async function addPhotos() {
     const photos = await pickPhotos({ limit: freeCount });
@@ -24,35 +23,27 @@ export function EditorPhotos({ queue, uploads, disabled }) {
 
   function renderUpload(upload, index) {
     const isThisUpload = ({ id }) => id === upload.id;
+    const createMoveAction = (label, swapIndex) => ({
+      label,
+      disabled,
+      onPress: () => queue.setUploads((current) => swapWithNext(current, swapIndex)),
+    });
     return (
       <Card key={upload.id}>
         <UploadRow
           upload={upload}
           name={t('album:upload.photoName', { photoNumber: index + 1 })}
           onRetry={() => queue.retryUploads(isThisUpload)}
-        >
-          <ButtonRow>
-            {index > 0 && (
-              <Button
-                label={t('editor.moveUp')}
-                onPress={() => queue.setUploads((current) => swapWithNext(current, index - 1))}
-                {...buttonProps}
-              />
-            )}
-            {index < uploads.length - 1 && (
-              <Button
-                label={t('editor.moveDown')}
-                onPress={() => queue.setUploads((current) => swapWithNext(current, index))}
-                {...buttonProps}
-              />
-            )}
-            <Button
-              label={t('album:upload.remove')}
-              onPress={() => queue.removeUploads(isThisUpload)}
-              {...buttonProps}
-            />
-          </ButtonRow>
-        </UploadRow>
+          actions={[
+            index > 0 && createMoveAction(t('editor.moveUp'), index - 1),
+            index < uploads.length - 1 && createMoveAction(t('editor.moveDown'), index),
+            {
+              label: t('album:upload.remove'),
+              disabled,
+              onPress: () => queue.removeUploads(isThisUpload),
+            },
+          ]}
+        />
       </Card>
     );
   }

@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/me';
 import { getItems } from '../../api/paging';
 import { usePostHearts } from '../../api/posts';
-import { colors, spacing } from '../../theme';
-import { Avatar, Card, Chip, Divider, Icon, Inline, Text, Touchable } from '../ui';
+import { spacing } from '../../theme';
+import { AvatarStack } from '../clubs/AvatarStack';
+import { Card, Chip, Divider, Icon, Text, Touchable } from '../ui';
 import { Byline } from './Byline';
 import { PostPhotos } from './PostPhotos';
 import { PostReactions } from './PostReactions';
@@ -22,11 +23,7 @@ function HeartSenders({ post }) {
       onPress={() => navigation.navigate('PostHearts', { postId: post.id })}
       style={styles.senders}
     >
-      <Inline style={styles.avatars}>
-        {hearts.map(({ id, member }) => (
-          <Avatar key={id} member={member} size={36} style={styles.avatar} />
-        ))}
-      </Inline>
+      <AvatarStack rows={hearts} />
       <Text color="textMuted" style={styles.sendersLabel}>
         {t('hearts.open')}
       </Text>
@@ -80,7 +77,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
-  avatars: { gap: 0, paddingRight: 10 },
-  avatar: { marginRight: -10, borderWidth: 2, borderColor: colors.surface },
   sendersLabel: { flex: 1 },
 });

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePost } from '../../api/posts';
 import { deleteDraft } from '../../stores/drafts';
-import { confirm, Header, QueryView, Screen } from '../ui';
+import { EditorLoader } from '../clubs/EditorFrame';
+import { confirm } from '../ui';
 import { getDraftKey } from './postDrafts';
 import { PostForm } from './PostForm';
 
@@ -27,12 +28,11 @@ export function PostEditorScreen({ route }) {
     setDiscardCount(discardCount + 1);
   }
 
-  if (postId && !post) {
-    return (
-      <Screen header={<Header title={t('editor.editTitle')} />}>
-        <QueryView query={postQuery} />
-      </Screen>
-    );
-  }
-  return <PostForm key={discardCount} clubId={clubId} post={post} onDiscard={discardDraft} />;
+  const form = <PostForm key={discardCount} clubId={clubId} post={post} onDiscard={discardDraft} />;
+  if (!postId) return form;
+  return (
+    <EditorLoader title={t('editor.editTitle')} query={postQuery}>
+      {() => form}
+    </EditorLoader>
+  );
 }

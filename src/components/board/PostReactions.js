@@ -1,11 +1,11 @@
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/connection';
 import { useSetHeart } from '../../api/posts';
 import { spacing } from '../../theme';
-import { Icon, Inline, showToast, Text, Touchable } from '../ui';
+import { Icon, showToast, Text, Touchable } from '../ui';
 
 const formatCount = (label, count) => (count > 0 ? `${label} ${count}` : label);
 
@@ -28,7 +28,7 @@ export function PostReactions({ post, onComment }) {
   }
 
   return (
-    <Inline wrap style={styles.row}>
+    <View style={styles.row}>
       <Touchable
         role="checkbox"
         aria-checked={hasHeart}
@@ -51,11 +51,17 @@ export function PostReactions({ post, onComment }) {
           {commentLabel}
         </Text>
       </Touchable>
-    </Inline>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.gutter, rowGap: 0, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.gutter,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
   button: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

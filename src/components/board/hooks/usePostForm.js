@@ -95,5 +95,13 @@ export function usePostForm({ clubId, post, initialDraft, onSaved }) {
     onSaved();
   }
 
-  return { form, queue, uploads, error, submitPost: () => form.handleSubmit(submitPost)() };
+  const isErrorResolved =
+    error?.code === 'photos_not_uploaded' && !uploads.some(({ status }) => status === 'failed');
+  return {
+    form,
+    queue,
+    uploads,
+    error: isErrorResolved ? null : error,
+    submitPost: () => form.handleSubmit(submitPost)(),
+  };
 }
