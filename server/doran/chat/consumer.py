@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import logging
 from enum import IntEnum
 from typing import Any
 
@@ -9,6 +10,7 @@ from asgiref.sync import sync_to_async
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
+from django.db import DatabaseError
 from django.http import QueryDict
 from rest_framework.exceptions import ValidationError
 
@@ -18,6 +20,8 @@ from doran.chat.tickets import Ticket, redeem_ticket
 from doran.core.errors import ApiError, UnauthorizedError
 from doran.core.exception_handler import describe_validation_error
 from doran.notifications.events import encode_event, get_user_group
+
+logger = logging.getLogger(__name__)
 
 MAX_FRAME_LENGTH = 65_536
 # The layer drops a socket from its groups after `group_expiry`, even while it is connected.
@@ -44,6 +48,14 @@ class ChatConsumer(AsyncWebsocketConsumer):
         self.counted_minute = 0
         self.frame_count = 0
 
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        # Channels skips `disconnect` when a handler raises, so the task is cancelled here.
+        try:
+            await super().__call__(*args, **kwargs)
+        finally:
+            if self.renewal_task:
+                self.renewal_task.cancel()
+
     async def connect(self) -> None:
         # A refusal before `accept` would reach the client as HTTP 403, without a close code.
         await self.accept()
@@ -56,10 +68,6 @@ class ChatConsumer(AsyncWebsocketConsumer):
         await self.subscribe()
         await self.send_event("ready", {})
         self.renewal_task = asyncio.create_task(self.renew_subscriptions())
-
-    async def disconnect(self, code: int) -> None:
-        if self.renewal_task:
-            self.renewal_task.cancel()
 
     async def subscribe(self) -> None:
         # The member's group comes first, so no sign-out or new chat falls between the two steps.
@@ -74,9 +82,10 @@ class ChatConsumer(AsyncWebsocketConsumer):
             await self.join_group(get_channel_group(channel_id))
 
     async def renew_subscriptions(self) -> None:
+        group_expiry = self.channel_layer.group_expiry  # type: ignore[attr-defined]
         try:
             while True:
-                await asyncio.sleep(self.channel_layer.group_expiry / RENEWALS_PER_GROUP_EXPIRY)
+                await asyncio.sleep(group_expiry / RENEWALS_PER_GROUP_EXPIRY)
                 await self.subscribe()
         except Exception:
             # Without renewal the socket would stay open and receive nothing.
@@ -123,6 +132,9 @@ class ChatConsumer(AsyncWebsocketConsumer):
         except ValidationError as error:
             description = describe_validation_error(error)["message"]
             await self.send_error("invalid_input", description, payload.get("clientId"))
+        except DatabaseError:
+            logger.exception("message.send failed for member %s", self.user_id)
+            await self.send_error("server_error", "Send it again later", payload.get("clientId"))
         else:
             await self.send_event("message.ack", message)
 

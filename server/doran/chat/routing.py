@@ -1,3 +1,5 @@
+from typing import Any
+
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.urls import path, re_path
 
@@ -11,7 +13,7 @@ class UnknownPathConsumer(AsyncWebsocketConsumer):
         await self.close()
 
 
-websocket_urlpatterns = [
-    path("ws", ChatConsumer.as_asgi()),
-    re_path("", UnknownPathConsumer.as_asgi()),
+websocket_urlpatterns: list[Any] = [
+    path("ws", ChatConsumer.as_asgi()),  # type: ignore[arg-type]
+    re_path("", UnknownPathConsumer.as_asgi()),  # type: ignore[arg-type]
 ]

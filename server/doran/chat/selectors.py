@@ -83,9 +83,10 @@ def select_unblocked_messages(viewer: User) -> QuerySet[Message]:
     A match chat disappears for the blocker. For the blocked member it looks like any ended match,
     since missing messages would reveal the block.
     """
-    return Message.objects.exclude(
-        channel__kind=ChannelKind.CLUB, sender__in=select_blocked_user_ids(viewer)
-    )
+    # Most members have no block, and then the subqueries of the chat list need no join.
+    if blocked_ids := list(select_blocked_user_ids(viewer)):
+        return Message.objects.exclude(channel__kind=ChannelKind.CLUB, sender__in=blocked_ids)
+    return Message.objects.all()
 
 
 def get_visible_message(viewer: User, message_id: UUID) -> Message:

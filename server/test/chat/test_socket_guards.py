@@ -1,10 +1,13 @@
 import logging
+from unittest.mock import Mock
 
 import pytest
 import time_machine
 from asgiref.sync import sync_to_async
+from django.db import OperationalError
 
 from doran.accounts.models import Session
+from doran.chat import socket_actions
 from doran.chat.consumer import MAX_FRAME_LENGTH, CloseCode
 from doran.chat.tickets import issue_ticket
 from doran.notifications.events import close_sockets, publish_event
@@ -108,6 +111,14 @@ async def test_an_invalid_message_gets_an_error_event(connect, member, match_cha
     answer = await (await connect(member)).send_message(match_channel, **overrides)
 
     assert answer["payload"]["code"] == "invalid_input"
+
+
+async def test_a_database_failure_gets_an_error_event(connect, member, match_channel, monkeypatch):
+    monkeypatch.setattr(socket_actions, "send_message", Mock(side_effect=OperationalError))
+
+    answer = await (await connect(member)).send_message(match_channel)
+
+    assert answer["payload"]["code"] == "server_error"
 
 
 async def test_an_oversized_frame_closes_the_socket(connect, member):

@@ -29,15 +29,17 @@ def refresh_shared_chats(*, blocker: User, blocked: User) -> None:
 @transaction.atomic
 def delete_chat_data(*, user: User) -> None:
     """Erases `user`'s photos and voice messages, unsigns their texts and ends their match chats."""
-    messages = Message.objects.filter(sender=user)
-    erase_content(messages.exclude(media=None))
-    messages.update(sender=None)
-    ChannelMember.objects.filter(partner=user).update(partner=None)
-    for channel in Channel.objects.filter(members__user=user):
+    # Memberships go first: removing one waits for a message that is being stored.
+    for channel in Channel.objects.filter(members__user=user).order_by("id"):
         remove_channel_member(channel=channel, user=user)
         if channel.kind == ChannelKind.MATCH:
             close_channel(channel=channel)
+    ChannelMember.objects.filter(partner=user).update(partner=None)
+    messages = Message.objects.filter(sender=user)
+    for channel in Channel.objects.filter(id__in=messages.values("channel_id")):
         publish_history_change(channel)
+    erase_content(messages.exclude(media=None))
+    messages.update(sender=None)
 
 
 def erase_content(messages: QuerySet[Message]) -> None:
