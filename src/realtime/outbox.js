@@ -9,7 +9,7 @@ import { getBackoffDelay } from './backoff';
 import { subscribeToEvent } from './events';
 
 const EMPTY_OUTBOX = { userId: null, messages: [] };
-const TRANSIENT_CODES = ['no_connection', 'timeout', 'rate_limited'];
+const TRANSIENT_CODES = ['no_connection', 'rate_limited', 'server_error'];
 
 /**
  * The unacknowledged messages of the account `userId`, oldest first. Each has the fields of a

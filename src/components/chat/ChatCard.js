@@ -40,9 +40,9 @@ export const ChatCard = memo(function ChatCard({ chat }) {
       onPress={() => navigation.navigate('ChatRoom', { channelId: chat.id })}
       style={styles.card}
     >
-      <ChatPicture chat={chat} size={64} />
+      <ChatPicture chat={chat} size={60} />
       <View style={styles.texts}>
-        <Inline wrap style={styles.titleLine}>
+        <Inline wrap gap="xs">
           <Text variant="subheading" weight="extraBold" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
@@ -67,7 +67,7 @@ export const ChatCard = memo(function ChatCard({ chat }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.lg },
   texts: { flex: 1, gap: 2 },
-  titleLine: { justifyContent: 'space-between', rowGap: 0 },
-  title: { maxWidth: '100%' },
+  // The time moves to its own line rather than leave the title a syllable or two.
+  title: { flexGrow: 1, flexBasis: 76, minWidth: 0 },
   preview: { flex: 1 },
 });

@@ -25,7 +25,7 @@ export function Conversation({ chat }) {
         {() => (
           <ConversationStart
             chat={chat}
-            onChooseOpener={(opener) => composerRef.current.setText(opener)}
+            onChooseOpener={(opener) => composerRef.current?.setText(opener)}
           />
         )}
       </QueryView>

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../../theme';
 import { getKeywordLabel } from '../../utils/labels';
 import { Avatar, EmptyState, Icon, Stack, Text, Touchable } from '../ui';
 
 const KEYWORD_OPENER_NAMES = ['common', 'story'];
+// On a shorter screen the portrait would push the openers out of view.
+const MIN_HEIGHT_FOR_PORTRAIT = 700;
 
 function Openers({ sharedKeywords, onChoose }) {
   const { t } = useTranslation('chat');
@@ -32,13 +34,14 @@ function Openers({ sharedKeywords, onChoose }) {
 /** What a chat shows before its first message. An opener fills the text box and sends nothing. */
 export function ConversationStart({ chat, onChooseOpener }) {
   const { t } = useTranslation('chat');
+  const hasPortrait = useWindowDimensions().height >= MIN_HEIGHT_FOR_PORTRAIT;
   const variant = chat.isClosed ? 'ended' : chat.kind;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {variant === 'match' ? (
         <>
-          <Stack gap="xs" style={styles.introduction}>
-            <Avatar member={chat.partner} size={96} style={styles.avatar} />
+          <Stack gap="xs">
+            {hasPortrait && <Avatar member={chat.partner} size={96} style={styles.avatar} />}
             <Text role="heading" variant="heading" align="center">
               {t('start.match.title', { nickname: chat.partner?.nickname })}
             </Text>
@@ -68,8 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.lg,
   },
-  introduction: { alignItems: 'center' },
-  avatar: { marginBottom: spacing.sm },
+  avatar: { alignSelf: 'center', marginBottom: spacing.sm },
   opener: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -50,6 +50,7 @@ export const Composer = memo(function Composer({ ref, channelId }) {
               variant="neutral"
               size="medium"
               onPress={cancel}
+              style={styles.sideButton}
             />
           ) : (
             <Button
@@ -59,6 +60,7 @@ export const Composer = memo(function Composer({ ref, channelId }) {
               size="medium"
               requiresConnection
               onPress={() => sendPhotos(channelId)}
+              style={styles.sideButton}
             />
           )}
           <Button
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primarySoft,
   },
   buttons: { alignItems: 'stretch' },
+  sideButton: { minWidth: 112 },
   grow: { flex: 1 },
 });

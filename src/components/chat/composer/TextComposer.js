@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { enqueueMessage } from '../../../realtime/outbox';
 import { deleteDraft, getDraft, saveDraft } from '../../../stores/drafts';
@@ -11,11 +11,12 @@ import { Button, CharacterCounter, Inline, Input, Text } from '../../ui';
 
 const MAX_LENGTH = limits.chat.messageMaxLength;
 const COUNTER_THRESHOLD = MAX_LENGTH * 0.9;
-const MAX_INPUT_HEIGHT = 150;
+const MAX_HEIGHT_RATIO = 0.17;
 
 /** The text box and Send. `ref.current.setText(text)` fills the box. */
 export function TextComposer({ ref, channelId }) {
   const { t } = useTranslation('chat');
+  const { height } = useWindowDimensions();
   const inputRef = useRef(null);
   const draftKey = `chat.${channelId}`;
   const [text, setText] = useState(() => getDraft(draftKey) ?? '');
@@ -60,7 +61,7 @@ export function TextComposer({ ref, channelId }) {
           placeholder={t('composer.placeholder')}
           value={text}
           onChangeText={changeText}
-          style={styles.input}
+          style={[styles.input, { maxHeight: height * MAX_HEIGHT_RATIO }]}
         />
         <Button
           label={t('composer.send')}
@@ -77,7 +78,6 @@ const styles = StyleSheet.create({
   line: { alignItems: 'flex-end' },
   input: {
     flex: 1,
-    maxHeight: MAX_INPUT_HEIGHT,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,

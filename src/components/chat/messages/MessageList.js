@@ -6,16 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { Button, Notice, PhotoViewer } from '../../ui';
 import { useMessageActions } from '../hooks/useMessageActions';
+import { useScrollPosition } from '../hooks/useScrollPosition';
 import { MessageRow } from './MessageRow';
 
-// Fractions of the list's height.
-const FOLLOW_THRESHOLD = 0.3;
-const JUMP_BUTTON_THRESHOLD = 1;
-const POSITION_OPTIONS = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-  animateAutoScrollToBottom: false,
-};
+const POSITION_OPTIONS = { startRenderingFromBottom: true };
 
 const getRowKey = ({ message }) => message.id;
 const getRowType = ({ message }) => message.kind;
@@ -24,27 +18,22 @@ export function MessageList({ chat, rows, history }) {
   const { t } = useTranslation('chat');
   const listRef = useRef(null);
   const actions = useMessageActions(chat);
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const { isFarFromEnd, scrollToEnd, handleScroll, handleResize } = useScrollPosition(listRef);
   const [viewedMessage, setViewedMessage] = useState(null);
 
   const lastRow = rows.at(-1);
   const sendingId = lastRow.status === 'sending' ? lastRow.message.id : null;
   useEffect(() => {
-    if (sendingId) listRef.current.scrollToEnd({ animated: false });
-  }, [sendingId]);
+    if (sendingId) scrollToEnd();
+  }, [sendingId, scrollToEnd]);
 
   const renderRow = useCallback(
     ({ item }) => <MessageRow {...item} actions={actions} onViewPhoto={setViewedMessage} />,
     [actions],
   );
 
-  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const hiddenHeight = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsScrolledUp(hiddenHeight > layoutMeasurement.height * JUMP_BUTTON_THRESHOLD);
-  }
-
   return (
-    <>
+    <View onLayout={handleResize} style={styles.list}>
       {history.isStale && (
         <Notice
           tone="warning"
@@ -64,6 +53,7 @@ export function MessageList({ chat, rows, history }) {
         onStartReached={history.loadOlder}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
@@ -80,25 +70,26 @@ export function MessageList({ chat, rows, history }) {
           )
         }
       />
-      {isScrolledUp && (
+      {isFarFromEnd && (
         <View style={styles.jumpArea}>
           <Button
             label={t('list.latest')}
             icon="arrow-down"
             variant="surface"
             size="pill"
-            onPress={() => listRef.current.scrollToEnd({ animated: false })}
+            onPress={scrollToEnd}
           />
         </View>
       )}
       {viewedMessage && (
         <PhotoViewer photos={[viewedMessage.photo]} onClose={() => setViewedMessage(null)} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   notice: { margin: spacing.sm },
   jumpArea: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
