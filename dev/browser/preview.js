@@ -2,9 +2,11 @@ import { navigate } from '../../src/navigation/navigationRef';
 import { setPreferences } from '../../src/stores/preferences';
 import { showToast } from '../../src/components/ui';
 
-// A phone wraps Korean between words and draws no focus ring inside a text field.
+// A phone wraps Korean between words and draws no focus ring inside a text field. Its text shrinks
+// in a row only with flexShrink, and then below the width of its longest word.
 const PHONE_STYLES = `
   body { word-break: keep-all; }
+  :where([dir='auto']:not(input, textarea)) { min-width: 0; max-width: 100%; flex-shrink: 0; }
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
   #root { max-width: 480px; margin: 0 auto; }

@@ -5,6 +5,9 @@ import { ImageViewer } from '../../src/adapters/ImageViewer';
 import { PhotoViewer } from '../../src/components/ui';
 import { buildPhoto, renderScreen } from '../support';
 
+// The list's batched rendering would otherwise update it outside act().
+jest.useFakeTimers();
+
 const PHOTOS = ['a', 'b', 'c'].map((id) => buildPhoto({ id }));
 const getList = () => screen.UNSAFE_getByType(VirtualizedList);
 

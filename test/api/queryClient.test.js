@@ -6,6 +6,9 @@ import { queryClient } from '../../src/api/queryClient';
 import { AppError } from '../../src/utils/AppError';
 import { buildMe, renderScreen } from '../support';
 
+// The toast's animation would otherwise update it outside act().
+jest.useFakeTimers();
+
 test.each([
   ['profile_not_active', true],
   ['club_full', false],
