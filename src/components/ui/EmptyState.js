@@ -6,6 +6,8 @@ import { Button } from './Button';
 import { Text } from './Text';
 
 const MAX_ILLUSTRATION_SIZE = 220;
+const COMPACT_ILLUSTRATION_SIZE = 104;
+const SHORT_SCREEN_HEIGHT = 640;
 const ILLUSTRATION_HEIGHT_RATIO = 0.24;
 
 /** A round picture in a white ring; `name` is a key of `illustrations`. */
@@ -28,9 +30,10 @@ export function EmptyState({
   children,
 }) {
   const { height } = useWindowDimensions();
-  const size = isCompact
-    ? 112
-    : Math.min(height * ILLUSTRATION_HEIGHT_RATIO, MAX_ILLUSTRATION_SIZE);
+  const size =
+    isCompact || height < SHORT_SCREEN_HEIGHT
+      ? COMPACT_ILLUSTRATION_SIZE
+      : Math.min(height * ILLUSTRATION_HEIGHT_RATIO, MAX_ILLUSTRATION_SIZE);
   return (
     <View style={[styles.state, style]}>
       <Illustration name={illustration} size={size} style={styles.illustration} />
