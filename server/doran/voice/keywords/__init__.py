@@ -1,6 +1,7 @@
 """Keyword vocabulary and extraction. Importing this package loads no language model."""
 
 from doran.voice.keywords.extractor import extract_keywords
+from doran.voice.keywords.korean_tokenizer import repair_spacing
 from doran.voice.keywords.ranking import MAX_KEYWORD_COUNT, ExtractedKeyword
 from doran.voice.keywords.vocabulary import (
     FREE_GROUP,
@@ -23,4 +24,5 @@ __all__ = [
     "is_valid_keyword_id",
     "is_vocabulary_id",
     "list_vocabulary",
+    "repair_spacing",
 ]

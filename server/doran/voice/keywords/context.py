@@ -14,8 +14,10 @@ class Context:
     sides: tuple[Side, ...]
     # Negated, disliked or given up.
     is_negated: bool
-    # Said of a third person, of an occupation or of a time that is over.
+    # Said of a third person or of an occupation.
     is_irrelevant: bool
+    # Said of a time that is over.
+    is_former: bool
     is_liked: bool
     is_trait: bool
     is_present: bool
@@ -24,14 +26,26 @@ class Context:
 class Cues:
     """The matches of cues.ini in one transcript, looked up by section and token range."""
 
-    def __init__(self, matches: list[Match]) -> None:
+    def __init__(self, matches: list[Match], mentions: list[Match]) -> None:
+        self.mentions = mentions
+        self.mention_indices = {index for mention in mentions for index in mention.token_indices}
         self._matches_by_section: dict[str, list[Match]] = defaultdict(list)
         for match in matches:
             self._matches_by_section[match.section].append(match)
 
-    def get_all(self, section: str) -> list[Match]:
-        return self._matches_by_section[section]
+    def get_all(self, sections: str) -> list[Match]:
+        """Return the cues of the space-separated `sections`."""
+        return [match for name in sections.split() for match in self._matches_by_section[name]]
 
-    def find(self, section: str, start: int, end: int) -> list[Match]:
-        """Return the cues of `section` whose first token is in `range(start, end)`."""
-        return [match for match in self.get_all(section) if start <= match.start < end]
+    def find(self, sections: str, start: int, end: int) -> list[Match]:
+        """Return the cues whose first token is in `range(start, end)`, in token order."""
+        matches = [match for match in self.get_all(sections) if start <= match.start < end]
+        return sorted(matches, key=lambda match: (match.start, match.end))
+
+    def find_outside_mentions(self, sections: str, start: int, end: int) -> list[Match]:
+        """Like `find`, without cues that end inside a keyword, as 없다 does in "거짓 없는"."""
+        cues = self.find(sections, start, end)
+        return [cue for cue in cues if cue.end - 1 not in self.mention_indices]
+
+    def find_mentions(self, start: int, end: int) -> list[Match]:
+        return [mention for mention in self.mentions if start <= mention.start < end]

@@ -1,98 +1,112 @@
 """Reads the context of an English mention, where most cues precede the keyword."""
 
-from doran.voice.keywords.context import Context, Cues, Side
+from doran.voice.keywords.context import Context, Cues
 from doran.voice.keywords.expressions import Match
 from doran.voice.keywords.tokens import Token
 
-# Token limits that stand in for the punctuation which a recognizer may omit.
+# Distances in tokens, which stand in for the punctuation that a recognizer may omit.
+_SHORT_REACH = 3
 _NEGATION_REACH = 6
-_CUE_REACH = 8
-_GIVEN_UP_REACH = 16
+_CLAUSE_REACH = 9
+_SENTENCE_REACH = 16
+_LIST_WORDS = ("and", "or", "nor", "the", ",")
 
 
 class EnglishContextReader:
-    def __init__(self, tokens: list[Token], cues: Cues, mentions: list[Match]) -> None:
+    def __init__(self, tokens: list[Token], cues: Cues) -> None:
         self._tokens = tokens
         self._cues = cues
-        self._mentions = mentions
-        self._mention_indices = {index for match in mentions for index in match.token_indices}
-        self._sentence_starts = [0, *(i + 1 for i, t in enumerate(tokens) if t.is_sentence_end)]
+        self._sentence_starts = {0} | {i for i, t in enumerate(tokens, 1) if t.is_sentence_end}
         self._subjects = self._find_subjects()
-        cue_starts = (cue.start for cue in cues.get_all("clause_start"))
-        self._clause_starts = sorted({*self._sentence_starts, *self._subjects, *cue_starts})
+        clause_cues = cues.get_all("speaker pronoun third_person clause_start")
+        self._clause_starts = self._sentence_starts | {cue.start for cue in clause_cues}
 
     def read_context(self, mention: Match) -> Context:
-        start = max(index for index in self._clause_starts if index <= mention.start)
+        cues = self._cues
+        start = max(i for i in self._clause_starts if i <= mention.start)
         end = min((i for i in self._clause_starts if i >= mention.end), default=len(self._tokens))
-        subject = self._subjects[max(i for i in self._subjects if i <= mention.start)]
-        is_ideal = subject == "partner" or self._cues.find(
-            "ideal_after", mention.end, min(end, mention.end + 4)
-        )
-        side: Side = "ideal" if is_ideal else "self"
-        is_shared = is_ideal and self._cues.find(
-            "likewise", max(start, mention.start - 5), min(end + 1, mention.end + 3)
-        )
-        near_start = max(start, mention.start - _CUE_REACH)
-        is_former = side == "self" and self._is_former(mention, start)
+        near_start = max(start, mention.start - _CLAUSE_REACH)
+        near_end = min(end, mention.end + _SHORT_REACH)
+        subject_start = max(index for index in self._subjects if index <= mention.start)
+        subject = self._subjects[subject_start]
+        # In "my grandkids visit" the keyword is the third person, not that person's interest.
+        is_subject = any(cue.end > mention.start for cue in cues.find("third_person", subject_start, subject_start + 1))
+        is_ideal = subject == "partner" or self._is_wished(mention, start, end)
+        is_shared = is_ideal and cues.find("likewise", mention.start - _SHORT_REACH - 1, near_end + 1)
         return Context(
-            sides=("ideal", "self") if is_shared else (side,),
-            is_negated=self._is_negated(mention, start, end) or self._is_given_up_later(mention),
-            is_irrelevant=subject == "third_person"
-            or is_former
-            or bool(self._cues.find("occupation", mention.end, mention.end + 1)),
-            is_liked=bool(self._cues.find("liking", near_start, min(end, mention.end + 4))),
-            is_trait=side == "ideal"
-            or bool(self._cues.find("trait", near_start - 1, mention.start)),
-            is_present=not self._cues.find("past", near_start, mention.end),
+            sides=("ideal", "self") if is_shared else ("ideal",) if is_ideal else ("self",),
+            is_negated=self._is_negated(mention, start) or self._is_denied_later(mention),
+            is_irrelevant=(subject == "third_person" and not is_subject)
+            or bool(cues.find("occupation", mention.end, mention.end + 1)),
+            is_former=not is_ideal and self._is_former(mention, near_start, near_end),
+            is_liked=bool(cues.find("liking", near_start, near_end + 1)),
+            is_trait=is_ideal or bool(cues.find("trait", near_start - _SHORT_REACH, near_end)),
+            is_present=not cues.find("past", near_start, mention.end),
         )
 
     def _find_subjects(self) -> dict[int, str]:
         """Map each token index where the described person changes to that person's cue section."""
-        cues = {
+        sections = {
             cue.start: cue.section
-            for section in ("speaker", "pronoun", "third_person", "partner")
-            for cue in self._cues.get_all(section)
+            for cue in self._cues.get_all("speaker pronoun third_person partner")
         }
-        subjects = {0: "speaker"}
+        subjects = {}
         referent = "partner"
         subject = "speaker"
-        for index in sorted({*cues, *self._sentence_starts}):
-            section = cues.get(index)
+        for index in sorted({*sections, *self._sentence_starts}):
+            section = sections.get(index)
             if section in ("partner", "third_person"):
-                referent = section
-            if section == "pronoun":
-                subject = referent
-            elif section or subject == "third_person":
-                subject = section or "speaker"
+                referent = subject = section
+            elif section == "pronoun":
+                is_required = self._cues.find("requirement", index + 1, index + 2)
+                subject = "partner" if is_required else referent
+            elif section == "speaker" or subject == "third_person":
+                subject = "speaker"
             subjects[index] = subject
         return subjects
 
-    def _find_free_cues(self, section: str, start: int, end: int) -> list[Match]:
-        """Return the cues that are not part of a keyword, as "no" is in "no drama"."""
-        cues = self._cues.find(section, start, end)
-        return [cue for cue in cues if cue.end - 1 not in self._mention_indices]
-
-    def _is_negated(self, mention: Match, start: int, end: int) -> bool:
-        if self._find_free_cues("negation_after", mention.end, min(end, mention.end + 2)):
+    def _is_wished(self, mention: Match, start: int, end: int) -> bool:
+        """Detect a cue after the keyword: "honesty is a must", "I'd love to travel with you"."""
+        list_end = self._find_list_end(mention)
+        if self._cues.find("ideal_after", list_end, min(end, list_end + 2)):
             return True
-        negations = self._find_free_cues("negation", start, mention.end)
+        is_desired = self._cues.find("desire", start, mention.start)
+        together_end = min(end, mention.end + _CLAUSE_REACH)
+        return bool(is_desired and self._cues.find("together", start, together_end))
+
+    def _find_list_end(self, mention: Match) -> int:
+        """Return the index after "hiking and gardening", given either of the two."""
+        index = end = mention.end
+        while index < len(self._tokens):
+            if index in self._cues.mention_indices:
+                end = index + 1
+            elif self._tokens[index].form not in _LIST_WORDS:
+                break
+            index += 1
+        return end
+
+    def _is_negated(self, mention: Match, start: int) -> bool:
+        negations = self._cues.find_outside_mentions("negation dislike", start, mention.end)
         if not negations:
             return False
-        scope_start = negations[-1].end
-        is_scope_closed = self._cues.find("negation_end", scope_start, mention.start + 1)
-        return mention.start - scope_start <= _NEGATION_REACH and not is_scope_closed
+        negation = negations[-1]
+        # "I hate golf and fishing" covers both; "I don't golf and love fishing" does not.
+        listed = self._cues.find_mentions(negation.end, negation.end + 2)
+        if negation.section == "dislike" and listed and mention.end <= self._find_list_end(listed[0]):
+            return True
+        is_closed = self._cues.find("negation_end partner", negation.end, mention.start + 1)
+        return mention.start - negation.end <= _NEGATION_REACH and not is_closed
 
-    def _is_given_up_later(self, mention: Match) -> bool:
-        """Detect "I played golf for years but I gave it up", where a pronoun is the object."""
-        for cue in self._cues.find("given_up", mention.end, mention.end + _GIVEN_UP_REACH):
-            if not any(mention.end + 2 < other.start <= cue.end for other in self._mentions):
-                return True
-        return False
+    def _is_denied_later(self, mention: Match) -> bool:
+        """Detect "golf bores me" and "I played golf for years but I gave it up"."""
+        list_end = self._find_list_end(mention)
+        if self._cues.find_outside_mentions("negation_after", list_end, list_end + 1):
+            return True
+        return any(
+            not self._cues.find_mentions(list_end, cue.end + 1)
+            for cue in self._cues.find("given_up", list_end, list_end + _SENTENCE_REACH)
+        )
 
-    def _is_former(self, mention: Match, start: int) -> bool:
-        is_marked = self._cues.find(
-            "former", max(start, mention.start - _CUE_REACH), mention.end + 3
-        )
-        return bool(is_marked) and not self._cues.find(
-            "continuing", mention.end, mention.end + _CUE_REACH
-        )
+    def _is_former(self, mention: Match, start: int, end: int) -> bool:
+        is_continued = self._cues.find("continuing", start, mention.end + _CLAUSE_REACH)
+        return bool(self._cues.find("former", start, end)) and not is_continued

@@ -8,7 +8,8 @@ import simplemma
 from doran.voice.keywords.tokens import NOUN_SLOT, Token
 
 _TOKEN_PATTERN = re.compile(r"[^\W_]+(?:['’][^\W_]+)*|[.!?;,]")
-_NEGATED_AUXILIARIES = "do does did is are was were have has had would could should"
+_OBJECT_PRONOUNS = ("me", "my", "him", "his", "her", "us", "our", "them", "their")
+_NEGATED_AUXILIARIES = "do does did is are was were have has had would could should must need"
 _CONTRACTIONS = {
     **{f"{verb}nt": f"{verb} not" for verb in _NEGATED_AUXILIARIES.split()},
     **{f"{word}s": f"{word} is" for word in ("he", "she", "it", "that", "who", "there", "what")},
@@ -50,6 +51,7 @@ def tokenize_english(transcript: str) -> list[Token]:
                     tag="word" if form.isalnum() else "punctuation",
                     start=match.start(),
                     end=match.end(),
+                    is_skippable=form == ",",
                     is_sentence_end=form in ".!?;",
                     word_ends=dict.fromkeys(words, len(tokens) + 1),
                 )
@@ -59,7 +61,8 @@ def tokenize_english(transcript: str) -> list[Token]:
 
 @lru_cache(maxsize=20_000)
 def _get_lemma(form: str) -> str:
-    return simplemma.lemmatize(form, lang="en").lower()
+    # An object pronoun must not count as a subject, so it keeps its form.
+    return form if form in _OBJECT_PRONOUNS else simplemma.lemmatize(form, lang="en").lower()
 
 
 @lru_cache(maxsize=20_000)

@@ -6,18 +6,27 @@ from dataclasses import dataclass
 
 from doran.voice.keywords.tokens import Token
 
-GAP_MARK = "..."
 EXCEPTION_RULE = "except"
-_MAX_SKIPPED_TOKEN_COUNT = 6
-_MAX_GAP_WORD_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Gap:
+    """How many tokens may precede a word, and how many of them may be content words."""
+
+    token_count: int
+    word_count: int
+
+
+_DEFAULT_GAP = Gap(token_count=5, word_count=0)
+_GAPS_BY_MARK = {"+": Gap(token_count=0, word_count=0), "...": Gap(token_count=11, word_count=3)}
 
 
 @dataclass(frozen=True)
 class Step:
-    """One word of an expression: any of `words`, after at most `gap_word_count` other words."""
+    """One word of an expression: any of `words`, after `gap`."""
 
     words: frozenset[str]
-    gap_word_count: int
+    gap: Gap
 
 
 @dataclass(frozen=True)
@@ -62,13 +71,13 @@ class Match:
 def parse_steps(text: str, word_lists: Mapping[str, list[str]]) -> tuple[Step, ...]:
     """Parse an expression such as `산/@mountain ... 오르다`; raise ValueError if it is malformed."""
     parts = text.lower().split()
-    if GAP_MARK in (parts[0], parts[-1]):
-        raise ValueError(f'"{GAP_MARK}" must stand between two words')
+    if parts[0] in _GAPS_BY_MARK or parts[-1] in _GAPS_BY_MARK:
+        raise ValueError('"..." and "+" must stand between two words')
     steps = []
     for previous_part, part in zip(["", *parts], parts, strict=False):
-        if part != GAP_MARK:
+        if part not in _GAPS_BY_MARK:
             words = frozenset(_expand_alternatives(part, word_lists))
-            steps.append(Step(words, _MAX_GAP_WORD_COUNT if previous_part == GAP_MARK else 0))
+            steps.append(Step(words, _GAPS_BY_MARK.get(previous_part, _DEFAULT_GAP)))
     return tuple(steps)
 
 
@@ -124,9 +133,8 @@ class ExpressionIndex:
         if not steps:
             return ()
         step = steps[0]
-        remaining_word_count = step.gap_word_count
-        limit = start + _MAX_SKIPPED_TOKEN_COUNT + 2 * step.gap_word_count
-        for index in range(start, min(limit, len(tokens))):
+        remaining_word_count = step.gap.word_count
+        for index in range(start, min(start + step.gap.token_count + 1, len(tokens))):
             token = tokens[index]
             for text in sorted(step.words.intersection(token.word_ends), key=len, reverse=True):
                 rest = self._match_steps(tokens, steps[1:], token.word_ends[text])

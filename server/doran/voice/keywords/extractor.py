@@ -1,5 +1,6 @@
 """Turns a transcript into ranked self and ideal keywords."""
 
+from collections import defaultdict
 from collections.abc import Callable
 from typing import Protocol
 
@@ -24,7 +25,7 @@ class ContextReader(Protocol):
 
 
 _Tokenizer = Callable[[str], list[Token]]
-_ReaderFactory = Callable[[list[Token], Cues, list[Match]], ContextReader]
+_ReaderFactory = Callable[[list[Token], Cues], ContextReader]
 _PIPELINES: dict[str, tuple[_Tokenizer, _ReaderFactory]] = {
     "ko": (tokenize_korean, KoreanContextReader),
     "en": (tokenize_english, EnglishContextReader),
@@ -48,7 +49,7 @@ def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
     mentions = lexicon.keywords.find_matches(tokens)
     mentions += find_free_mentions(tokens, lexicon.free_keywords, mentions)
     mentions = _remove_contained(mentions)
-    reader = create_reader(tokens, Cues(lexicon.cues.find_matches(tokens)), mentions)
+    reader = create_reader(tokens, Cues(lexicon.cues.find_matches(tokens), mentions))
     accepted = []
     for mention in mentions:
         context = reader.read_context(mention)
@@ -60,32 +61,39 @@ def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
 
 def _remove_contained(mentions: list[Match]) -> list[Match]:
     """Keep the most specific reading, in token order: 파크골프 is not also 골프."""
-    index_sets = [mention.token_indices for mention in mentions]
-    kept = [
-        mention
-        for mention, indices in zip(mentions, index_sets, strict=True)
-        if not any(
-            indices <= other_indices
-            and mention.length < other.length
-            and (other.rule == "always" or other.section == mention.section)
-            for other, other_indices in zip(mentions, index_sets, strict=True)
-        )
-    ]
-    return sorted(dict.fromkeys(kept), key=lambda mention: mention.start)
+    covering: dict[int, list[Match]] = defaultdict(list)
+    for mention in mentions:
+        for index in mention.token_indices:
+            covering[index].append(mention)
+    kept = {
+        mention: None
+        for mention in mentions
+        if not any(_contains(other, mention) for other in covering[mention.start])
+    }
+    return sorted(kept, key=lambda mention: mention.start)
+
+
+def _contains(outer: Match, inner: Match) -> bool:
+    if outer.length <= inner.length or not inner.token_indices <= outer.token_indices:
+        return False
+    # A conditional mention may yet be rejected, and "술 마시는" negated still means non_drinker.
+    is_certain = outer.rule == "always" and inner.rule != "if_negated"
+    return is_certain or outer.section == inner.section
 
 
 def _select_sides(mention: Match, context: Context) -> tuple[Side, ...]:
     """Return the sides on which `mention` counts, which are none if its rule is not met."""
+    if context.is_irrelevant:
+        return ()
+    if mention.rule == "if_negated":
+        return context.sides if context.is_negated else ()
     is_rule_met = {
         "always": True,
         "if_liked": context.is_liked,
         "if_trait": context.is_trait,
         "if_ideal": "ideal" in context.sides,
         "if_present": context.is_present,
-        "if_negated": True,
     }[mention.rule]
-    if mention.rule == "if_negated":
-        return context.sides if context.is_negated else ()
-    if context.is_irrelevant or context.is_negated or not is_rule_met:
+    if context.is_negated or context.is_former or not is_rule_met:
         return ()
     return ("ideal",) if get_keyword(mention.section).group == "relationship" else context.sides

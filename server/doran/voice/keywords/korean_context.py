@@ -1,78 +1,103 @@
 """Reads the context of a Korean mention, where negation and tense follow the noun."""
 
-from doran.voice.keywords.context import Context, Cues, Side
+from doran.voice.keywords.context import Context, Cues
 from doran.voice.keywords.expressions import Match
-from doran.voice.keywords.korean_clauses import Clause, group_sentences, split_clauses
+from doran.voice.keywords.korean_clauses import Clause, split_sentences
+from doran.voice.keywords.korean_sides import assign_sides
 from doran.voice.keywords.tokens import Token
+from doran.voice.keywords.vocabulary import get_keyword
 
-_PAST_FORMS = frozenset(["었", "었었", "였", "았", "던", "다가"])
+_PAST_ENDINGS = ("었", "었었", "였", "았", "던", "다가")
+# These leave the tense open, and mostly tell a life story: "일하다 퇴직했어요".
+_NARRATIVE_ENDINGS = ("다", "어서", "느라", "느라고", "ㄴ")
+_ARGUMENT_TAGS = ("JKS", "JKO", "JX")
 # How many clauses of explanation may stand between an activity and "이제 못 해요".
 _MAX_EXPLANATION_CLAUSE_COUNT = 5
 
 
 class KoreanContextReader:
-    def __init__(self, tokens: list[Token], cues: Cues, mentions: list[Match]) -> None:
+    def __init__(self, tokens: list[Token], cues: Cues) -> None:
         self._tokens = tokens
         self._cues = cues
-        self._mentions = mentions
-        self._mention_indices = {index for match in mentions for index in match.token_indices}
-        self._clauses = split_clauses(tokens, cues)
-        self._sentences = group_sentences(self._clauses)
+        self._sentences = split_sentences(tokens, cues)
+        self._sides = assign_sides(self._sentences, cues)
 
     def read_context(self, mention: Match) -> Context:
-        clause = next(clause for clause in self._clauses if mention.end <= clause.end)
-        sentence = next(group for group in self._sentences if mention.end <= group[-1].end)
+        cues = self._cues
+        sentence = next(clauses for clauses in self._sentences if mention.end <= clauses[-1].end)
+        clause = next(clause for clause in sentence if mention.end <= clause.end)
         chain_end = next(c.end for c in sentence if c.end >= clause.end and c.link != "and")
-        is_past = any(
-            token.form in _PAST_FORMS and token.tag.startswith("E")
-            for token in self._tokens[mention.start : chain_end]
+        is_past = self._has_ending(_PAST_ENDINGS, mention.start, chain_end)
+        is_ideal = self._sides[clause] == "ideal"
+        is_shared = is_ideal and cues.find("likewise", clause.start, mention.start)
+        is_negated = self._is_negated(mention, clause.end) or (
+            self._is_rejected_later(mention, clause, chain_end)
+            if is_ideal
+            else self._is_denied_later(mention, clause, is_past)
         )
-        side: Side = clause.side or "self"
-        is_shared = side == "ideal" and self._cues.find("likewise", clause.start, mention.start)
         return Context(
-            sides=("ideal", "self") if is_shared else (side,),
-            is_negated=self._is_negated(mention, clause)
-            or (side == "self" and self._is_given_up_later(mention, clause, is_past)),
+            sides=("ideal", "self") if is_shared else (self._sides[clause],),
+            is_negated=is_negated,
             is_irrelevant=self._is_third_person(mention, sentence)
-            or bool(self._cues.find("occupation", mention.end, mention.end + 1))
-            or (side == "self" and is_past and self._is_former(mention, sentence)),
-            is_liked=bool(self._cues.find("liking", clause.start, clause.end)),
-            is_trait=side == "ideal"
-            or bool(self._cues.find("trait", sentence[0].start, chain_end)),
-            is_present=not is_past,
+            or bool(cues.find("occupation", mention.end, mention.end + 1)),
+            is_former=is_past and not is_ideal and self._is_former(mention, sentence),
+            is_liked=bool(cues.find("liking", clause.start, clause.end)),
+            is_trait=is_ideal or bool(cues.find("trait", sentence[0].start, chain_end)),
+            is_present=not is_past
+            and not self._has_ending(_NARRATIVE_ENDINGS, mention.end, mention.end + 2),
         )
 
-    def _find_free_cues(self, section: str, start: int, end: int) -> list[Match]:
-        """Return the cues that are not part of a keyword, as 없다 is in "거짓 없는"."""
-        cues = self._cues.find(section, start, end)
-        return [cue for cue in cues if cue.end - 1 not in self._mention_indices]
+    def _has_ending(self, forms: tuple[str, ...], start: int, end: int) -> bool:
+        return any(t.form in forms and t.tag in ("EP", "EC", "ETM") for t in self._tokens[start:end])
 
-    def _is_negated(self, mention: Match, clause: Clause) -> bool:
-        if self._find_free_cues("dislike", mention.start, clause.end):
-            return True
-        first_verb = (
-            mention.start - 1 if self._tokens[mention.start].tag[0] == "V" else mention.start
+    def _is_negated(self, mention: Match, end: int) -> bool:
+        """Return whether the clause negates `mention`; "유머 없는 분은 싫어요" negates twice."""
+        start = mention.start - self._tokens[mention.start].tag.startswith("V")
+        is_negated = False
+        previous_end = None
+        for cue in self._cues.find_outside_mentions("negation dislike", start, end):
+            if previous_end is None:
+                if cue.section == "negation" and self._has_own_argument(mention.end, cue):
+                    continue
+                is_negated = True
+            elif any(token.tag == "ETM" for token in self._tokens[previous_end : cue.start]):
+                is_negated = not is_negated
+            previous_end = cue.end
+        return is_negated
+
+    def _has_own_argument(self, start: int, cue: Match) -> bool:
+        """Return whether `cue` negates a noun after `start`, as in "걱정을 안 해요"."""
+        return any(
+            self._tokens[index].tag == "NNG"
+            and (index + 1 == cue.words[-1].start or self._tokens[index + 1].tag in _ARGUMENT_TAGS)
+            and index not in self._cues.mention_indices
+            and not self._cues.find("adverbial", index, index + 1)
+            for index in range(start, cue.words[-1].start)
         )
-        for cue in self._find_free_cues("negation", first_verb, clause.end):
-            # In "차분한 말 없는 분" the negation belongs to a later noun.
-            between = self._tokens[mention.end : cue.start]
-            modifier_ends = [i for i, token in enumerate(between) if token.tag == "ETM"]
-            if not any(
-                token.tag == "NNG" for i in modifier_ends for token in between[i + 1 : i + 2]
-            ):
-                return True
-        return False
 
-    def _is_given_up_later(self, mention: Match, clause: Clause, is_past: bool) -> bool:
-        """Detect "등산을 다녔는데 무릎이 아파서 이제 못 해요", where the object is left out."""
-        if clause.link == "end" and not is_past:
+    def _is_rejected_later(self, mention: Match, clause: Clause, chain_end: int) -> bool:
+        """Detect the first activity of "술 마시고 낚시 다니는 분은 싫어요"."""
+        persons = self._cues.find("person possible_person", mention.start, chain_end)
+        if get_keyword(mention.section).group == "personality" or not persons:
             return False
-        later_clauses = [other for other in self._clauses if other.start >= clause.end]
-        for later in later_clauses[: _MAX_EXPLANATION_CLAUSE_COUNT if is_past else 2]:
-            if any(later.start <= other.start < later.end for other in self._mentions):
+        person = persons[0]
+        is_disliked = self._cues.find("dislike", person.end, person.end + 3)
+        return person.start >= clause.end and bool(is_disliked)
+
+    def _is_denied_later(self, mention: Match, clause: Clause, is_past: bool) -> bool:
+        """Detect "등산은 무릎이 아파서 이제 못 해요", where the denial omits its object."""
+        is_topic = bool(self._cues.find("topic", mention.words[0].end, mention.words[0].end + 1))
+        if (clause.link == "end" and not is_past) or get_keyword(mention.section).group == "personality":
+            return False
+        sections = "given_up negation dislike" if is_topic and clause.link != "end" else "given_up"
+        later_clauses = [later for later in self._sides if later.start >= clause.end]
+        for later in later_clauses[: _MAX_EXPLANATION_CLAUSE_COUNT if is_past or is_topic else 2]:
+            mentions = self._cues.find_mentions(later.start, later.end)
+            if self._sides[later] == "ideal" or any(m.rule != "if_present" for m in mentions):
                 return False
-            if self._find_free_cues("given_up", later.start, later.end):
-                return True
+            for cue in self._cues.find_outside_mentions(sections, later.start, later.end):
+                if not self._has_own_argument(later.start, cue):
+                    return True
             if later.link == "end":
                 return False
         return False
@@ -84,12 +109,10 @@ class KoreanContextReader:
         start = subjects[-1].end
         is_new_clause = any(start <= c.end <= mention.start and c.link != "and" for c in sentence)
         # In "딸이 사 준 카메라" the third person is the subject of the modifier alone.
-        is_modifier = any(token.tag == "ETM" for token in self._tokens[start : mention.start])
-        is_speaker = any(self._cues.find(s, start, mention.start) for s in ("speaker", "together"))
+        is_modifier = self._has_ending(("ㄴ", "은", "던", "면", "으면"), start, mention.start)
+        is_speaker = self._cues.find("speaker together", start, mention.start)
         return not (is_new_clause or is_modifier or is_speaker)
 
     def _is_former(self, mention: Match, sentence: list[Clause]) -> bool:
         markers = self._cues.find("former", sentence[0].start, mention.end)
-        return bool(markers) and not self._cues.find(
-            "continuing", markers[-1].start, sentence[-1].end
-        )
+        return bool(markers) and not self._cues.find("continuing", markers[-1].start, sentence[-1].end)

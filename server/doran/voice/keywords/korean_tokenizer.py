@@ -14,6 +14,8 @@ _PREDICATE_TAGS = ("VV", "VA", "VX", "VC", "XSV", "XSA")
 _GRAMMAR_TAGS = ("J", "E")
 _ONE_SYLLABLE_TAGS = ("N", "MAG", "MM", "SN", "XSN")
 _SKIPPABLE_TAGS = (*_GRAMMAR_TAGS, "MAG", "MM", "IC", "XS", "VCP", "SP", "SS")
+# Kiwi keeps some derived predicates whole, and the lexicon lists their roots: 차분하 -> 차분.
+_DERIVED_PREDICATE_PATTERN = re.compile(r"(..+)(?:하|스럽)")
 # Without punctuation Kiwi often tags a final ending as a connective one.
 _FINAL_ENDING_PATTERN = re.compile(r"(요|니다|니더|니까요|죠|유|슈|예|라우|수다|당께|네|지예|소)$")
 
@@ -24,6 +26,11 @@ def _load_analyzer() -> Any:
     from kiwipiepy import Kiwi
 
     return Kiwi(num_workers=1, load_multi_dict=False)
+
+
+def repair_spacing(text: str) -> str:
+    """Return Korean `text` with standard word spacing, for display."""
+    return str(_load_analyzer().space(text, reset_whitespace=True))
 
 
 def tokenize_korean(transcript: str) -> list[Token]:
@@ -52,7 +59,7 @@ def tokenize_korean(transcript: str) -> list[Token]:
 
 def _is_sentence_end(morpheme: Any) -> bool:
     return morpheme.tag in ("EF", "SF") or (
-        morpheme.tag == "EC" and bool(_FINAL_ENDING_PATTERN.search(morpheme.form))
+        morpheme.tag in ("EC", "JX") and bool(_FINAL_ENDING_PATTERN.search(morpheme.form))
     )
 
 
@@ -71,7 +78,9 @@ def _find_words(text: str, morphemes: list[Any], index: int) -> dict[str, int]:
         is_predicate = last.tag.startswith(_PREDICATE_TAGS)
         if is_predicate:
             word_ends[f"{text[first.start : last.start]}{last.form}다"] = end
-        if len(surface) > 1 or (last is first and first.tag.startswith(_ONE_SYLLABLE_TAGS)):
+            if last is first and (root := _DERIVED_PREDICATE_PATTERN.fullmatch(last.form)):
+                word_ends[root[1]] = end
+        elif len(surface) > 1 or (last is first and first.tag.startswith(_ONE_SYLLABLE_TAGS)):
             word_ends.setdefault(surface, end)
         is_noun_phrase = is_noun_phrase and last.tag == "NNG"
         if is_noun_phrase:
