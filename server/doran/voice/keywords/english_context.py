@@ -30,9 +30,14 @@ class EnglishContextReader:
         subject_start = max(index for index in self._subjects if index <= mention.start)
         subject = self._subjects[subject_start]
         # In "my grandkids visit" the keyword is the third person, not that person's interest.
-        is_subject = any(cue.end > mention.start for cue in cues.find("third_person", subject_start, subject_start + 1))
+        is_subject = any(
+            cue.end > mention.start
+            for cue in cues.find("third_person", subject_start, subject_start + 1)
+        )
         is_ideal = subject == "partner" or self._is_wished(mention, start, end)
-        is_shared = is_ideal and cues.find("likewise", mention.start - _SHORT_REACH - 1, near_end + 1)
+        is_shared = is_ideal and cues.find(
+            "likewise", mention.start - _SHORT_REACH - 1, near_end + 1
+        )
         return Context(
             sides=("ideal", "self") if is_shared else ("ideal",) if is_ideal else ("self",),
             is_negated=self._is_negated(mention, start) or self._is_denied_later(mention),
@@ -86,13 +91,22 @@ class EnglishContextReader:
         return end
 
     def _is_negated(self, mention: Match, start: int) -> bool:
-        negations = self._cues.find_outside_mentions("negation dislike", start, mention.end)
+        # "I don't want someone who smokes" starts its negation before the relative clause.
+        negations = [
+            cue
+            for cue in self._cues.find_literal("negation dislike", 0, mention.end)
+            if cue.end >= start and (cue.start >= start or len(cue.words) > 2)
+        ]
         if not negations:
             return False
         negation = negations[-1]
         # "I hate golf and fishing" covers both; "I don't golf and love fishing" does not.
         listed = self._cues.find_mentions(negation.end, negation.end + 2)
-        if negation.section == "dislike" and listed and mention.end <= self._find_list_end(listed[0]):
+        if (
+            negation.section == "dislike"
+            and listed
+            and mention.end <= self._find_list_end(listed[0])
+        ):
             return True
         is_closed = self._cues.find("negation_end partner", negation.end, mention.start + 1)
         return mention.start - negation.end <= _NEGATION_REACH and not is_closed
@@ -100,7 +114,7 @@ class EnglishContextReader:
     def _is_denied_later(self, mention: Match) -> bool:
         """Detect "golf bores me" and "I played golf for years but I gave it up"."""
         list_end = self._find_list_end(mention)
-        if self._cues.find_outside_mentions("negation_after", list_end, list_end + 1):
+        if self._cues.find_literal("negation_after", list_end, list_end + 1):
             return True
         return any(
             not self._cues.find_mentions(list_end, cue.end + 1)

@@ -24,6 +24,7 @@ _CONTRACTIONS = {
     "wont": "will not",
     "aint": "am not",
     "wanna": "want to",
+    "shell": "she will",
     # Without the apostrophe these are other words.
     "we'd": "we would",
     "we'll": "we will",
@@ -43,7 +44,7 @@ def tokenize_english(transcript: str) -> list[Token]:
         expanded = _CONTRACTIONS.get(written) or _CONTRACTIONS.get(bare, bare)
         for form in expanded.split():
             words = [form, _get_lemma(form), written.partition("'s")[0]]
-            if match[0].islower() and _is_common_word(form):
+            if match[0].islower():
                 words.append(NOUN_SLOT)
             tokens.append(
                 Token(
@@ -65,8 +66,7 @@ def _get_lemma(form: str) -> str:
     return form if form in _OBJECT_PRONOUNS else simplemma.lemmatize(form, lang="en").lower()
 
 
-@lru_cache(maxsize=20_000)
-def _is_common_word(form: str) -> bool:
+def is_english_common_noun(form: str) -> bool:
     """Return whether `form` is in the dictionary, and not as a proper noun."""
     return (
         form.isalpha()

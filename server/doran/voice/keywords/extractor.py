@@ -2,15 +2,16 @@
 
 from collections import defaultdict
 from collections.abc import Callable
+from dataclasses import dataclass
 from typing import Protocol
 
 from doran.voice.keywords.context import Context, Cues, Side
 from doran.voice.keywords.english_context import EnglishContextReader
-from doran.voice.keywords.english_tokenizer import tokenize_english
+from doran.voice.keywords.english_tokenizer import is_english_common_noun, tokenize_english
 from doran.voice.keywords.expressions import Match
 from doran.voice.keywords.free_keywords import find_free_mentions
 from doran.voice.keywords.korean_context import KoreanContextReader
-from doran.voice.keywords.korean_tokenizer import tokenize_korean
+from doran.voice.keywords.korean_tokenizer import is_korean_common_noun, tokenize_korean
 from doran.voice.keywords.lexicon import load_lexicon
 from doran.voice.keywords.ranking import ExtractedKeyword, rank_keywords
 from doran.voice.keywords.tokens import Token
@@ -24,11 +25,16 @@ class ContextReader(Protocol):
     def read_context(self, mention: Match) -> Context: ...
 
 
-_Tokenizer = Callable[[str], list[Token]]
-_ReaderFactory = Callable[[list[Token], Cues], ContextReader]
-_PIPELINES: dict[str, tuple[_Tokenizer, _ReaderFactory]] = {
-    "ko": (tokenize_korean, KoreanContextReader),
-    "en": (tokenize_english, EnglishContextReader),
+@dataclass(frozen=True)
+class _Pipeline:
+    tokenize: Callable[[str], list[Token]]
+    is_common_noun: Callable[[str], bool]
+    create_reader: Callable[[list[Token], Cues], ContextReader]
+
+
+_PIPELINES = {
+    "ko": _Pipeline(tokenize_korean, is_korean_common_noun, KoreanContextReader),
+    "en": _Pipeline(tokenize_english, is_english_common_noun, EnglishContextReader),
 }
 
 
@@ -43,13 +49,14 @@ def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
         raise ValueError(
             f"transcript has {len(transcript)} characters; the limit is {MAX_TRANSCRIPT_LENGTH}"
         )
-    tokenize, create_reader = _PIPELINES[language]
-    tokens = tokenize(transcript)
+    pipeline = _PIPELINES[language]
+    tokens = pipeline.tokenize(transcript)
     lexicon = load_lexicon(language)
     mentions = lexicon.keywords.find_matches(tokens)
-    mentions += find_free_mentions(tokens, lexicon.free_keywords, mentions)
+    matches = mentions + lexicon.free_keywords.find_matches(tokens)
+    mentions += find_free_mentions(tokens, matches, pipeline.is_common_noun)
     mentions = _remove_contained(mentions)
-    reader = create_reader(tokens, Cues(lexicon.cues.find_matches(tokens), mentions))
+    reader = pipeline.create_reader(tokens, Cues(lexicon.cues.find_matches(tokens), mentions))
     accepted = []
     for mention in mentions:
         context = reader.read_context(mention)

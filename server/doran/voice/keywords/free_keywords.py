@@ -1,29 +1,36 @@
 """Finds clearly stated hobbies that the vocabulary lacks."""
 
-from doran.voice.keywords.expressions import ExpressionIndex, Match, Word
+from collections.abc import Callable
+
+from doran.voice.keywords.expressions import Match, Word
 from doran.voice.keywords.tokens import NOUN_SLOT, Token
 from doran.voice.keywords.vocabulary import FREE_ID_PREFIX, is_valid_keyword_id
 
+_NOUN_TAGS = ("NNG", "NNP", "XPN")
+
 
 def find_free_mentions(
-    tokens: list[Token], index: ExpressionIndex, vocabulary_mentions: list[Match]
+    tokens: list[Token], matches: list[Match], is_common_noun: Callable[[str], bool]
 ) -> list[Match]:
-    """Return the known hobbies, and the nouns that a frame such as "취미는 *" calls a hobby."""
-    matches = index.find_matches(tokens)
-    known = [match for match in matches if match.section == "known"]
+    """Return the known hobbies, and the nouns that a frame such as "취미는 *" calls a hobby.
+
+    `matches` holds those of free_keywords.ini and of the vocabulary. A noun is refused if it
+    overlaps any match but a frame, which excludes vocabulary keywords, abuse and non-hobbies.
+    """
     mentions = [
         Match(FREE_ID_PREFIX + " ".join(word.text for word in match.words), "always", match.words)
-        for match in known
+        for match in matches
+        if match.section == "known"
     ]
-    blocked = [match for match in matches if match.section in ("abuse", "not_a_hobby")]
-    taken_indices = {i for m in (*vocabulary_mentions, *known, *blocked) for i in m.token_indices}
-    for match in matches:
-        slots = [word for word in match.words if word.text == NOUN_SLOT]
-        if match.section != "frame" or not slots:
-            continue
-        start, end = slots[0].start, slots[0].end
-        is_phrase_tail = start > 0 and tokens[start - 1].tag in ("NNG", "NNP", "XPN")
-        if taken_indices.isdisjoint(range(start, end)) and not is_phrase_tail:
-            noun = "".join(token.form for token in tokens[start:end])
-            mentions.append(Match(FREE_ID_PREFIX + noun, "always", (Word(noun, start, end),)))
+    taken_indices = {
+        i for match in matches if match.section != "frame" for i in match.token_indices
+    }
+    slots = (word for match in matches if match.section == "frame" for word in match.words)
+    for slot in (word for word in slots if word.text == NOUN_SLOT):
+        noun = "".join(token.form for token in tokens[slot.start : slot.end])
+        is_phrase_tail = slot.start > 0 and tokens[slot.start - 1].tag in _NOUN_TAGS
+        is_taken = not taken_indices.isdisjoint(range(slot.start, slot.end))
+        if not is_phrase_tail and not is_taken and is_common_noun(noun):
+            word = Word(noun, slot.start, slot.end)
+            mentions.append(Match(FREE_ID_PREFIX + noun, "always", (word,)))
     return [mention for mention in mentions if is_valid_keyword_id(mention.section)]

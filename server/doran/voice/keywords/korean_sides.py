@@ -30,7 +30,11 @@ def _find_stated_sides(
             is_hoped or cues.find("judgement dislike", cue.end, end)
             for cue in cues.find("possible_person", start, end)
         )
-        if is_judged or cues.find("partner person wish", start, end) or (is_hoped and cues.find("together", start, end)):
+        if (
+            is_judged
+            or cues.find("partner person wish", start, end)
+            or (is_hoped and cues.find("together", start, end))
+        ):
             sides[clause] = "ideal"
         elif cues.find("speaker habit", start, end):
             sides[clause] = "self"
@@ -47,7 +51,9 @@ def _spread_ideal_backward(sentence: list[Clause], sides: dict[Clause, Side], cu
         clause, following = sentence[index : index + 2]
         if sides.get(following) != "ideal" or clause.link != "and":
             continue
-        if cues.find("partner", following.start, following.start + 2) or cues.find("habit", clause.start, clause.end):
+        if cues.find("partner", following.start, following.start + 2) or cues.find(
+            "habit", clause.start, clause.end
+        ):
             continue
         if not _has_activity(clause, cues) or not _is_routine(sentence[: index + 2], sides, cues):
             sides[clause] = "ideal"

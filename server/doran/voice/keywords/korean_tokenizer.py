@@ -7,17 +7,23 @@ from typing import Any
 
 from doran.voice.keywords.tokens import NOUN_SLOT, Token
 
+# At Kiwi's default of 0, a whole unspaced sentence around a name can become one unknown word.
+_UNKNOWN_WORD_PENALTY = 60
 _MAX_WORD_TOKEN_COUNT = 6
 # A word of this many syllables is distinctive enough to match across morpheme boundaries.
 _SUBSTRING_LENGTHS = range(3, 9)
 _PREDICATE_TAGS = ("VV", "VA", "VX", "VC", "XSV", "XSA")
 _GRAMMAR_TAGS = ("J", "E")
-_ONE_SYLLABLE_TAGS = ("N", "MAG", "MM", "SN", "XSN")
+_ONE_SYLLABLE_TAGS = ("N", "MAG", "MM", "SN", "IC")
 _SKIPPABLE_TAGS = (*_GRAMMAR_TAGS, "MAG", "MM", "IC", "XS", "VCP", "SP", "SS")
 # Kiwi keeps some derived predicates whole, and the lexicon lists their roots: 차분하 -> 차분.
 _DERIVED_PREDICATE_PATTERN = re.compile(r"(..+)(?:하|스럽)")
 # Without punctuation Kiwi often tags a final ending as a connective one.
 _FINAL_ENDING_PATTERN = re.compile(r"(요|니다|니더|니까요|죠|유|슈|예|라우|수다|당께|네|지예|소)$")
+# 요 and its dialect forms close a sentence, whatever tag Kiwi gives them.
+_POLITE_PARTICLES = ("요", "예", "유", "잉", "슈", "니더")
+# Kiwi often reads the verbs of "음식 하고", "당구 치고" and "그림 그리고" as function words.
+_VERB_HOMOGRAPHS = ("하고", "치고", "보고", "그리고")
 
 
 @cache
@@ -25,12 +31,20 @@ def _load_analyzer() -> Any:
     # Imported here because the model takes 350 MB, and web processes only need the vocabulary.
     from kiwipiepy import Kiwi
 
-    return Kiwi(num_workers=1, load_multi_dict=False)
+    analyzer = Kiwi(num_workers=1, load_multi_dict=False)
+    analyzer.global_config.oov_chr_bias = _UNKNOWN_WORD_PENALTY
+    return analyzer
 
 
 def repair_spacing(text: str) -> str:
     """Return Korean `text` with standard word spacing, for display."""
     return str(_load_analyzer().space(text, reset_whitespace=True))
+
+
+def is_korean_common_noun(noun: str) -> bool:
+    """Return whether `noun` alone consists of dictionary common nouns, so is no name or place."""
+    morphemes = _load_analyzer().tokenize(noun, z_coda=False)
+    return all(morpheme.tag == "NNG" and not morpheme.oov for morpheme in morphemes)
 
 
 def tokenize_korean(transcript: str) -> list[Token]:
@@ -49,7 +63,7 @@ def tokenize_korean(transcript: str) -> list[Token]:
             start=offsets[min(morpheme.start, len(text) - 1)],
             end=offsets[morpheme.end - 1] + 1,
             is_skippable=morpheme.tag.startswith(_SKIPPABLE_TAGS),
-            is_sentence_end=_is_sentence_end(morpheme),
+            is_sentence_end=_is_sentence_end(morphemes, index),
             word_ends=_find_substrings(text, morphemes, index)
             | _find_words(text, morphemes, index),
         )
@@ -57,17 +71,23 @@ def tokenize_korean(transcript: str) -> list[Token]:
     ]
 
 
-def _is_sentence_end(morpheme: Any) -> bool:
-    return morpheme.tag in ("EF", "SF") or (
-        morpheme.tag in ("EC", "JX") and bool(_FINAL_ENDING_PATTERN.search(morpheme.form))
-    )
+def _is_sentence_end(morphemes: list[Any], index: int) -> bool:
+    morpheme = morphemes[index]
+    if morpheme.tag == "EC" and _FINAL_ENDING_PATTERN.search(morpheme.form):
+        return True
+    is_after_verb = index > 0 and morphemes[index - 1].tag.startswith(("E", "V", "J"))
+    return morpheme.tag in ("EF", "SF") or (is_after_verb and morpheme.form in _POLITE_PARTICLES)
 
 
 def _find_words(text: str, morphemes: list[Any], index: int) -> dict[str, int]:
     """Return the words that start at `index` and end at a morpheme boundary."""
     first = morphemes[index]
+    if first.form in _VERB_HOMOGRAPHS and first.tag.startswith(("J", "MAJ")):
+        return dict.fromkeys((first.form, f"-{first.form}", f"{first.form[:-1]}다"), index + 1)
     if first.tag.startswith(_GRAMMAR_TAGS):
         return {f"-{form}": index + 1 for form in (first.form, text[first.start : first.end])}
+    if first.tag == "XSN":
+        return {first.form: index + 1}
     word_ends = {}
     if first.tag == "NNG" and len(first.form) > 2:
         # Kiwi keeps many compounds whole: 등산복, 기차여행.
