@@ -32,8 +32,7 @@ class Cues:
         self._matches_by_section: dict[str, list[Match]] = defaultdict(list)
         for match in matches:
             self._matches_by_section[match.section].append(match)
-        idiom_indices = (idiom.token_indices for idiom in self.get_all("idiom"))
-        self._reserved_indices = self.mention_indices.union(*idiom_indices)
+        self._idiom_indices = {i for idiom in self.get_all("idiom") for i in idiom.token_indices}
 
     def get_all(self, sections: str) -> list[Match]:
         """Return the cues of the space-separated `sections`."""
@@ -46,8 +45,12 @@ class Cues:
 
     def find_literal(self, sections: str, start: int, end: int) -> list[Match]:
         """Like `find`, without cues that end inside a keyword ("거짓 없는") or an idiom."""
-        cues = self.find(sections, start, end)
-        return [cue for cue in cues if cue.end - 1 not in self._reserved_indices]
+        return [
+            cue
+            for cue in self.find(sections, start, end)
+            if cue.end - 1 not in self.mention_indices
+            and self._idiom_indices.isdisjoint(cue.token_indices)
+        ]
 
     def find_mentions(self, start: int, end: int) -> list[Match]:
         return [mention for mention in self.mentions if start <= mention.start < end]

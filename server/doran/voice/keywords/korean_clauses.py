@@ -86,7 +86,7 @@ def _find_links(tokens: list[Token], cues: Cues) -> dict[int, Link]:
         if token.is_sentence_end:
             links[end] = "end"
         elif token.tag == "EC" and token.form not in (*_BOUND_ENDINGS, *_QUOTATIVE_ENDINGS):
-            is_listing = token.form == "니" and tokens[end - 2].tag == "VCP"
+            is_listing = token.form in ("니", "다") and tokens[end - 2].tag == "VCP"
             if not is_listing and not tokens[end].tag.startswith("VX"):
                 links[end] = "and" if token.form in _AND_ENDINGS or end in sequence_ends else "but"
     for cue in cues.get_all("wish"):
