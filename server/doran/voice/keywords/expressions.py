@@ -69,7 +69,7 @@ class Match:
 
 
 def parse_steps(text: str, word_lists: Mapping[str, list[str]]) -> tuple[Step, ...]:
-    """Parse an expression such as `산/@mountain ... 오르다`; raise ValueError if it is malformed."""
+    """Parse an expression such as `산 ... 오르다/타다`; raise ValueError if it is malformed."""
     parts = text.lower().split()
     if parts[0] in _GAPS_BY_MARK or parts[-1] in _GAPS_BY_MARK:
         raise ValueError('"..." and "+" must stand between two words')

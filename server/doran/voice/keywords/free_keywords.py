@@ -25,10 +25,13 @@ def find_free_mentions(
     taken_indices = {
         i for match in matches if match.section != "frame" for i in match.token_indices
     }
+    neutral_ends = {match.end for match in matches if match.section == "not_a_hobby"}
     slots = (word for match in matches if match.section == "frame" for word in match.words)
     for slot in (word for word in slots if word.text == NOUN_SLOT):
         noun = "".join(token.form for token in tokens[slot.start : slot.end])
-        is_phrase_tail = slot.start > 0 and tokens[slot.start - 1].tag in _NOUN_TAGS
+        # The last noun of a name or of an abusive phrase is no hobby, but that of "요즘 펜싱" is.
+        is_after_noun = slot.start > 0 and tokens[slot.start - 1].tag in _NOUN_TAGS
+        is_phrase_tail = is_after_noun and slot.start not in neutral_ends
         is_taken = not taken_indices.isdisjoint(range(slot.start, slot.end))
         if not is_phrase_tail and not is_taken and is_common_noun(noun):
             word = Word(noun, slot.start, slot.end)

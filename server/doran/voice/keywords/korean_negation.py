@@ -32,7 +32,8 @@ class KoreanNegation:
 
     def is_negated_in_clause(self, mention: Match, clause: Clause) -> bool:
         """Return whether the clause negates `mention`; "유머 없는 분은 싫어요" negates twice."""
-        if self._cues.find("dismissal", mention.end, mention.end + 1):
+        is_dismissed = self._cues.find("dismissal", mention.end, mention.end + 1)
+        if is_dismissed or self._cues.find_literal("dislike_topic", clause.start, mention.start):
             return True
         start = mention.start - self._tokens[mention.start].tag.startswith("V")
         is_negated = False

@@ -23,6 +23,8 @@ def _find_stated_sides(
     sentence: list[Clause], cues: Cues, is_after_ideal: bool
 ) -> dict[Clause, Side]:
     sides: dict[Clause, Side] = {}
+    # In "같이 산책하고 저녁에는 영화 보고 싶어요" a time of day is no habit of the speaker.
+    is_shared_plan = False
     for clause in sentence:
         start, end = clause.start, clause.end
         is_hoped = is_after_ideal or cues.find("wish desire person search", start, sentence[-1].end)
@@ -36,12 +38,13 @@ def _find_stated_sides(
             or (is_hoped and cues.find("together", start, end))
         ):
             sides[clause] = "ideal"
-        elif cues.find("speaker habit", start, end):
+        elif cues.find("speaker" if is_shared_plan else "speaker habit", start, end):
             sides[clause] = "self"
         elif is_after_ideal and cues.find("requirement desire search", start, end):
             sides[clause] = "ideal"
         if clause in sides:
             is_after_ideal = sides[clause] == "ideal"
+            is_shared_plan = is_after_ideal and bool(cues.find("together", start, end))
     return sides
 
 

@@ -19,11 +19,20 @@ _SKIPPABLE_TAGS = (*_GRAMMAR_TAGS, "MAG", "MM", "IC", "XS", "VCP", "SP", "SS")
 # Kiwi keeps some derived predicates whole, and the lexicon lists their roots: 차분하 -> 차분.
 _DERIVED_PREDICATE_PATTERN = re.compile(r"(..+)(?:하|스럽)")
 # Without punctuation Kiwi often tags a final ending as a connective one.
-_FINAL_ENDING_PATTERN = re.compile(r"(요|니다|니더|니까요|죠|유|슈|예|라우|수다|당께|네|지예|소)$")
+_FINAL_ENDING_PATTERN = re.compile(r"(요|니다|죠|유|슈|예|라우|수다|당께|네|지예|소)$")
 # 요 and its dialect forms close a sentence, whatever tag Kiwi gives them.
-_POLITE_PARTICLES = ("요", "예", "유", "잉", "슈", "니더")
+_POLITE_PARTICLES = ("요", "예", "유", "잉", "슈")
 # Kiwi often reads the verbs of "음식 하고", "당구 치고" and "그림 그리고" as function words.
 _VERB_HOMOGRAPHS = ("하고", "치고", "보고", "그리고")
+# Dialect forms that Kiwi cannot analyze. Each keeps its length, so offsets stay valid.
+_STANDARD_FORMS = {
+    "니더": "니다",
+    "니꺼": "니까",
+    "겄": "겠",
+    "믄": "면",
+    "허는": "하는",
+    "허고": "하고",
+}
 
 
 @cache
@@ -55,6 +64,8 @@ def tokenize_korean(transcript: str) -> list[Token]:
         if unicodedata.category(character)[0] not in "ZC"
     ]
     text = "".join(transcript[offset].lower()[0] for offset in offsets)
+    for dialect_form, standard_form in _STANDARD_FORMS.items():
+        text = text.replace(dialect_form, standard_form)
     morphemes = _load_analyzer().tokenize(text, z_coda=False, compatible_jamo=True)
     return [
         Token(

@@ -1,0 +1,138 @@
+import subprocess
+import sys
+from pathlib import Path
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from benchmarks.support import keyword_scoring
+from doran.voice.keywords import (
+    MAX_KEYWORD_COUNT,
+    extract_keywords,
+    is_valid_keyword_id,
+    repair_spacing,
+)
+from doran.voice.keywords.extractor import MAX_TRANSCRIPT_LENGTH
+from test.voice.keywords.support import detect_language, extract_sides
+
+TWELVE_HOBBIES = (
+    "I love golf, tennis, yoga, chess, jazz, wine, knitting, pottery, baking, archery, skiing "
+    "and camping."
+)
+KOREAN_INTRODUCTION = "주말마다 산에 다니고 술은 못 해요 같이 파크골프 칠 다정한 분이면 좋겠어요"
+TUNING_PATHS = sorted(keyword_scoring.DATA_DIRECTORY.glob("tuning-*.jsonl"))
+
+
+def test_at_most_ten_keywords_are_returned():
+    assert len(extract_keywords(TWELVE_HOBBIES, "en")) == MAX_KEYWORD_COUNT
+
+
+def test_cap_keeps_both_sides():
+    _, ideal_ids = extract_sides(f"{TWELVE_HOBBIES} Someone honest and tidy, please.")
+
+    assert ideal_ids == {"honest", "tidy"}
+
+
+def test_repeated_keyword_ranks_first_and_appears_once():
+    keywords = extract_keywords("I bake. I swim. I swim in the lake too.", "en")
+
+    assert [keyword.id for keyword in keywords] == ["swimming", "baking"]
+
+
+def test_general_keyword_ranks_after_a_specific_one():
+    keywords = extract_keywords("운동을 좋아해요. 탁구도 쳐요.", "ko")
+
+    assert [keyword.id for keyword in keywords] == ["table_tennis", "exercise"]
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected_words"),
+    [
+        ("  안녕하세요.\n저는 배드 민턴을 쳐요.", "배드 민턴"),
+        ("😀 저는 마음이 따뜻한 편이에요", "마음이 따뜻한"),
+        ("Hi, I’m Ann and I’ve taken up Table Tennis.", "Table Tennis"),
+    ],
+)
+def test_span_covers_the_words_in_the_given_transcript(transcript, expected_words):
+    [keyword] = extract_keywords(transcript, detect_language(transcript))
+
+    assert transcript[keyword.start : keyword.end] == expected_words
+
+
+@settings(max_examples=30, derandomize=True, deadline=None)
+@given(
+    st.lists(st.booleans(), min_size=len(KOREAN_INTRODUCTION), max_size=len(KOREAN_INTRODUCTION))
+)
+def test_korean_spacing_does_not_matter(space_flags):
+    syllables = KOREAN_INTRODUCTION.replace(" ", "")
+    transcript = "".join(s + " " * flag for s, flag in zip(syllables, space_flags, strict=False))
+
+    assert extract_sides(transcript) == ({"hiking", "non_drinker"}, {"park_golf", "kind"})
+
+
+def test_english_case_and_apostrophes_do_not_matter():
+    sides = extract_sides("IM RETIRED I DONT GOLF ID LIKE SOMEONE WHOS FUNNY")
+
+    assert sides == ({"retired"}, {"humorous"})
+
+
+@settings(max_examples=200, derandomize=True, deadline=None)
+@given(
+    st.lists(
+        st.text(max_size=3) | st.sampled_from(f"{KOREAN_INTRODUCTION} {TWELVE_HOBBIES}".split())
+    ),
+    st.sampled_from(["ko", "en"]),
+)
+def test_any_text_gives_valid_ids_and_spans(words, language):
+    transcript = " ".join(words)
+
+    for keyword in extract_keywords(transcript, language):
+        assert is_valid_keyword_id(keyword.id)
+        assert 0 <= keyword.start < keyword.end <= len(transcript)
+
+
+@pytest.mark.parametrize("language", ["ko", "en"])
+@pytest.mark.parametrize("transcript", ["", " \n", "..."])
+def test_empty_transcript_gives_no_keyword(transcript, language):
+    assert extract_keywords(transcript, language) == []
+
+
+def test_unsupported_language_is_refused():
+    with pytest.raises(ValueError, match="language must be one of"):
+        extract_keywords("Bonjour", "fr")
+
+
+def test_overlong_transcript_is_refused():
+    with pytest.raises(ValueError, match=f"the limit is {MAX_TRANSCRIPT_LENGTH}"):
+        extract_keywords("a" * (MAX_TRANSCRIPT_LENGTH + 1), "en")
+
+
+def test_repair_spacing_restores_korean_words():
+    assert repair_spacing("저는등 산을좋아해요") == "저는 등산을 좋아해요"
+
+
+def test_importing_the_vocabulary_does_not_load_the_korean_analyzer():
+    script = (
+        "import sys; from doran.voice.keywords import get_keyword; get_keyword('hiking');"
+        "print('kiwipiepy' in sys.modules)"
+    )
+
+    output = subprocess.check_output([sys.executable, "-c", script], cwd=Path(__file__).parents[3])
+
+    assert output.strip() == b"False"
+
+
+@pytest.mark.parametrize("language", ["ko", "en"])
+def test_accuracy_on_degraded_tuning_sets_does_not_regress(language):
+    introductions = [
+        keyword_scoring.degrade_introduction(introduction)
+        for path in TUNING_PATHS
+        for introduction in keyword_scoring.load_introductions(path)
+        if introduction.language == language
+    ]
+
+    scores = keyword_scoring.score_extractor(keyword_scoring.extract_pairs, introductions)
+
+    assert scores["f1"] >= 0.96
+    assert scores["forbidden_percent"] <= 2
