@@ -1,3 +1,7 @@
+from functools import lru_cache
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from doran.chat.serializers import MessagePreviewSerializer
@@ -11,10 +15,23 @@ from doran.uploads.serializers import AudioSerializer
 from doran.voice.serializers import KeywordSerializer
 
 
+@lru_cache(maxsize=1024)
+def render_keyword(keyword_id: str) -> dict[str, Any]:
+    return KeywordSerializer().to_representation(keyword_id)
+
+
+@extend_schema_field(KeywordSerializer(many=True))
+class KeywordListField(serializers.Field):
+    """Renders each keyword once, since a page of profiles repeats a few of them."""
+
+    def to_representation(self, value: list[str]) -> list[dict[str, Any]]:
+        return [render_keyword(keyword_id) for keyword_id in value]
+
+
 class ProfileSummarySerializer(ApiSerializer):
     member = MemberSerializer()
-    self_keywords = KeywordSerializer(many=True)
-    ideal_keywords = KeywordSerializer(many=True)
+    self_keywords = KeywordListField()
+    ideal_keywords = KeywordListField()
     shared_keyword_ids = serializers.ListField(
         child=serializers.CharField(), help_text="Named by the viewer too, on either side."
     )
@@ -26,7 +43,7 @@ class ProfileSerializer(ProfileSummarySerializer):
 
 class ReasonSerializer(ApiSerializer):
     kind = serializers.ChoiceField(ReasonKind.choices)
-    keywords = KeywordSerializer(many=True)
+    keywords = KeywordListField()
 
 
 class ProfileDetailSerializer(ApiSerializer):

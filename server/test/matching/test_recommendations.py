@@ -184,7 +184,7 @@ def test_simultaneous_first_requests_store_one_list(transactional_db, member, po
 def test_later_request_takes_a_fixed_number_of_queries(client, population):
     list_cards(client)
 
-    assert count_queries(lambda: list_cards(client)) <= 5
+    assert count_queries(lambda: list_cards(client)) <= 4
 
 
 class TestCardAction:

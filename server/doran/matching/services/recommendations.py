@@ -17,10 +17,9 @@ DAILY_RECOMMENDATION_COUNT = LIMITS["matching"]["dailyRecommendationCount"]
 
 def prepare_recommendations(*, user: User) -> list[Recommendation]:
     """Returns today's visible cards, after filling a list that is short."""
-    if selectors.select_daily_recommendations(user).exists():
-        recommendations = selectors.list_recommendations(user)
-        if len(recommendations) == DAILY_RECOMMENDATION_COUNT:
-            return recommendations
+    recommendations = selectors.list_recommendations(user)
+    if len(recommendations) == DAILY_RECOMMENDATION_COUNT:
+        return recommendations
     fill_daily_list(user)
     return selectors.list_recommendations(user)
 
