@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   error: { backgroundColor: colors.danger },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });
