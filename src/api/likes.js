@@ -11,7 +11,7 @@ import {
   setRemainingLikeCount,
 } from './recommendations';
 
-const LIKES_QUERY_KEY = ['likes'];
+export const LIKES_QUERY_KEY = ['likes'];
 
 export const getLikesQueryKey = (direction) => [...LIKES_QUERY_KEY, direction];
 

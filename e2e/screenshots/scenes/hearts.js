@@ -10,7 +10,7 @@ const SENDERS = [
 const openSegment = (page, name) => page.getByRole('tab', { name }).click();
 
 export default {
-  lists: async ({ createMember, createApiClient, openApp, capture }) => {
+  lists: async ({ createMember, createApiClient, runScenario, openApp, capture }) => {
     const member = await createMember();
     for (const options of SENDERS) {
       const sender = await createMember({ gender: 'male', idealKeywords: [], ...options });
@@ -18,6 +18,10 @@ export default {
     }
     await sendLike(createApiClient, member, await createMember({ nickname: '봄날' }));
     await createMatch(createApiClient, member, await createMember({ nickname: '들꽃지기' }));
+    const partner = await createMember({ nickname: '느티나무', gender: 'male' });
+    const { channelId } = await createMatch(createApiClient, member, partner);
+    const lines = [[partner.id, '목소리가 참 편안하시네요. 북한산 자주 가세요?']];
+    await runScenario('chat.send_messages', { channelId, lines, hoursAgo: 2 });
     const page = await openApp({ member, route: 'Hearts' });
     await page.getByText('Nokbeon-dong').last().waitFor();
     await capture(page, 'received');

@@ -4,6 +4,7 @@ import { radii, spacing } from '../../theme';
 import { useIsNarrow } from '../recommendations/hooks/useIsNarrow';
 import { Card, Inline, Photo, Text } from '../ui';
 
+const INLINE_FOOTER_MIN_WIDTH = 360;
 const PHOTO_WIDTH_RATIO = 0.26;
 const PHOTO_ASPECT_RATIO = 5 / 6;
 
@@ -12,7 +13,7 @@ const PHOTO_ASPECT_RATIO = 5 / 6;
  * that takes the full width on a narrow screen.
  */
 export function HeartCard({ member, accessory, footer, onPress, children }) {
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(INLINE_FOOTER_MIN_WIDTH);
   const photoWidth = useWindowDimensions().width * PHOTO_WIDTH_RATIO;
   const photoSize = { width: photoWidth, height: photoWidth / PHOTO_ASPECT_RATIO };
   return (

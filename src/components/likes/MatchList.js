@@ -6,6 +6,7 @@ import { useMatches } from '../../api/matches';
 import { navigate } from '../../navigation/navigationRef';
 import { subscribeToEvent } from '../../realtime/events';
 import { formatRelativeTime } from '../../utils/dates';
+import { formatMessagePreview } from '../chat/labels';
 import { Badge, QueryList, Text } from '../ui';
 import { HeartCard } from './HeartCard';
 import { HeartsEmptyState } from './HeartsEmptyState';
@@ -44,7 +45,7 @@ function MatchCard({ match: { profile, channelId, createdAt, lastMessage, unread
       onPress={() => navigate('ChatRoom', { channelId })}
     >
       {lastMessage ? (
-        <Text numberOfLines={2}>{lastMessage.body}</Text>
+        <Text numberOfLines={2}>{formatMessagePreview(lastMessage)}</Text>
       ) : (
         <Text variant="label" color="primaryText">
           {t('match.noMessage')}

@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme';
 import { HeaderButton, Inline, TabHeader, Text } from '../ui';
 import { useIsNarrow } from './hooks/useIsNarrow';
+
+// The Korean title, Undo and the counter need this much to share one line.
+const FULL_TITLE_MIN_WIDTH = 388;
 
 /** The title, and while `stack` has a card, Undo and the position in the day's list. */
 export function MeetHeader({ stack: { topCard, cardNumber, cardCount, undoPass, isOnline } }) {
   const { t } = useTranslation('recommendations');
-  const title = t(useIsNarrow() ? 'common:tabs.Meet' : 'title');
+  const title = t(useIsNarrow(FULL_TITLE_MIN_WIDTH) ? 'common:tabs.Meet' : 'title');
   if (!topCard) return <TabHeader title={title} />;
 
   const action = (
@@ -17,6 +22,7 @@ export function MeetHeader({ stack: { topCard, cardNumber, cardCount, undoPass, 
           icon="arrow-undo"
           color="primaryText"
           onPress={undoPass}
+          style={styles.undo}
         />
       )}
       <Text color="textMuted" aria-label={t('counter', { cardNumber, cardCount })}>
@@ -29,3 +35,7 @@ export function MeetHeader({ stack: { topCard, cardNumber, cardCount, undoPass, 
   );
   return <TabHeader title={title} action={action} />;
 }
+
+const styles = StyleSheet.create({
+  undo: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.sm },
+});

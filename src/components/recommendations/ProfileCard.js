@@ -10,6 +10,8 @@ import { MemberHeading } from './MemberHeading';
 
 const KEYWORD_COUNT = 5;
 const MIN_PHOTO_HEIGHT_RATIO = 0.3;
+// On a shorter screen the hint would cover the face.
+const OPEN_HINT_MIN_HEIGHT = 640;
 // Faces are usually above the middle of a portrait.
 export const PORTRAIT_POSITION = { top: '30%', left: '50%' };
 
@@ -41,10 +43,12 @@ export function ProfileCard({ profile, onOpen, style }) {
           style={photoStyle}
         >
           {photo}
-          <View style={styles.openHint}>
-            <Text variant="label">{t('card.details')}</Text>
-            <Icon name="chevron-forward" size={20} />
-          </View>
+          {height >= OPEN_HINT_MIN_HEIGHT && (
+            <View style={styles.openHint}>
+              <Text variant="label">{t('card.details')}</Text>
+              <Icon name="chevron-forward" size={20} />
+            </View>
+          )}
         </Touchable>
       ) : (
         <View style={photoStyle}>{photo}</View>

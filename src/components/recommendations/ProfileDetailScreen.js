@@ -17,7 +17,11 @@ export function ProfileDetailScreen({ route, navigation }) {
   function openMenu() {
     const { member } = query.data.profile;
     async function blockMember() {
-      if (await confirmBlock(member)) navigation.popToTop();
+      if (!(await confirmBlock(member))) return;
+      // A block also removes the chat that this profile may have been opened from.
+      const isOverChat = navigation.getState().routes.at(-2)?.name === 'ChatRoom';
+      if (isOverChat) navigation.popToTop();
+      else navigation.goBack();
     }
     showActionMenu({
       title: member.nickname,

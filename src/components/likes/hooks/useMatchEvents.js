@@ -1,12 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getLikesQueryKey, removeMemberFromLikes } from '../../../api/likes';
+import { getLikesQueryKey, LIKES_QUERY_KEY, removeMemberFromLikes } from '../../../api/likes';
 import { MATCHES_QUERY_KEY, removeMemberFromMatches } from '../../../api/matches';
 import { getProfileQueryKey, setProfileRelation } from '../../../api/profiles';
 import { subscribeToEvent } from '../../../realtime/events';
 
 const CACHE_UPDATES = {
+  // The socket has connected; events from before that are lost.
+  ready(queryClient) {
+    queryClient.invalidateQueries({ queryKey: LIKES_QUERY_KEY });
+    queryClient.invalidateQueries({ queryKey: MATCHES_QUERY_KEY });
+  },
   'like.received'(queryClient, { userId }) {
     queryClient.invalidateQueries({ queryKey: getLikesQueryKey('received') });
     queryClient.invalidateQueries({ queryKey: getProfileQueryKey(userId) });

@@ -2,9 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useFontScale } from '../../../theme';
 
-const MIN_REGULAR_WIDTH = 375;
-
-/** Returns whether a line holds less text than on a regular phone at the Large font size. */
-export function useIsNarrow() {
-  return useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
+/** Returns whether a line holds less text than `minWidth` points do at the Large font size. */
+export function useIsNarrow(minWidth) {
+  return useWindowDimensions().width / useFontScale() < minWidth;
 }
