@@ -1,11 +1,16 @@
 import uuid
 from collections.abc import Sequence
 from datetime import timedelta
+from pathlib import Path
 from typing import Any
 
+import yaml
 from django.utils import timezone
 
-from doran.accounts.models import User
+from dev.seed import clubs as club_seed
+from dev.seed import meetups as meetup_seed
+from dev.seed import members as member_seed
+from doran.accounts.models import User, UserStatus
 from doran.clubs import services
 from doran.clubs.memberships import join_club
 from doran.clubs.models import Club, ClubCategory
@@ -54,3 +59,23 @@ def create_meetup(
     starts_at = (now + timedelta(days=days_ahead)).replace(minute=30, second=0, microsecond=0)
     Meetup.objects.filter(id=meetup.id).update(starts_at=starts_at)
     return {"id": str(meetup.id), "title": meetup.title, "startsAt": starts_at.isoformat()}
+
+
+def create_demo_clubs() -> dict[str, str]:
+    """Seed the demo clubs and meetups, and return their ids by name or title.
+
+    An existing member with a demo nickname takes that demo member's place.
+    """
+    members_path = Path(member_seed.__file__).with_suffix(".yaml")
+    for row in yaml.safe_load(members_path.read_text(encoding="utf-8")):
+        if not User.objects.filter(nickname=row["nickname"]).exists():
+            member_seed.create_member(row)
+    User.objects.update(status=UserStatus.ACTIVE)
+    club_seed.seed()
+    meetup_seed.seed()
+    rows = [*Club.objects.values_list("name", "id"), *Meetup.objects.values_list("title", "id")]
+    return {name: str(row_id) for name, row_id in rows}
+
+
+def hide_club(*, club_id: str) -> None:
+    Club.objects.filter(id=club_id).update(is_hidden=True)
