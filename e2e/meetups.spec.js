@@ -63,7 +63,7 @@ test('00:30 KST survives a second save on a phone in Los Angeles', async ({
   await pressButton(page, 'Use this time');
   await pressButton(page, 'Save');
 
-  await expect(page.getByText(/^12:30 AM · in \d days/)).toBeVisible();
+  await expect(page.getByText(/^12:30\sAM · In\s\d\sdays/)).toBeVisible();
   const { results } = await createApiClient(club.host).get(`/clubs/${club.id}/meetups`);
   expect(results.map(({ startsAt }) => startsAt)).toEqual([`${date}T00:30:00+09:00`]);
 });
@@ -140,7 +140,7 @@ test('the host schedules the next regular meetup two weeks on', async ({
   const page = await openApp({ member: club.host, route: 'MeetupDetail', params });
 
   await pressButton(page, 'Schedule the next one');
-  await page.getByRole('button', { name: /^Two-weekly/ }).click();
+  await page.getByRole('button', { name: /^2 weeks/ }).click();
   await pressButton(page, 'Create meetup');
 
   await expect(page.getByText('Be the first to attend.')).toBeVisible();

@@ -2,11 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeFrame } from '../../src/components/meetups/DateTimeFrame';
-import { Card, Field } from '../../src/components/ui';
+import { getSeoulHour } from '../../src/components/meetups/schedule';
+import { Card, Chip, Field, Inline } from '../../src/components/ui';
 import { colors, fonts, radii, sizes, spacing } from '../../src/theme';
-import { formatWithPattern } from '../../src/utils/dates';
+import { formatTime, formatWithPattern } from '../../src/utils/dates';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
+const SUGGESTED_DAY_COUNTS = [1, 2, 3, 4, 5, 6];
+const SUGGESTED_HOURS = [10, 12, 14, 18];
+const PATTERNS = { date: DATE_PATTERN, time: 'HH:mm' };
+const FORMATTERS = { date: (date) => formatWithPattern(date, 'do EEE'), time: formatTime };
 const INPUT_STYLE = {
   boxSizing: 'border-box',
   width: '100%',
@@ -25,10 +30,15 @@ export function DateTimeDialog({ value, minimumDate, maximumDate, onConfirm, onC
   const { t } = useTranslation('meetups');
   const [parts, setParts] = useState({
     date: formatWithPattern(value, DATE_PATTERN),
-    time: formatWithPattern(value, 'HH:mm'),
+    time: formatWithPattern(value, PATTERNS.time),
   });
 
-  function renderInput(type, props) {
+  const days = SUGGESTED_DAY_COUNTS.map((dayCount) =>
+    getSeoulHour(minimumDate, { dayCount, hours: 0 }),
+  );
+  const times = SUGGESTED_HOURS.map((hours) => getSeoulHour(value, { dayCount: 0, hours }));
+
+  function renderInput(type, suggestions, props) {
     const label = t(`dateTime.${type}`);
     const handleChange = ({ target }) =>
       setParts({ ...parts, [type]: target.value || parts[type] });
@@ -37,11 +47,25 @@ export function DateTimeDialog({ value, minimumDate, maximumDate, onConfirm, onC
         <input
           type={type}
           aria-label={label}
-          defaultValue={parts[type]}
+          value={parts[type]}
           onChange={handleChange}
           style={INPUT_STYLE}
           {...props}
         />
+        <Inline wrap>
+          {suggestions.map((date) => (
+            <Chip
+              key={date.getTime()}
+              label={FORMATTERS[type](date)}
+              tone="neutral"
+              isSelected={formatWithPattern(date, PATTERNS[type]) === parts[type]}
+              onPress={() =>
+                setParts({ ...parts, [type]: formatWithPattern(date, PATTERNS[type]) })
+              }
+              style={{ flexGrow: 1 }}
+            />
+          ))}
+        </Inline>
       </Field>
     );
   }
@@ -53,11 +77,11 @@ export function DateTimeDialog({ value, minimumDate, maximumDate, onConfirm, onC
       onCancel={onCancel}
     >
       <Card style={{ marginHorizontal: spacing.gutter }}>
-        {renderInput('date', {
+        {renderInput('date', days, {
           min: formatWithPattern(minimumDate, DATE_PATTERN),
           max: formatWithPattern(maximumDate, DATE_PATTERN),
         })}
-        {renderInput('time', { step: 300 })}
+        {renderInput('time', times, { step: 300 })}
       </Card>
     </DateTimeFrame>
   );

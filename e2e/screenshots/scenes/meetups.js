@@ -24,18 +24,22 @@ async function openEmptyClub({ createMember, runScenario, openApp }) {
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
+async function scrollList(page, distance) {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, distance);
+}
+
 export default {
   list: async ({ capture, ...fixtures }) => {
     const { page } = await openDemo(fixtures, { nickname: '은하수' });
     await capture(page);
-    await page.getByText('칼국수 점심').hover();
-    await page.mouse.wheel(0, 620);
+    await scrollList(page, 560);
     await page.getByText('족두리봉 해맞이').waitFor();
     await capture(page, 'attending-and-cancelled');
-    await page.mouse.wheel(0, 2000);
+    await scrollList(page, 2000);
     await page.getByText('떡국 한 그릇').waitFor();
     await capture(page, 'past');
-    await page.mouse.wheel(0, -4000);
+    await scrollList(page, -4000);
     await goOffline(page);
     await capture(page, 'offline');
   },
@@ -78,7 +82,7 @@ export default {
     const { page, ids } = await openDemo(fixtures, { nickname: '은하수' });
     await openMeetup(page, ids['둘레길 8구간 걷기']);
     await capture(page, 'open');
-    await scrollToTop(page.getByTestId('still-map'));
+    await scrollToTop(page.getByText('View map'));
     await capture(page, 'attendees');
     await openMeetup(page, ids['칼국수 점심']);
     await capture(page, 'full');
@@ -96,14 +100,14 @@ export default {
     const beforeLoad = withPreviewFlags({ areRemindersDenied: true, isMapUnavailable: true });
     const { page, ids } = await openDemo(fixtures, { nickname: '수선화', beforeLoad });
     await openMeetup(page, ids['진관사 숲길 걷기']);
-    await scrollToTop(page.getByText(/Notifications are off/));
+    await scrollToTop(page.getByText('은평한옥마을 정류장').last());
     await capture(page, 'without-reminders-or-map');
     await pressButton(page, 'Cancel meetup');
     await capture(page, 'cancel');
     await pressButton(page, 'Keep it');
     await pressButton(page, 'Schedule the next one');
     await capture(page, 'repeat');
-    await page.getByRole('button', { name: /^Weekly/ }).click();
+    await page.getByRole('button', { name: /^1 week/ }).click();
     await page.getByLabel('Title').waitFor();
     await capture(page, 'prefilled');
   },

@@ -78,13 +78,20 @@ def refresh_channel(club: Club) -> None:
     )
 
 
+def remove_cover(*, club: Club) -> None:
+    """Returns to the category's default cover. The caller holds the club's lock."""
+    release_media(media_ids=[club.cover_id])
+    club.cover = None
+    club.save(update_fields=["cover"])
+    refresh_channel(club)
+
+
 def archive_club(*, club: Club) -> None:
     """Ends every membership and the chat. The caller holds the club's lock."""
     close_channel(channel=club.chat_channel)
     for membership in club.memberships.select_related("user"):
         memberships.delete_membership(club=club, user=membership.user)
     club.removals.all().delete()
-    release_media(media_ids=[club.cover_id])
-    club.host, club.cover, club.archived_at = None, None, timezone.now()
-    club.save(update_fields=["host", "cover", "archived_at"])
-    refresh_channel(club)
+    remove_cover(club=club)
+    club.host, club.archived_at = None, timezone.now()
+    club.save(update_fields=["host", "archived_at"])

@@ -9,7 +9,7 @@ from doran.accounts.models import User, UserStatus
 from doran.clubs import memberships
 from doran.clubs.models import Club, ClubMember, ClubRemoval
 from doran.clubs.selectors import require_host
-from doran.clubs.services import archive_club
+from doran.clubs.services import archive_club, remove_cover
 from doran.core.errors import ConflictError
 from doran.meetups.attendance import release_seat
 from doran.meetups.models import Attendance, Meetup, SeatRequest
@@ -53,17 +53,20 @@ def dissolve_club(*, club_id: UUID) -> None:
 
 @transaction.atomic
 def delete_club_data(*, user: User) -> None:
-    """For account deletion: passes on or archives hosted clubs and frees every seat."""
+    """For account deletion: passes on or archives hosted clubs, frees seats and drops covers."""
     memberships.lock_user(user)
     club_ids = {
         *ClubMember.objects.filter(user=user).values_list("club_id", flat=True),
         *Attendance.objects.filter(user=user).values_list("meetup__club_id", flat=True),
+        *Club.objects.filter(cover__owner=user).values_list("id", flat=True),
     }
     # One lock order keeps two deletions from deadlocking.
     for club_id in sorted(club_ids):
         memberships.lock_club(club_id)
     for membership in ClubMember.objects.filter(user=user).select_related("club"):
         vacate_membership(membership)
+    for club in Club.objects.filter(cover__owner=user):
+        remove_cover(club=club)
     Meetup.objects.filter(attendances__user=user).update(attendee_count=F("attendee_count") - 1)
     Attendance.objects.filter(user=user).delete()
     ClubRemoval.objects.filter(user=user).delete()

@@ -7,6 +7,7 @@ from doran.meetups.models import Attendance, Meetup, SeatRequest
 from doran.notifications.models import Notice
 from test.factories.clubs import ClubFactory, ClubMemberFactory
 from test.factories.meetups import AttendanceFactory, MeetupFactory
+from test.factories.uploads import PhotoFactory
 from test.support import create_client, get_error, list_all_pages, run_concurrently
 
 
@@ -161,3 +162,11 @@ def test_deletion_frees_every_seat_and_tells_a_requester(member, club):
     assert list(Meetup.objects.values_list("attendee_count", flat=True)) == [0, 0]
     assert not Attendance.objects.exists()
     assert Notice.objects.get(recipient=club.host).kind == "meetup_seat_open"
+
+
+def test_deletion_removes_a_cover_that_the_member_uploaded(member):
+    ClubFactory(cover=PhotoFactory(owner=member))
+
+    delete_club_data(user=member)
+
+    assert Club.objects.get().cover is None

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useClub } from '../../api/clubs';
+import { useClub, useJoinedClubs } from '../../api/clubs';
 import { limits } from '../../utils/limits';
 import { createLengthRules, createNumberRules } from '../../utils/validation';
-import { ChoiceGroup, FormTextField, NeighborhoodPicker, showToast } from '../ui';
+import { ChoiceGroup, FormTextField, NeighborhoodPicker, Notice, showToast } from '../ui';
 import { CoverField } from './CoverField';
 import { EditorFrame, EditorLoader } from './EditorFrame';
 import { useClubForm } from './hooks/useClubForm';
@@ -13,6 +13,13 @@ import { CATEGORIES, getCategoryLabel, ICONS_BY_CATEGORY } from './labels';
 
 const { nameMinLength, nameMaxLength, descriptionMaxLength, minMemberLimit, maxMemberLimit } =
   limits.club;
+
+/** Warns before the form is filled in, since the host's own club counts toward the limit. */
+function JoinLimitNotice() {
+  const { t } = useTranslation('clubs');
+  const isAtLimit = useJoinedClubs().data?.length >= limits.club.maxJoinedCount;
+  return isAtLimit ? <Notice tone="warning" message={t('errors.club_limit_reached')} /> : null;
+}
 
 function ClubForm({ club, initialCategory }) {
   const { t } = useTranslation('clubs');
@@ -44,6 +51,7 @@ function ClubForm({ club, initialCategory }) {
       save={save}
       onSaved={finishEditing}
     >
+      {!club && <JoinLimitNotice />}
       <FormTextField
         control={control}
         name="name"

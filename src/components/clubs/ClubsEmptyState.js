@@ -8,7 +8,6 @@ export function ClubsEmptyState({ filters, search, onChange, onCreate }) {
   if (filters.scope === 'joined') {
     return (
       <EmptyState
-        isCompact
         illustration="tea"
         title={search ? t('empty.searchTitle') : t('empty.joinedTitle')}
         message={t('empty.joinedMessage')}
@@ -19,7 +18,6 @@ export function ClubsEmptyState({ filters, search, onChange, onCreate }) {
   const widerRadiusKm = RADII_KM.find((value) => value > filters.radiusKm);
   return (
     <EmptyState
-      isCompact
       illustration="trail"
       title={search ? t('empty.searchTitle') : t('empty.title')}
       message={t('empty.message')}

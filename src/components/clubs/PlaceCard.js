@@ -7,7 +7,7 @@ import { illustrations } from '../../theme';
 import { Card, Photo, Row } from '../ui';
 import { MapModal, STREET_SPAN } from './MapModal';
 
-/** A place's name under a map of its `pin`, or under a picture without a pin or without maps. */
+/** A place's name above a map of its `pin`, or above a picture without a pin or without maps. */
 export function PlaceCard({ name, description, pin }) {
   const { t } = useTranslation('clubs');
   const { PlaceMap } = useAdapters();
@@ -16,11 +16,6 @@ export function PlaceCard({ name, description, pin }) {
   return (
     <>
       <Card isFlush onPress={hasMap ? () => setIsMapOpen(true) : undefined}>
-        {hasMap ? (
-          <MapPreview pin={pin} />
-        ) : (
-          <Photo fallback={illustrations.village} style={styles.picture} />
-        )}
         <Row
           icon="location"
           label={name}
@@ -28,6 +23,11 @@ export function PlaceCard({ name, description, pin }) {
           value={hasMap ? t('map.enlarge') : undefined}
           style={styles.row}
         />
+        {hasMap ? (
+          <MapPreview pin={pin} />
+        ) : (
+          <Photo fallback={illustrations.village} style={styles.picture} />
+        )}
       </Card>
       {isMapOpen && <MapModal title={name} pin={pin} onClose={() => setIsMapOpen(false)} />}
     </>

@@ -29,7 +29,6 @@ export function DateTile({ meetup }) {
 const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
-    alignSelf: 'flex-start',
     minWidth: 68,
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xs,

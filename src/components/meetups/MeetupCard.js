@@ -30,9 +30,12 @@ export function MeetupCard({ meetup }) {
             <MeetupTitle meetup={meetup} variant="heading" />
           </View>
         </Inline>
-        <MeetupFact icon="location-outline" text={meetup.placeName} />
+        <Inline wrap style={styles.line}>
+          <MeetupFact icon="location-outline" text={meetup.placeName} />
+          <MeetupStatus meetup={meetup} />
+        </Inline>
         {meetup.state !== 'cancelled' && (
-          <Inline wrap style={styles.numbers}>
+          <Inline wrap style={styles.line}>
             <MeetupFact icon="wallet-outline" text={formatCost(meetup.costKrw)} />
             <Inline>
               <AvatarStack rows={meetup.attendeePreviews} size={32} />
@@ -40,7 +43,6 @@ export function MeetupCard({ meetup }) {
             </Inline>
           </Inline>
         )}
-        <MeetupStatus meetup={meetup} />
       </Touchable>
       {/* The key keeps a pending request from following a recycled cell. */}
       {isScheduled(meetup) && <AttendanceButtons key={meetup.id} meetup={meetup} />}
@@ -51,5 +53,5 @@ export function MeetupCard({ meetup }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   titles: { flex: 1 },
-  numbers: { justifyContent: 'space-between' },
+  line: { justifyContent: 'space-between' },
 });

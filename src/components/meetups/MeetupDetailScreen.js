@@ -81,8 +81,8 @@ function MeetupDetail({ meetup }) {
       contentStyle={styles.content}
     >
       <MeetupSummary meetup={meetup} />
-      <ReminderNotice meetup={meetup} />
       <PlaceCard name={meetup.placeName} pin={getPin(meetup)} />
+      <ReminderNotice meetup={meetup} />
       {hasActions && (
         <RowGroup>
           {actions.map((action) => (

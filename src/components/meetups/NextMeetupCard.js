@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAttendingMeetups } from '../../api/meetups';
 import { getItems } from '../../api/paging';
-import { spacing } from '../../theme';
-import { formatWithPattern } from '../../utils/dates';
+import { formatTime } from '../../utils/dates';
 import { joinLabels } from '../../utils/labels';
-import { Card, Icon, Text } from '../ui';
+import { Card, Text } from '../ui';
 import { DateTile } from './DateTile';
 import { formatCountdown } from './labels';
 import { isScheduled } from './schedule';
@@ -27,21 +26,20 @@ export function NextMeetupCard() {
       <DateTile meetup={meetup} />
       <View style={styles.texts}>
         <Text variant="label" color="primaryText">
-          {joinLabels([t('next'), formatCountdown(meetup.startsAt)])}
+          {t('next')}
         </Text>
         <Text variant="subheading" weight="extraBold" numberOfLines={2}>
           {meetup.title}
         </Text>
         <Text color="textMuted">
-          {formatWithPattern(meetup.startsAt, t('patterns.weekdayTime'))}
+          {joinLabels([formatCountdown(meetup.startsAt), formatTime(meetup.startsAt)])}
         </Text>
       </View>
-      <Icon name="chevron-forward" color="outline" />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 14, paddingRight: spacing.sm },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 14 },
   texts: { flex: 1 },
 });

@@ -1,0 +1,62 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import { MeetupServices } from '../../../src/components/meetups/MeetupServices';
+import { emitEvent } from '../../../src/realtime/events';
+import { clearSession } from '../../../src/stores/session';
+import { buildMe, createFakeReminders, renderScreen, stubApi } from '../../support';
+import { buildMeetup, buildPage } from '../../support/clubBuilders';
+
+async function renderServices({ me, isGranted } = {}) {
+  stubApi({ 'GET /me/meetups': buildPage([buildMeetup({ isAttending: true })]) });
+  const reminders = createFakeReminders({ isGranted });
+  const routes = [{ name: 'MeetupDetail', component: () => null }];
+  const view = await renderScreen(<MeetupServices />, { me, adapters: { reminders }, routes });
+  await waitFor(() => expect(reminders.replaceAll).toHaveBeenCalled());
+  return { ...view, reminders, getScheduled: () => reminders.replaceAll.mock.lastCall[0] };
+}
+
+test('an attended meetup gets its reminders', async () => {
+  const { getScheduled } = await renderServices();
+
+  expect(getScheduled().map(({ title }) => title)).toEqual([
+    'Tomorrow: 둘레길 걷기',
+    'Starting soon: 둘레길 걷기',
+  ]);
+});
+
+test.each([
+  ['the meetup switch is off', { me: buildMe({ notifyMeetups: false }) }],
+  ['the permission is denied', { isGranted: false }],
+])('nothing is scheduled when %s', async (_name, options) => {
+  const { getScheduled } = await renderServices(options);
+
+  expect(getScheduled()).toEqual([]);
+});
+
+test.each(['meetup.cancelled', 'club.left'])('%s removes the reminders', async (eventType) => {
+  const { getScheduled } = await renderServices();
+  stubApi({ 'GET /me/meetups': buildPage([]) });
+
+  act(() => emitEvent(eventType, {}));
+
+  await waitFor(() => expect(getScheduled()).toEqual([]));
+});
+
+test('signing out removes the reminders', async () => {
+  const { getScheduled } = await renderServices();
+
+  await act(clearSession);
+
+  expect(getScheduled()).toEqual([]);
+});
+
+test('a tapped reminder opens its meetup', async () => {
+  const { reminders, navigation } = await renderServices();
+
+  act(() => reminders.onPress.mock.lastCall[0]('meetup-1'));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'MeetupDetail',
+    params: { meetupId: 'meetup-1' },
+  });
+});

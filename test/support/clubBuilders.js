@@ -1,0 +1,56 @@
+import { buildMember } from './builders';
+
+const DAY_MS = 86_400_000;
+
+export const buildPage = (results, nextCursor = null) => ({ results, nextCursor });
+
+export const getIsoTimeInDays = (dayCount) =>
+  new Date(Date.now() + dayCount * DAY_MS).toISOString();
+
+export function buildClub(overrides) {
+  return {
+    id: 'club-1',
+    name: '북한산 느린 걸음',
+    category: 'hiking',
+    description: '',
+    cover: null,
+    neighborhoodCode: '1138052000',
+    neighborhoodName: '불광1동',
+    lat: 37.61731,
+    lng: 126.93927,
+    distanceKm: 0.8,
+    memberCount: 2,
+    memberLimit: 30,
+    memberPreviews: [{ member: buildMember(), role: 'host', joinedAt: '2026-01-05T09:00:00Z' }],
+    role: null,
+    matchingKeyword: null,
+    chatChannelId: null,
+    isHidden: false,
+    isRemoved: false,
+    createdAt: '2026-01-05T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildMeetup(overrides) {
+  return {
+    id: 'meetup-1',
+    clubId: 'club-1',
+    clubName: '북한산 느린 걸음',
+    kind: 'regular',
+    title: '둘레길 걷기',
+    startsAt: getIsoTimeInDays(3),
+    placeName: '불광역 2번 출구',
+    lat: 37.6105,
+    lng: 126.9298,
+    costKrw: 5000,
+    capacity: 12,
+    attendeeCount: 1,
+    attendeePreviews: [{ member: buildMember() }],
+    state: 'open',
+    isAttending: false,
+    hasSeatRequest: false,
+    canEdit: false,
+    ...overrides,
+  };
+}
