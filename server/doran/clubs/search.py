@@ -13,7 +13,7 @@ from doran.core.text import build_search_key
 
 # A page that fills within a small circle is the same page as within the full radius, so a dense
 # area is answered without reading the clubs farther out.
-INNER_RADII_KM = (2, 6, 18, 54)
+INNER_RADII_KM = (3, 15, 75)
 
 
 def search_clubs(

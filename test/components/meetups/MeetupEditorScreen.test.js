@@ -4,6 +4,8 @@ import { MeetupEditorScreen } from '../../../src/components/meetups/MeetupEditor
 import { renderScreen, stubApi } from '../../support';
 import { buildClub, buildMeetup, getIsoTimeInDays } from '../../support/clubBuilders';
 
+const EmptyScreen = () => null;
+
 const CREATE_ROUTE = 'POST /clubs/club-1/meetups';
 
 /** Renders the editor of an ordinary member on a phone without maps. */
@@ -15,7 +17,7 @@ async function renderEditor(params) {
   const { adapters } = await renderScreen(MeetupEditorScreen, {
     params: { clubId: 'club-1', ...params },
     adapters: { PlaceMap: null },
-    routes: [{ name: 'MeetupDetail', component: () => null }],
+    routes: [{ name: 'MeetupDetail', component: EmptyScreen }],
   });
   await screen.findByLabelText('Title');
 

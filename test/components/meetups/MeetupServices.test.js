@@ -6,10 +6,12 @@ import { clearSession } from '../../../src/stores/session';
 import { buildMe, createFakeReminders, renderScreen, stubApi } from '../../support';
 import { buildMeetup, buildPage } from '../../support/clubBuilders';
 
+const EmptyScreen = () => null;
+
 async function renderServices({ me, isGranted } = {}) {
   stubApi({ 'GET /me/meetups': buildPage([buildMeetup({ isAttending: true })]) });
   const reminders = createFakeReminders({ isGranted });
-  const routes = [{ name: 'MeetupDetail', component: () => null }];
+  const routes = [{ name: 'MeetupDetail', component: EmptyScreen }];
   const view = await renderScreen(<MeetupServices />, { me, adapters: { reminders }, routes });
   await waitFor(() => expect(reminders.replaceAll).toHaveBeenCalled());
   return { ...view, reminders, getScheduled: () => reminders.replaceAll.mock.lastCall[0] };
