@@ -3,6 +3,7 @@ const { mkdirSync } = require('node:fs');
 const { createServer } = require('node:net');
 const path = require('node:path');
 const { concurrently } = require('concurrently');
+const moderator = require('../../server/dev/moderator.json');
 const logins = require('../kakao/logins.json');
 const { POETRY_RUN, ROOT_DIRECTORY, runCommand, runOrExit } = require('./commands');
 
@@ -51,6 +52,8 @@ function printSummary() {
   console.log(`
 Preview in a browser  http://localhost:${ports.EXPO_PORT}
 API                   http://localhost:${ports.API_PORT}
+Moderator console     http://localhost:${ports.API_PORT}/console/
+  Log in as ${moderator.username} / ${moderator.password}; "npm run dev:code" prints the code.
 
 Test logins, listed on the page behind "Start with KakaoTalk":
 ${loginLines.join('\n')}

@@ -43,6 +43,10 @@ if not has_model_files(SPEECH_MODEL_DIRECTORY):
 OPERATOR_NAME = "도란 개발팀"
 OPERATOR_EMAIL = "help@doran.example"
 
+PUBLIC_URL = f"http://localhost:{env.int('API_PORT', default=8000)}"
+EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+DEFAULT_FROM_EMAIL = OPERATOR_EMAIL
+
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 # The browser preview runs on another origin than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

@@ -5,14 +5,22 @@ from pathlib import Path
 
 import environ
 
+from config.settings.console import *  # noqa: F403
+
 env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parents[2]
 
 INSTALLED_APPS = [
+    "unfold.apps.BasicAppConfig",
+    "django.contrib.admin.apps.SimpleAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.messages",
     "django.contrib.postgres",
+    "axes",
+    "django_otp",
+    "django_otp.plugins.otp_totp",
     "allauth",
     "allauth.account",
     "allauth.socialaccount",
@@ -37,6 +45,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "allauth.account.middleware.AccountMiddleware",
+    "doran.safety.console.middleware.apply_console_middleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -45,6 +54,8 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 LANGUAGE_CODE = "en"
 LANGUAGES = [("ko", "한국어"), ("en", "English")]
+# Takes precedence over the translations that other apps ship for the same words.
+LOCALE_PATHS = [BASE_DIR / "doran" / "safety" / "locale"]
 TIME_ZONE = "Asia/Seoul"
 USE_TZ = True
 

@@ -23,6 +23,12 @@ KAKAO_ADMIN_KEY = env.str("KAKAO_ADMIN_KEY")
 OPERATOR_NAME = env.str("OPERATOR_NAME")
 OPERATOR_EMAIL = env.str("OPERATOR_EMAIL")
 
+# The address of this server in mails to moderators, without a trailing slash.
+PUBLIC_URL = env.str("PUBLIC_URL")
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = OPERATOR_EMAIL
+
 SECURE_SSL_REDIRECT = True
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True

@@ -8,4 +8,5 @@ SEED_MODULE_NAMES: list[str] = [
     "albums",
     "boards",
     "chats",
+    "safety",
 ]

@@ -93,18 +93,16 @@ class AuditAction(models.TextChoices):
 class AuditRecord(models.Model):
     """One action of a moderator. The console can neither change nor delete it."""
 
-    created_at = models.DateTimeField(_("time"), default=timezone.now)
-    moderator = models.ForeignKey(Moderator, models.PROTECT, verbose_name=_("moderator"))
-    action = models.TextField(_("action"), choices=AuditAction)
+    created_at = models.DateTimeField(default=timezone.now)
+    moderator = models.ForeignKey(Moderator, models.PROTECT)
+    action = models.TextField(choices=AuditAction)
     member = models.ForeignKey(User, models.SET_NULL, null=True, related_name="audit_records")
-    reports = models.ManyToManyField(Report, related_name="+")
+    report_count = models.PositiveIntegerField(default=0)
     # Erased when `member` is purged, since it may describe them.
-    note = models.TextField(_("note"), blank=True)
+    note = models.TextField(blank=True)
 
     class Meta:
         ordering = ["-id"]
-        verbose_name = _("audit record")
-        verbose_name_plural = _("audit log")
 
 
 class AccountDeletion(models.Model):
