@@ -50,7 +50,7 @@ class DecisionForm(forms.Form):
 
 
 class ReportDecisionForm(DecisionForm):
-    # When the case page was rendered. Later reports stay open, since the moderator saw none of them.
+    # When the case page was rendered. Later reports stay open, since nobody has seen them.
     until = forms.DateTimeField(widget=forms.HiddenInput)
 
 

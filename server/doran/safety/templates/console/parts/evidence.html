@@ -1,5 +1,5 @@
 {% load console i18n %}
-<ol class="evidence {{ context }}">
+<ol class="evidence {{ layout }}">
   {% for row in evidence %}
     <li class="{% if row.is_reported %}reported{% endif %} {% if member and row.author_id == member.id %}by-member{% endif %}">
       <p class="byline">

@@ -1,7 +1,7 @@
 {% load console i18n %}
 {% for evidence in item.versions %}
   {% if not forloop.first %}<p class="muted">{% translate "Edited, then reported again:" %}</p>{% endif %}
-  {% include "console/parts/evidence.html" with context=item.reports.0.context %}
+  {% include "console/parts/evidence.html" with layout=item.reports.0.context %}
 {% endfor %}
 <ul class="reports">
   {% for report in item.reports %}
