@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { expect, test } from '../support';
 import { openConsole, submitConsoleForm, submitConsoleLogin } from '../support/console';
@@ -77,6 +78,8 @@ for (const language of ['ko', 'en']) {
     await submitConsoleForm(page);
     await capture('audit-log', '/console/audit-log/');
     await capture('password-change', '/console/password_change/');
+    await page.goto(`/console/members/${randomUUID()}/`);
+    await capture('not-found');
     await page.close();
   });
 

@@ -4,12 +4,12 @@ from dev.scenarios.members import create_member
 from dev.seed import safety
 from doran.accounts.models import AgeRejection, Gender, User
 from doran.clubs.models import Club
-from doran.safety.models import Report, ReportReason, ReportState
+from doran.safety.models import ReportReason, ReportState
 from doran.safety.services import moderation
 
 
 def count_open_reports(*, user_id: str) -> int:
-    return Report.objects.filter(target_user_id=user_id, state=ReportState.OPEN).count()
+    return User.objects.get(id=user_id).reports.filter(state=ReportState.OPEN).count()
 
 
 def suspend_member(

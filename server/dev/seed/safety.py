@@ -16,7 +16,7 @@ from doran.chat.services import send_message
 from doran.clubs.models import Club
 from doran.matching.selectors import find_match
 from doran.matching.services import create_like
-from doran.safety.models import Report, ReportContext, ReportReason
+from doran.safety.models import Evidence, Report, ReportContext, ReportReason
 from doran.safety.services.reports import create_report
 from doran.uploads.services import create_audio
 
@@ -101,6 +101,6 @@ def report_profile(*, reporter: User, target: User) -> None:
 
 
 def backdate_reports(target: User, *, hours: int) -> None:
-    Report.objects.filter(target_user=target).update(
-        created_at=F("created_at") - timedelta(hours=hours)
-    )
+    age = timedelta(hours=hours)
+    Report.objects.filter(target_user=target).update(created_at=F("created_at") - age)
+    Evidence.objects.filter(report__target_user=target).update(written_at=F("written_at") - age)

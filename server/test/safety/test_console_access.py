@@ -11,7 +11,7 @@ from django.utils import timezone
 from django_otp.plugins.otp_totp.models import TOTPDevice
 
 from config.asgi import application
-from dev.moderator import compute_current_code
+from dev.moderator import LOGIN, compute_current_code
 from doran.accounts.models import Moderator
 from doran.safety.console.site import ROUTES
 from test.safety.support import log_in
@@ -132,6 +132,17 @@ def test_replacing_a_login_ends_its_session(run_create_moderator, moderator, con
     run_create_moderator(moderator.username, moderator.email, "--replace")
 
     assert not is_logged_in(console)
+
+
+def test_a_moderator_can_change_their_password(moderator, console):
+    fields = {"new_password1": NEW_PASSWORD, "new_password2": NEW_PASSWORD}
+
+    response = console.post(
+        "/console/password_change/", {"old_password": LOGIN["password"], **fields}, follow=True
+    )
+
+    assert "Your password was changed." in response.content.decode()
+    assert Moderator.objects.get().check_password(NEW_PASSWORD)
 
 
 def test_disabling_a_moderator_ends_their_session(moderator, console):

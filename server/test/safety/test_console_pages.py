@@ -107,7 +107,10 @@ def test_the_case_of_a_deleted_member_keeps_its_evidence(console, author):
 
 @pytest.mark.parametrize("path", ["members/{}/", "members/{}/suspend/", "reports/{}/remove/"])
 def test_an_unknown_id_is_not_found(console, path):
-    assert console.get(f"/console/{path.format(uuid.uuid4())}").status_code == 404
+    response = console.get(f"/console/{path.format(uuid.uuid4())}")
+
+    assert response.status_code == 404
+    assert "This page no longer exists" in response.content.decode()
 
 
 @pytest.mark.parametrize("context", CONTEXTS)

@@ -59,6 +59,9 @@ class ActionPage(ConsolePage, FormView):
             return get_object_or_404(User, id=user_id)
         return self.report.target_user if self.report else None
 
+    def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
+        return super().get_context_data(member=self.member, report=self.report, **kwargs)
+
     def select_reports(self, values: dict[str, Any]) -> QuerySet[Report]:
         reports = Report.objects.filter(target_user=self.member, created_at__lte=values["until"])
         return reports.filter(target_ref=self.report.target_ref) if self.report else reports

@@ -1,10 +1,11 @@
 """The console's read-only pages."""
 
-from typing import Any
+from typing import Any, cast
 
 from django.contrib.admin import AdminSite
 from django.db.models import Count, Q, QuerySet
-from django.shortcuts import get_object_or_404
+from django.http import Http404, HttpRequest, HttpResponseBase
+from django.shortcuts import get_object_or_404, render
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from django.views.generic import ListView, TemplateView
@@ -25,9 +26,18 @@ class ConsolePage(ContextMixin, View):
     admin_site: AdminSite | None = None
     title: Any = ""
 
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        """Answers a missing object with a console page, since `handler404` answers in JSON."""
+        try:
+            return super().dispatch(request, *args, **kwargs)
+        except Http404:
+            return render(request, "console/not_found.html", self.get_layout_context(), status=404)
+
+    def get_layout_context(self) -> dict[str, Any]:
+        return {**cast(AdminSite, self.admin_site).each_context(self.request), "title": self.title}
+
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
-        site_context = self.admin_site.each_context(self.request) if self.admin_site else {}
-        return super().get_context_data(**{**site_context, "title": self.title, **kwargs})
+        return super().get_context_data(**self.get_layout_context(), **kwargs)
 
 
 class ConsoleList(ConsolePage, ListView):

@@ -1,7 +1,10 @@
 from typing import Any
 
-from django.http import HttpRequest
+from django.contrib import messages
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
 from django.urls import URLPattern, path
+from django.utils.translation import gettext as _
 from django.views.decorators.csrf import csrf_protect
 from django.views.i18n import set_language
 from unfold.sites import UnfoldAdminSite
@@ -30,12 +33,17 @@ class ConsoleSite(UnfoldAdminSite):
 
     login_form = LoginForm
     login_template = "console/login.html"
+    password_change_template = "console/password_change.html"
 
     def has_permission(self, request: Any) -> bool:
         return bool(super().has_permission(request) and request.user.is_verified())
 
     def index(self, request: HttpRequest, extra_context: dict[str, Any] | None = None) -> Any:
         return pages.QueuePage.as_view(admin_site=self)(request)
+
+    def password_change_done(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
+        messages.success(request, _("Your password was changed."))
+        return redirect("admin:index")
 
     def extra_urls(self) -> list[URLPattern]:
         return [

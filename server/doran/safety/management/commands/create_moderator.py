@@ -1,4 +1,5 @@
 from getpass import getpass
+from io import StringIO
 from typing import Any
 
 import segno
@@ -34,7 +35,7 @@ class Command(BaseCommand):
             device = enroll_moderator(moderator=moderator, password=password)
         except ValidationError as error:
             raise CommandError(" ".join(error.messages)) from error
+        qr_code = StringIO()
+        segno.make(device.config_url).terminal(out=qr_code, compact=True)
         self.stdout.write("Scan this with an authenticator app. It is not shown again.")
-        self.stdout.ending = ""
-        segno.make(device.config_url).terminal(out=self.stdout, compact=True)
-        self.stdout.write(f"{device.config_url}\n")
+        self.stdout.write(qr_code.getvalue() + device.config_url)

@@ -11,6 +11,7 @@
   margin: 12px 0 8px;
 }
 #main h1 {
+  line-height: 1.5;
   font-size: 24px;
 }
 #nav-sidebar,
@@ -74,7 +75,8 @@
   background: var(--primary-soft);
   color: var(--primary-text);
 }
-.chip.success {
+.chip.success,
+.callout.success {
   background: var(--success-soft);
   color: var(--success);
 }
@@ -149,6 +151,10 @@
   background: var(--primary-soft);
   color: var(--accent);
   font-size: 48px;
+}
+
+.empty .button {
+  margin-top: 16px;
 }
 
 /* Tables */

@@ -46,7 +46,6 @@ li::marker {
 .button {
   width: 100%;
   margin-top: 16px;
-  overflow-wrap: anywhere;
 }
 footer {
   padding: 12px 0;

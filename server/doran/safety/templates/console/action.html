@@ -7,8 +7,8 @@
       {% if view.kwargs.kakao_id %}
         <h2>{% translate "Kakao member number" %} {{ view.kwargs.kakao_id }}</h2>
       {% else %}
-        {% include "console/parts/member.html" with member=view.member %}
-        {% if view.report %}<span class="chip">{{ view.report.get_context_display }}</span>{% endif %}
+        {% include "console/parts/member.html" %}
+        {% if report %}<span class="chip">{{ report.get_context_display }}</span>{% endif %}
       {% endif %}
     </header>
     <p class="callout {% if view.is_destructive %}danger{% endif %}">

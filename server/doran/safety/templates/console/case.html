@@ -17,8 +17,7 @@
           </article>
         {% endwith %}
       {% empty %}
-        {% include "console/parts/empty.html" with icon="task_alt" heading=_("No open reports") hint=_("Decided reports stay here for 90 days.") %}
-        <a class="button" href="{% url 'admin:index' %}">{% translate "Back to the queue" %}</a>
+        {% include "console/parts/empty.html" with icon="task_alt" heading=_("No open reports") hint=_("Decided reports stay here for 90 days.") has_queue_link=True %}
       {% endfor %}
 
       {% if decided_items %}<h2>{% translate "Decided reports" %}</h2>{% endif %}

@@ -25,8 +25,8 @@
               <td><a class="row-link" href="{{ row.url }}">{% include "console/parts/member.html" with member=row.member %}</a></td>
               <td>{% include "console/parts/status.html" with member=row.member %}</td>
               <td class="single-line">
-                <strong>{{ row.open_count }}</strong>
-                <span class="muted">{% blocktranslate count count=row.reporter_count %}from {{ count }} member{% plural %}from {{ count }} members{% endblocktranslate %}</span>
+                <strong>{% blocktranslate count count=row.open_count %}{{ count }} report{% plural %}{{ count }} reports{% endblocktranslate %}</strong>
+                <p class="muted">{% blocktranslate count count=row.reporter_count %}from {{ count }} member{% plural %}from {{ count }} members{% endblocktranslate %}</p>
               </td>
               <td>
                 <div class="chips">

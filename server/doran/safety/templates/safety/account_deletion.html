@@ -30,7 +30,8 @@
         <h2>{% translate "Without the app" %}</h2>
         <p>{% translate "Disconnect Doran from the connected services of your Kakao account. That deletes your Doran account too." %}</p>
         <p>{% translate "Or mail us your nickname and neighborhood. We confirm that it is you, then delete the account." %}</p>
-        <a class="button primary" href="mailto:{{ contact_email }}">{{ contact_email }}</a>
+        <p>{{ contact_email }}</p>
+        <a class="button primary" href="mailto:{{ contact_email }}">{% translate "Write a mail" %}</a>
       </section>
       <section class="card">
         <h2>{% translate "What is deleted" %}</h2>

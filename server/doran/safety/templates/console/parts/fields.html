@@ -12,7 +12,7 @@
       <label class="field-label" {% if field.id_for_label %}for="{{ field.id_for_label }}"{% endif %}>{{ field.label }}</label>
       {{ field }}
     {% endif %}
-    {% if field.help_text %}<p class="muted" id="{{ field.auto_id }}_helptext">{{ field.help_text }}</p>{% endif %}
+    {% if field.help_text %}<div class="muted" id="{{ field.auto_id }}_helptext">{{ field.help_text }}</div>{% endif %}
     {{ field.errors }}
   </div>
 {% endfor %}
