@@ -17,6 +17,7 @@ import { useKeywordSelection } from './hooks/useKeywordSelection';
 import { CardPreviewRow } from './keywords/CardPreviewRow';
 import { KeywordEditor } from './keywords/KeywordEditor';
 import { isSameSelection } from './keywords/selection';
+import { UndoBar } from './keywords/UndoBar';
 
 function KeywordForm({ profile, header }) {
   const { t } = useTranslation('voice');
@@ -39,6 +40,7 @@ function KeywordForm({ profile, header }) {
 
   const footer = (
     <>
+      <UndoBar editor={editor} />
       <ErrorNotice error={update.error} />
       <Button
         label={t('common:actions.save')}

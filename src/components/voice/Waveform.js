@@ -5,10 +5,14 @@ import { useStore } from 'zustand';
 import { colors, radii } from '../../theme';
 import { resamplePeaks } from './audio/peaks';
 
+// Fewer bars do not read as a waveform.
+const MIN_BAR_COUNT = 5;
+
 /** As many bars as fit the width. `getBars(barCount)` returns their `{peak, isActive}`. */
 function Bars({ getBars, height = 28, barWidth = 4, color = 'accent', restColor, style }) {
   const [width, setWidth] = useState(0);
-  const bars = getBars(Math.floor(width / (barWidth * 1.8)));
+  const barCount = Math.floor(width / (barWidth * 1.8));
+  const bars = barCount >= MIN_BAR_COUNT ? getBars(barCount) : [];
   return (
     <View
       aria-hidden

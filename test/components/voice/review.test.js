@@ -38,7 +38,7 @@ describe('analysis', () => {
 
     stubApi({ 'GET /me/voice': { profile: null, recording: buildRecording() } });
 
-    expect(await screen.findByText("Here's what we heard", {}, { timeout: 9000 })).toBeVisible();
+    expect(await screen.findByText('What we heard', {}, { timeout: 9000 })).toBeVisible();
   });
 
   test('a first failure asks for another recording only', async () => {
@@ -57,7 +57,7 @@ describe('analysis', () => {
 
     await pressButton('Try again');
 
-    await screen.findByText("Here's what we heard");
+    await screen.findByText('What we heard');
     expect(flow.listBodies('POST /me/voice/recording')).toMatchObject([{ audioId: 'audio-1' }]);
   });
 

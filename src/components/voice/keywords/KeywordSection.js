@@ -1,38 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { getKeywordLabel } from '../../../utils/labels';
-import { Button, Chip, Inline, showActionMenu, Stack, Text, useAnnouncement } from '../../ui';
+import { Button, Chip, Inline, showActionMenu, Stack, Text } from '../../ui';
 import { getOtherSide, isFull, SIDE_TONES } from './selection';
 
 const MOVE_ICONS = { self: 'arrow-down', ideal: 'arrow-up' };
 
-function UndoBar({ change, onUndo }) {
-  const { t } = useTranslation('voice');
-  const message = t(`keywords.changes.${change.type}`, { label: getKeywordLabel(change.keyword) });
-  useAnnouncement(message);
-  return (
-    <Inline wrap gap="xs" style={styles.undoBar}>
-      <Text style={styles.undoMessage}>{message}</Text>
-      <Button
-        label={t('keywords.undo')}
-        icon="arrow-undo"
-        variant="plain"
-        size="pill"
-        onPress={onUndo}
-      />
-    </Inline>
-  );
-}
-
 /**
- * The chips of one `side`, with remove, add, move, and undo of a change made on that side. The
- * `note` element stands above them, and `suggestions` are keywords that one press adds.
+ * The chips of one `side`, with remove, add and move. The `note` element stands above them, and
+ * `suggestions` are keywords that one press adds.
  */
 export function KeywordSection({ side, editor, note, suggestions = [], onAdd }) {
   const { t } = useTranslation('voice');
-  const { selection, lastChange, edit } = editor;
+  const { selection, edit } = editor;
   const keywords = selection[side];
   const title = t(`keywords.sides.${side}`);
   const moveTitle = t('keywords.moveTo', { side: t(`keywords.sides.${getOtherSide(side)}`) });
@@ -97,7 +79,6 @@ export function KeywordSection({ side, editor, note, suggestions = [], onAdd }) 
           />
         )}
       </Inline>
-      {lastChange?.side === side && <UndoBar change={lastChange} onUndo={editor.undo} />}
     </Stack>
   );
 }
@@ -106,11 +87,4 @@ const styles = StyleSheet.create({
   header: { minHeight: sizes.target, marginBottom: -spacing.sm },
   title: { flex: 1 },
   move: { paddingHorizontal: 0 },
-  undoBar: {
-    justifyContent: 'flex-end',
-    paddingLeft: spacing.lg,
-    borderRadius: radii.button,
-    backgroundColor: colors.surface,
-  },
-  undoMessage: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingVertical: spacing.sm },
 });

@@ -15,6 +15,7 @@ import { CardPreviewRow } from './CardPreviewRow';
 import { KeywordEditor } from './KeywordEditor';
 import { createSelection } from './selection';
 import { TranscriptCard } from './TranscriptCard';
+import { UndoBar } from './UndoBar';
 
 const DRAFT_KEY = 'voice.keywords';
 
@@ -49,6 +50,7 @@ export function ReviewStep({ recording, confirmation, onRerecord }) {
   );
   const footer = (
     <>
+      <UndoBar editor={editor} />
       <ErrorNotice error={confirmation.error} />
       <ButtonRow>
         {!isShortScreen && rerecordButton}
