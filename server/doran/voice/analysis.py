@@ -11,11 +11,11 @@ from django.db import transaction
 from django.db.models import Case, F, QuerySet, When
 from django.utils import timezone
 
-from doran.accounts.models import User, UserStatus
+from doran.accounts.models import Language, User, UserStatus
 from doran.uploads.audio import decode_audio
 from doran.uploads.selectors import open_media_file
 from doran.uploads.variants import AUDIO_VARIANT
-from doran.voice.keywords import extract_keywords
+from doran.voice.keywords import extract_keywords, repair_spacing
 from doran.voice.models import (
     UNFINISHED_STATES,
     AnalysisStage,
@@ -82,6 +82,8 @@ def _run_stages(recording: VoiceRecording) -> FailureReason | None:
 
 def extract_from_transcript(transcript: str, language: str) -> tuple[str, list[dict[str, Any]]]:
     """Returns `transcript` as it is displayed, and its keywords as `VoiceRecording` stores them."""
+    if language == Language.KOREAN:
+        transcript = repair_spacing(transcript)
     return transcript, [
         {"id": keyword.id, "side": keyword.side, "start": keyword.start, "end": keyword.end}
         for keyword in extract_keywords(transcript, language)
