@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useSession } from '../stores/session';
+import { clearSession, useSession } from '../stores/session';
 import { api } from './client';
 
 export const ME_QUERY_KEY = ['me'];
@@ -43,6 +43,15 @@ export function useGiveConsents(options) {
     onSuccess: (me) => queryClient.setQueryData(ME_QUERY_KEY, me),
     scope: { id: 'me' },
     ...options,
+  });
+}
+
+/** `mutate()` deletes the account on the server, then clears it from the device. */
+export function useDeleteAccount({ onDeleted }) {
+  return useMutation({
+    mutationFn: () => api.delete('/me'),
+    onSuccess: () => clearSession().then(onDeleted),
+    meta: { hasOwnErrorUi: true },
   });
 }
 

@@ -2,6 +2,7 @@ import { MatchAnnouncer } from '../components/likes/MatchAnnouncer';
 import { MeetupServices } from '../components/meetups/MeetupServices';
 import { RealtimeConnection } from '../components/chat/RealtimeConnection';
 import { NoticeBanners } from '../components/notices/NoticeBanners';
+import { ReportSheetHost } from '../components/safety/ReportSheetHost';
 
 /** The feature parts that stay mounted while an active member uses the app. */
 export function MemberServices() {
@@ -11,6 +12,7 @@ export function MemberServices() {
       <MeetupServices />
       <RealtimeConnection />
       <NoticeBanners />
+      <ReportSheetHost />
     </>
   );
 }

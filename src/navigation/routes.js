@@ -9,7 +9,7 @@ import { basicInfoRoutes, consentRoutes, signInRoutes } from '../components/onbo
 import { recommendationRoutes } from '../components/recommendations/routes';
 import { safetyRoutes } from '../components/safety/routes';
 import { SuspendedScreen } from '../components/safety/SuspendedScreen';
-import { settingsRoutes } from '../components/settings/routes';
+import { accountDeletionRoutes, settingsRoutes } from '../components/settings/routes';
 import { voiceOnboardingRoutes, voiceRoutes } from '../components/voice/routes';
 import { Tabs } from './Tabs';
 
@@ -18,8 +18,12 @@ export const ROUTES_BY_STAGE = {
   signIn: [...signInRoutes, ...legalRoutes],
   consent: [...consentRoutes, ...legalRoutes],
   basicInfo: basicInfoRoutes,
-  voice: [...voiceOnboardingRoutes, ...legalRoutes],
-  suspended: [{ name: 'Suspended', component: SuspendedScreen }, ...legalRoutes],
+  voice: [...voiceOnboardingRoutes, ...accountDeletionRoutes, ...legalRoutes],
+  suspended: [
+    { name: 'Suspended', component: SuspendedScreen },
+    ...accountDeletionRoutes,
+    ...legalRoutes,
+  ],
   member: [
     { name: 'Tabs', component: Tabs },
     ...albumRoutes,

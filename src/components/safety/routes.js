@@ -1,2 +1,7 @@
-/** Stack screens as `{name, component, options}`. */
-export const safetyRoutes = [];
+import { BlockedMembersScreen } from './BlockedMembersScreen';
+import { SafetyGuideScreen } from './SafetyGuideScreen';
+
+export const safetyRoutes = [
+  { name: 'BlockedMembers', component: BlockedMembersScreen },
+  { name: 'SafetyGuide', component: SafetyGuideScreen },
+];

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { normalizeText } from '../../utils/text';
 import { createLengthRules } from '../../utils/validation';
 import { Button } from './Button';
-import { confirm } from './dialogs';
+import { confirmDiscard } from './dialogs';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
 import { FormTextField } from './TextField';
@@ -40,16 +40,7 @@ export function TextEditSheet({ title, label, initialText, min, max, onSave, onC
   async function requestClose() {
     // Unmounting the sheet dismisses it, which calls this again.
     if (isClosed.current) return;
-    const shouldClose =
-      !isDirty ||
-      (await confirm({
-        title: t('unsaved.title'),
-        message: t('unsaved.message'),
-        confirmLabel: t('unsaved.leave'),
-        cancelLabel: t('unsaved.stay'),
-        isDestructive: true,
-      }));
-    if (shouldClose) closeSheet();
+    if (!isDirty || (await confirmDiscard())) closeSheet();
   }
 
   return (

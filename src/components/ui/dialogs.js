@@ -48,6 +48,21 @@ export async function confirm({
   return Boolean(isConfirmed);
 }
 
+/**
+ * Asks before typed text is lost; resolves to true when the member gives it up. `options`
+ * override those of `confirm`.
+ */
+export function confirmDiscard(options) {
+  return confirm({
+    title: i18n.t('unsaved.title'),
+    message: i18n.t('unsaved.message'),
+    confirmLabel: i18n.t('unsaved.leave'),
+    cancelLabel: i18n.t('unsaved.stay'),
+    isDestructive: true,
+    ...options,
+  });
+}
+
 /** Shows a message with one button; resolves when it is closed. */
 export function showAlert({ title, message, buttonLabel }) {
   return openDialog({ title, message, buttons: [{ label: buttonLabel ?? i18n.t('actions.ok') }] });

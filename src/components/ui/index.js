@@ -5,7 +5,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { ChoiceGroup } from './ChoiceGroup';
 export { Dialog } from './Dialog';
-export { confirm, showActionMenu, showAlert } from './dialogs';
+export { confirm, confirmDiscard, showActionMenu, showAlert } from './dialogs';
 export { EmptyState, Illustration } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';

@@ -1,0 +1,77 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { ReportSheetHost } from '../../../src/components/safety/ReportSheetHost';
+import { closeReport, openReport } from '../../../src/components/safety/reportTarget';
+import { buildMember, renderScreen, stubApi } from '../../support';
+import { refuseWith } from '../../support/api';
+
+const REPORT = { id: 'report-1', state: 'open', createdAt: '2027-01-11T09:00:00+09:00' };
+const author = buildMember({ id: 'author', nickname: '청산' });
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+async function fillReport({ member = author, note = '' } = {}) {
+  await renderScreen(ReportSheetHost);
+  await act(async () => openReport({ context: 'post', targetRef: 'post-1', member }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Asking for money' }));
+  await userEvent.paste(screen.getByLabelText('Details (optional)'), note);
+}
+
+afterEach(() => act(async () => closeReport()));
+
+test('sends the reason and the trimmed note', async () => {
+  const requests = stubApi({ 'POST /reports': REPORT });
+  await fillReport({ note: ' 송금해 달래요 ' });
+
+  await pressButton('Submit');
+  await screen.findByText('Report received');
+
+  expect(requests[0].body).toEqual({
+    context: 'post',
+    targetRef: 'post-1',
+    reason: 'money_request',
+    note: '송금해 달래요',
+  });
+});
+
+test('keeps the note when sending fails', async () => {
+  stubApi({ 'POST /reports': refuseWith(429, 'rate_limited') });
+  await fillReport({ note: '송금해 달래요' });
+
+  await pressButton('Submit');
+  await screen.findByText('Too many tries. Please wait a moment.');
+
+  expect(screen.getByDisplayValue('송금해 달래요')).toBeOnTheScreen();
+});
+
+test('asks before closing over a typed note', async () => {
+  await fillReport({ note: '송금해 달래요' });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('blocks the author when the offer is accepted', async () => {
+  const requests = stubApi({
+    'POST /reports': REPORT,
+    'POST /blocks': { member: author, createdAt: REPORT.createdAt },
+  });
+  await fillReport();
+
+  await pressButton('Submit');
+  await pressButton('Block');
+  await screen.findByText('청산 is blocked.');
+
+  expect(requests.find(({ route }) => route === 'POST /blocks').body).toEqual({ userId: 'author' });
+});
+
+test('offers no block for the content of a deleted member', async () => {
+  stubApi({ 'POST /reports': REPORT });
+  await fillReport({ member: null });
+
+  await pressButton('Submit');
+  await screen.findByText('Report received');
+
+  expect(screen.queryByRole('button', { name: 'Block' })).toBeNull();
+});
