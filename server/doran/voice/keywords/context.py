@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Literal
 
 from doran.voice.keywords.expressions import Match
+from doran.voice.keywords.vocabulary import get_keyword
 
 Side = Literal["self", "ideal"]
 
@@ -21,6 +22,12 @@ class Context:
     is_liked: bool
     is_trait: bool
     is_present: bool
+
+
+def is_activity(mention: Match) -> bool:
+    """Return whether `mention` can be given up as a hobby is, unlike a trait or retirement."""
+    group = get_keyword(mention.section).group
+    return mention.rule == "if_negated" or group not in ("personality", "lifestyle")
 
 
 class Cues:

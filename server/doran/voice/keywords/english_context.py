@@ -1,6 +1,6 @@
 """Reads the context of an English mention, where most cues precede the keyword."""
 
-from doran.voice.keywords.context import Context, Cues
+from doran.voice.keywords.context import Context, Cues, is_activity
 from doran.voice.keywords.expressions import Match
 from doran.voice.keywords.tokens import Token
 
@@ -56,7 +56,7 @@ class EnglishContextReader:
             for cue in self._cues.get_all("speaker pronoun third_person partner")
         }
         subjects = {}
-        referent = "partner"
+        referent = "third_person"
         subject = "speaker"
         for index in sorted({*sections, *self._sentence_starts}):
             section = sections.get(index)
@@ -114,7 +114,9 @@ class EnglishContextReader:
     def _is_denied_later(self, mention: Match) -> bool:
         """Detect "golf bores me" and "I played golf for years but I gave it up"."""
         list_end = self._find_list_end(mention)
-        if self._cues.find_literal("negation_after", list_end, list_end + 1):
+        # One more noun may intervene: "my tennis racket is gathering dust".
+        has_noun = self._cues.find("gear", list_end, list_end + 1)
+        if self._cues.find_literal("negation_after", list_end, list_end + 1 + bool(has_noun)):
             return True
         return any(
             not self._cues.find_mentions(list_end, cue.end + 1)
@@ -122,5 +124,9 @@ class EnglishContextReader:
         )
 
     def _is_former(self, mention: Match, start: int, end: int) -> bool:
-        is_continued = self._cues.find("continuing", start, mention.end + _CLAUSE_REACH)
-        return bool(self._cues.find("former", start, end)) and not is_continued
+        """Detect "I used to ski" and "I skied for years, until…"."""
+        reach_end = mention.end + _CLAUSE_REACH
+        is_past = is_activity(mention) and self._cues.find("past_verb", start, mention.end)
+        has_ended = is_past and self._cues.find("past_end", start, reach_end)
+        is_over = has_ended or self._cues.find("former", start, end)
+        return bool(is_over) and not self._cues.find("continuing", start, reach_end)

@@ -44,6 +44,8 @@ def tokenize_english(transcript: str) -> list[Token]:
         expanded = _CONTRACTIONS.get(written) or _CONTRACTIONS.get(bare, bare)
         for form in expanded.split():
             words = [form, _get_lemma(form), written.partition("'s")[0]]
+            if form.endswith("ed") and _get_lemma(form) != form:
+                words.append("-ed")
             if match[0].islower():
                 words.append(NOUN_SLOT)
             tokens.append(

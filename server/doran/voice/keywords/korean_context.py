@@ -2,10 +2,10 @@
 
 from itertools import takewhile
 
-from doran.voice.keywords.context import Context, Cues
+from doran.voice.keywords.context import Context, Cues, is_activity
 from doran.voice.keywords.expressions import Match
 from doran.voice.keywords.korean_clauses import Clause, split_sentences
-from doran.voice.keywords.korean_negation import KoreanNegation, is_activity
+from doran.voice.keywords.korean_negation import KoreanNegation
 from doran.voice.keywords.korean_sides import assign_sides
 from doran.voice.keywords.tokens import Token
 
@@ -13,6 +13,8 @@ _PAST_ENDINGS = ("었", "었었", "였", "았", "던", "다가")
 # These leave the tense open, and mostly tell a life story: "일하다 퇴직했어요".
 _NARRATIVE_ENDINGS = ("다", "어서", "느라", "느라고", "ㄴ")
 _SUBORDINATE_ENDINGS = ("ㄴ", "은", "던", "면", "으면")
+# Tokens taken by a particle and a verb with its ending.
+_VERB_REACH = 3
 
 
 class KoreanContextReader:
@@ -63,17 +65,18 @@ class KoreanContextReader:
         return is_name or bool(self._cues.find("occupation", mention.end, mention.end + 1))
 
     def _is_unconfirmed(self, mention: Match, clause: Clause, chain_end: int) -> bool:
-        """Return whether an activity is only hearsay, or a topic that nothing affirms.
+        """Return whether an activity is hearsay, a relative's, or a topic that nothing affirms.
 
         People decline a topic in endless ways ("춤은 구경만 해요") and affirm it in few.
         """
         if mention.rule == "if_negated" or not is_activity(mention):
             return False
-        if self._cues.find("hearsay", mention.end, clause.end):
+        is_modifier = self._cues.find("modified_person", mention.end, mention.end + _VERB_REACH)
+        if is_modifier or self._cues.find("hearsay", mention.end, clause.end):
             return True
         is_bare_topic = len(mention.words) == 1 and self._negation.is_topic(mention)
         return is_bare_topic and not self._cues.find(
-            "affirmation liking continuing", mention.end, chain_end + 3
+            "affirmation liking continuing", mention.end, chain_end + _VERB_REACH
         )
 
     def _is_third_person(self, mention: Match, sentence: list[Clause]) -> bool:
@@ -96,12 +99,14 @@ class KoreanContextReader:
         """Return whether a past-tense activity is over, by a time word or by contrast with now."""
         sentence_end = sentence[-1].end
         times = self._cues.find("former now", sentence[0].start, mention.end)
+        is_interrupted = clause.link == "but" or self._tokens[clause.end - 1].form == "다가"
         if times:
             start, is_over = times[-1].start, times[-1].section == "former"
         else:
-            is_contrasted = clause.link == "but" and self._cues.find(
-                "now", clause.end, sentence_end
+            start = clause.start
+            is_over = self._negation.is_topic(mention) or bool(
+                self._cues.find("retrospective", mention.end, clause.end)
+                or (is_interrupted and self._cues.find("now", clause.end, sentence_end))
             )
-            start, is_over = clause.start, bool(is_contrasted) or self._negation.is_topic(mention)
         is_continued = self._cues.find("continuing", start, sentence_end)
         return is_activity(mention) and is_over and not is_continued

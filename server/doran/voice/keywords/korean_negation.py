@@ -1,10 +1,9 @@
 """Decides whether a Korean mention is negated, disliked or given up."""
 
-from doran.voice.keywords.context import Cues
+from doran.voice.keywords.context import Cues, is_activity
 from doran.voice.keywords.expressions import Match
 from doran.voice.keywords.korean_clauses import Clause
 from doran.voice.keywords.tokens import Token
-from doran.voice.keywords.vocabulary import get_keyword
 
 _ARGUMENT_TAGS = ("JKS", "JKO", "JX")
 # How many clauses of explanation may stand between an activity and "이제 못 해요".
@@ -12,12 +11,6 @@ _MAX_EXPLANATION_CLAUSE_COUNT = 5
 # Distances in tokens from a person noun to its verdict, with and without a topic particle.
 _TOPIC_REACH = 12
 _PARTICLE_REACH = 3
-
-
-def is_activity(mention: Match) -> bool:
-    """Return whether `mention` can be given up as a hobby is, unlike a trait or retirement."""
-    group = get_keyword(mention.section).group
-    return mention.rule == "if_negated" or group not in ("personality", "lifestyle")
 
 
 class KoreanNegation:

@@ -31,7 +31,9 @@ def test_disliked_activity_gives_no_keyword(transcript):
         "등산은 무릎 때문에 이제 못 해요.",
         "축구를 오래 했는데 다치고 나서 접었습니다.",
         "젊을 때 테니스를 쳤어요.",
+        "낚시에 미쳐 살던 때도 있었지요.",
         "I used to play tennis.",
+        "I played golf for years until my back went.",
         "I skied for years but I gave it up.",
     ],
 )
@@ -50,6 +52,8 @@ def test_activity_continued_since_youth_counts(transcript):
     "transcript",
     [
         "아들이 골프를 쳐요.",
+        "골프 치는 아들이 자꾸 가자고 해요.",
+        "Golf was my husband's game.",
         "우리 영감은 낚시 좋아하고 바둑 좋아하고 그랬어요.",
         "남편은 술을 안 마셨어요.",
         "My daughter loves yoga and she goes hiking too.",
