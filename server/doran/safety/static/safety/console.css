@@ -10,7 +10,8 @@
 #main > div:first-child {
   margin: 12px 0 8px;
 }
-#main h1 {
+#main h1,
+#main h1 span {
   line-height: 1.5;
   font-size: 24px;
 }
