@@ -21,7 +21,7 @@ export default {
     const partner = await createMember({ nickname: '느티나무', gender: 'male' });
     const { channelId } = await createMatch(createApiClient, member, partner);
     const lines = [[partner.id, '목소리가 참 편안하시네요. 북한산 자주 가세요?']];
-    await runScenario('chat.send_messages', { channelId, lines, hoursAgo: 2 });
+    await runScenario('chats.send_messages', { channelId, lines, hoursAgo: 2 });
     const page = await openApp({ member, route: 'Hearts' });
     await page.getByText('Nokbeon-dong').last().waitFor();
     await capture(page, 'received');
