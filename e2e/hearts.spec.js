@@ -1,7 +1,6 @@
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 import { createMatch, sendLike } from './support/matching';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getRow = (page, nickname) => page.getByRole('button', { name: new RegExp(`^${nickname}`) });
 const getTab = (page, name) => page.getByRole('tab', { name });
 

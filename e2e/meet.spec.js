@@ -1,7 +1,6 @@
-import { expect, failRequests, goOffline, setPreferences, test } from './support';
+import { expect, failRequests, getButton, goOffline, setPreferences, test } from './support';
 import { dragTopCard } from './support/matching';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getTopCard = (page) => page.getByTestId('top-card');
 
 let member;

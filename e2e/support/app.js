@@ -22,3 +22,8 @@ export async function signInWithKakao(page, { kakaoId, birthYear = '' }) {
   await kakaoPage.getByLabel('Birth year').fill(String(birthYear));
   await kakaoPage.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
 }
+
+/** Locates the button whose accessible name is exactly `name`. */
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}

@@ -1,4 +1,4 @@
-import { failRequests, goOffline, holdRequests, navigateTo } from '../../support';
+import { failRequests, getButton, goOffline, holdRequests, navigateTo } from '../../support';
 import { createMatch, sendLike } from '../../support/matching';
 
 const VIEWER = {
@@ -24,8 +24,6 @@ const LONG_CANDIDATE = {
   ],
   idealKeywords: ['humorous', 'friendship', 'honest', 'financially_stable'],
 };
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 export default {
   cards: async ({ createMember, openApp, capture }) => {

@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { navigate } from '../../navigation/navigationRef';
-import { colors, spacing } from '../../theme';
-import { Button, EmptyState, Notice, QueryView, Screen } from '../ui';
+import { spacing } from '../../theme';
+import { Button, EmptyState, Notice, QueryView, Screen, useRefreshControl } from '../ui';
 import { CardStack } from './CardStack';
 import { useCardStack } from './hooks/useCardStack';
 import { MeetHeader } from './MeetHeader';
@@ -14,31 +14,18 @@ export function MeetScreen() {
   const { t } = useTranslation('recommendations');
   const stack = useCardStack();
   const scrollRef = useRef(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refreshControl } = useRefreshControl(stack.query);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [stack.topCardKey]);
-
-  async function refreshCards() {
-    setIsRefreshing(true);
-    await stack.query.refetch();
-    setIsRefreshing(false);
-  }
 
   return (
     <Screen header={<MeetHeader stack={stack} />}>
       <ScrollView
         ref={scrollRef}
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing && stack.isOnline}
-            onRefresh={refreshCards}
-            colors={[colors.primary]}
-            tintColor={colors.primary}
-          />
-        }
+        refreshControl={refreshControl}
       >
         {stack.topCard && !stack.hasLikesLeft && (
           <Notice icon="moon" tone="warning" message={t('likes:limit.notice')} />

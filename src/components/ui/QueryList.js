@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/connection';
 import { getItems } from '../../api/paging';
 import { colors, spacing } from '../../theme';
 import { useBottomInset } from './hooks/useBottomInset';
+import { useRefreshControl } from './hooks/useRefreshControl';
 import { Notice } from './Notice';
 import { hasQueryData, QueryFallback } from './QueryView';
 
@@ -43,17 +44,11 @@ export function QueryList({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const paddingBottom = useBottomInset() + spacing.gutter;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refreshControl, refresh } = useRefreshControl(query);
   const [height, setHeight] = useState(0);
   const queryItems = useMemo(() => items ?? getItems(query.data), [items, query.data]);
   const hasData = hasQueryData(query);
   const canRetry = hasData && isOnline && !query.isFetching;
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
@@ -70,7 +65,7 @@ export function QueryList({
           <>
             {header && <View style={styles.header}>{header}</View>}
             {canRetry && query.isRefetchError && (
-              <RetryNotice onRetry={refreshList} style={styles.header} />
+              <RetryNotice onRetry={refresh} style={styles.header} />
             )}
           </>
         }
@@ -94,14 +89,7 @@ export function QueryList({
             )}
           </>
         }
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing && isOnline}
-            onRefresh={refreshList}
-            colors={[colors.primary]}
-            tintColor={colors.primary}
-          />
-        }
+        refreshControl={refreshControl}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
