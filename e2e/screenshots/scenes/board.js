@@ -81,10 +81,7 @@ export default {
     await capture(page, 'delete');
     await pressButton(page, 'Cancel');
     await pressButton(page, 'Liked by');
-    await page
-      .getByText(/Bulgwang/)
-      .first()
-      .waitFor();
+    await page.getByRole('button', { name: '은하수', exact: true }).waitFor();
     await capture(page, 'hearts');
     await pressButton(page, 'Back');
     await pressButton(page, `Reply to ${LONGEST_NICKNAME}`);
