@@ -1,10 +1,12 @@
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import cast
 
 from django.conf import settings
 from django.core.management import call_command
 from django.db import connections
+from django.db.backends.postgresql.base import DatabaseWrapper
 
 from dev.backing_services import (
     check_services,
@@ -27,6 +29,8 @@ def use_throwaway_database(*, migrate: bool = True) -> Iterator[None]:
         yield
     finally:
         connections.close_all()
+        # Pooled connections would outlive the database and break its next use.
+        cast(DatabaseWrapper, connections["default"]).close_pool()
         drop_database(name)
         delete_redis_keys(f"*{name}*")
         shutil.rmtree(settings.MEDIA_ROOT, ignore_errors=True)
