@@ -29,7 +29,7 @@ def remove_comment(*, comment: Comment) -> None:
     post = Post.objects.select_for_update().get(id=comment.post_id)
     post.comments.filter(id=comment.id).update(is_deleted=True, body="", author=None)
     # Deleting the last reply of a deleted comment leaves that one without replies too.
-    for comment_id in (comment.id, comment.parent_id):
+    for comment_id in filter(None, (comment.id, comment.parent_id)):
         post.comments.filter(id=comment_id, is_deleted=True, replies=None).delete()
 
 
