@@ -63,7 +63,11 @@ def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
         start, end = tokens[mention.start].start, tokens[mention.end - 1].end
         for side in _select_sides(mention, context):
             accepted.append((ExtractedKeyword(mention.section, side, start, end), context.is_liked))
-    return rank_keywords(accepted)
+    # A non-drinker's other mentions of alcohol are about the past or about other people.
+    excluded = {(k.side, "social_drinking") for k, _ in accepted if k.id == "non_drinker"}
+    return rank_keywords(
+        [(k, is_liked) for k, is_liked in accepted if (k.side, k.id) not in excluded]
+    )
 
 
 def _remove_contained(mentions: list[Match]) -> list[Match]:

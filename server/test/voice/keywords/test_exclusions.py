@@ -143,3 +143,7 @@ def test_double_negation_affirms_the_keyword():
 )
 def test_negation_stays_in_its_clause(transcript):
     assert extract_ids(transcript) == {"swimming"}
+
+
+def test_non_drinker_is_not_also_a_social_drinker():
+    assert extract_ids("I don't drink. The pub is next door.") == {"non_drinker"}
