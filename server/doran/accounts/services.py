@@ -27,8 +27,11 @@ class SignInResult:
 
 
 class UnderAgeError(ForbiddenError):
-    def __init__(self) -> None:
-        super().__init__("under_age", "This community is for ages 50+")
+    """Tells its owner the `kakao_id`, by which a moderator finds the rejection on appeal."""
+
+    def __init__(self, kakao_id: str) -> None:
+        message = "This community is for ages 50+"
+        super().__init__("under_age", message, details={"kakaoId": kakao_id})
 
 
 def sign_in(*, identity: KakaoIdentity) -> SignInResult:
@@ -76,12 +79,12 @@ def check_age(*, kakao_id: str, birth_year: int) -> None:
     # Kakao's year overrides one typed earlier. Deletion spans apps, so the safety app runs it.
     for user_id in User.objects.filter(kakao_id=kakao_id).values_list("id", flat=True):
         signature("doran.safety.tasks.delete_under_age_account").delay(str(user_id))
-    raise UnderAgeError
+    raise UnderAgeError(kakao_id)
 
 
 def check_not_rejected(kakao_id: str) -> None:
     if AgeRejection.objects.filter(kakao_id=kakao_id, is_rejected=True).exists():
-        raise UnderAgeError
+        raise UnderAgeError(kakao_id)
 
 
 def check_not_suspended(kakao_id: str) -> None:

@@ -44,6 +44,12 @@ def test_under_age_sign_in_is_refused(kakao):
     assert get_error(sign_in()) == (403, "under_age")
 
 
+def test_under_age_refusal_names_the_kakao_id_for_an_appeal(kakao):
+    kakao.set_birth_year(1990)
+
+    assert sign_in().json()["details"] == {"kakaoId": "4242"}
+
+
 def test_under_age_sign_in_stores_only_the_kakao_id_and_a_flag(kakao):
     kakao.set_birth_year(1990)
 

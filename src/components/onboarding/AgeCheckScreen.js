@@ -20,7 +20,7 @@ import {
 } from '../ui';
 import { parseBirthYear } from './birthYear';
 
-function UnderAgeMessage({ onClose }) {
+function UnderAgeMessage({ kakaoId, onClose }) {
   const { t } = useTranslation('onboarding');
   const email = useServiceInfo().data?.contactEmail;
   return (
@@ -28,7 +28,7 @@ function UnderAgeMessage({ onClose }) {
       <EmptyState illustration="cosmos" title={t('underAge.title')} message={t('underAge.message')}>
         {email && (
           <Text color="textMuted" align="center" selectable>
-            {t('underAge.contact', { email })}
+            {t('underAge.contact', { email, kakaoId })}
           </Text>
         )}
       </EmptyState>
@@ -36,7 +36,7 @@ function UnderAgeMessage({ onClose }) {
   );
 }
 
-/** `params` holds the `signupToken` of someone without a Kakao birth year, or `isUnderAge`. */
+/** `params` holds the `signupToken` of someone without a Kakao birth year, or a `rejection`. */
 export function AgeCheckScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('onboarding');
   const { fontFamily, fontSize } = getTextStyle('title', useFontScale());
@@ -54,9 +54,9 @@ export function AgeCheckScreen({ navigation, route: { params } }) {
     if (isConfirmed) signUpMutation.mutate({ signupToken: params.signupToken, birthYear });
   });
 
-  if (params.isUnderAge || signUpMutation.error?.code === 'under_age') {
-    return <UnderAgeMessage onClose={navigation.goBack} />;
-  }
+  const { error } = signUpMutation;
+  const rejection = error?.code === 'under_age' ? error.details : params.rejection;
+  if (rejection) return <UnderAgeMessage kakaoId={rejection.kakaoId} onClose={navigation.goBack} />;
 
   const footer = (
     <Button
@@ -84,7 +84,7 @@ export function AgeCheckScreen({ navigation, route: { params } }) {
           inputStyle={{ fontFamily, fontSize, textAlign: 'center' }}
         />
       </Card>
-      <ErrorNotice error={signUpMutation.error} />
+      <ErrorNotice error={error} />
       <Notice
         icon="lock-closed"
         message={t('ageCheck.message', { minAge: limits.account.minAge })}

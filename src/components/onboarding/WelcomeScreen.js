@@ -19,7 +19,7 @@ export function WelcomeScreen({ navigation }) {
       if (signupToken) navigation.navigate('AgeCheck', { signupToken });
     },
     onError(error) {
-      if (error.code === 'under_age') navigation.navigate('AgeCheck', { isUnderAge: true });
+      if (error.code === 'under_age') navigation.navigate('AgeCheck', { rejection: error.details });
     },
     meta: { hasOwnErrorUi: true },
   });
