@@ -182,6 +182,19 @@ test('a bank account number shows a warning with Report one tap away', async ({
   await expect(page.getByRole('dialog')).toBeVisible();
 });
 
+test('blocking from the menu returns to Chats without the chat', async ({ chat, openRoom }) => {
+  const page = await openRoom(chat.member);
+  const partnerPage = await openRoom(chat.partner);
+
+  await findButton(page, 'More').click();
+  await findButton(page, 'Block').click();
+  await page.getByText('Block 솔바람?').waitFor();
+  await findButton(page, 'Block').click();
+
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  await expect(findButton(partnerPage, 'Remove chat')).toBeVisible();
+});
+
 test('history pages without moving, with a bounded number of rows', async ({
   chat,
   openRoom,

@@ -109,7 +109,9 @@ test('Report on a scam warning cites that message', async () => {
 
   await pressButton('Report');
 
-  expect(openReport).toHaveBeenCalledWith({ context: 'chat', targetRef: id, member: PARTNER });
+  expect(openReport).toHaveBeenCalledWith(
+    expect.objectContaining({ context: 'chat', targetRef: id, member: PARTNER }),
+  );
 });
 
 test('a tap on a club message offers to block its sender', async () => {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { enqueueMessage } from '../../../realtime/outbox';
@@ -13,6 +13,7 @@ import { useVoiceMessage } from '../hooks/useVoiceMessage';
 import { TextComposer } from './TextComposer';
 
 const MAX_PHOTO_COUNT = 5;
+const MIN_WIDTH_FOR_FULL_LABEL = 360;
 
 async function sendPhotos(channelId) {
   try {
@@ -29,6 +30,8 @@ export const Composer = memo(function Composer({ ref, channelId }) {
   const { t } = useTranslation('chat');
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { isRecording, isHeld, meter, cancel, pressHandlers } = useVoiceMessage(channelId);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_LABEL;
+  const idleLabel = t(isNarrow ? 'voice.startShort' : 'voice.start');
   const recordingLabel = t(isHeld ? 'voice.release' : 'voice.send');
 
   return (
@@ -64,7 +67,7 @@ export const Composer = memo(function Composer({ ref, channelId }) {
             />
           )}
           <Button
-            label={isRecording ? recordingLabel : t('voice.start')}
+            label={isRecording ? recordingLabel : idleLabel}
             icon={isRecording ? undefined : 'mic'}
             variant={isRecording ? 'primary' : 'secondary'}
             size="medium"

@@ -13,8 +13,12 @@ export function useMemberActions(chat) {
   const navigation = useNavigation();
   const { confirmBlock, openReport } = useSafetyActions();
 
+  function leaveBlockedChat() {
+    if (chat.kind === 'match') navigate('Chats');
+  }
+
   async function blockMember(member) {
-    if ((await confirmBlock(member)) && chat.kind === 'match') navigate('Chats');
+    if (await confirmBlock(member)) leaveBlockedChat();
   }
 
   return (member, messageId) => ({
@@ -32,6 +36,7 @@ export function useMemberActions(chat) {
           context: messageId ? 'chat' : 'profile',
           targetRef: messageId ?? member.id,
           member,
+          onBlocked: leaveBlockedChat,
         }),
     },
     block: {
