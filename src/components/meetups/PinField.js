@@ -8,13 +8,21 @@ import { MapModal } from '../clubs/MapModal';
 import { MapPreview } from '../clubs/PlaceCard';
 import { Button, ButtonRow, Card, Stack } from '../ui';
 
-/** The form's optional `pin`. The map opens at `center`. Without maps, a pin stays as it is. */
+/** The form's optional `pin`. The map opens at `center`. Without maps it can only be removed. */
 export function PinField({ control, center }) {
   const { t } = useTranslation('meetups');
   const { PlaceMap } = useAdapters();
   const [isMapOpen, setIsMapOpen] = useState(false);
   const { value: pin, onChange } = useController({ control, name: 'pin' }).field;
-  if (!PlaceMap) return null;
+  const removeButton = pin && (
+    <Button
+      label={t('editor.removePin')}
+      variant="surface"
+      size="medium"
+      onPress={() => onChange(null)}
+    />
+  );
+  if (!PlaceMap) return removeButton;
 
   function openMap() {
     Keyboard.dismiss();
@@ -41,14 +49,7 @@ export function PinField({ control, center }) {
           size="medium"
           onPress={openMap}
         />
-        {pin && (
-          <Button
-            label={t('editor.removePin')}
-            variant="surface"
-            size="medium"
-            onPress={() => onChange(null)}
-          />
-        )}
+        {removeButton}
       </ButtonRow>
       {isMapOpen && (
         <MapModal
