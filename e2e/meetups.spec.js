@@ -148,3 +148,17 @@ test('the host schedules the next regular meetup two weeks on', async ({
   expect(next).toMatchObject({ kind: 'regular', title: meetup.title, costKrw: 5000 });
   expect(Date.parse(next.startsAt) - Date.parse(meetup.startsAt)).toBe(14 * 86_400_000);
 });
+
+test('signing out clears the reminders', async ({ club, runScenario, openApp }) => {
+  await runScenario('clubs.create_meetup', { clubId: club.id, attendeeIds: [club.first.id] });
+  const page = await openApp({ member: club.first, route: 'Clubs' });
+  await expect.poll(() => getReminderTimes(page)).toHaveLength(2);
+
+  await page.getByRole('tab', { name: 'My' }).click();
+  await pressButton(page, 'Sign out');
+  await expect(page.getByText('Sign out?')).toBeVisible();
+  await pressButton(page, 'Sign out');
+
+  await expect(page.getByRole('button', { name: 'Start with KakaoTalk' })).toBeVisible();
+  expect(await getReminderTimes(page)).toEqual([]);
+});

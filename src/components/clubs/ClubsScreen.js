@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useUnreadBoardClubIds } from '../../api/posts';
-import { spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import { NextMeetupCard } from '../meetups/NextMeetupCard';
 import { Button, QueryList, Screen, SkeletonList, TabHeader } from '../ui';
 import { ClubCard, JoinedClubCard } from './ClubCard';
@@ -12,11 +12,16 @@ import { ClubsEmptyState } from './ClubsEmptyState';
 import { useClubList } from './hooks/useClubList';
 import { CATEGORIES } from './labels';
 
+// Up to this width, in Large text, the full title pushes Create onto a second line.
+const SHORT_TITLE_MAX_WIDTH = 320;
+
 export function ClubsScreen({ navigation }) {
   const { t } = useTranslation('clubs');
   const [filters, setFilters] = useState({ searchText: '', radiusKm: RADII_KM[0], scope: 'all' });
   const { query, items, search } = useClubList(filters);
   const unreadClubIds = useUnreadBoardClubIds();
+  const hasFullTitle = useWindowDimensions().width / useFontScale() > SHORT_TITLE_MAX_WIDTH;
+  const title = t(hasFullTitle ? 'list.title' : 'common:tabs.Clubs');
   const isJoinedScope = filters.scope === 'joined';
   const category = CATEGORIES.find((value) => value === filters.scope);
 
@@ -40,7 +45,7 @@ export function ClubsScreen({ navigation }) {
   );
 
   return (
-    <Screen header={<TabHeader title={t('list.title')} action={createButton} />}>
+    <Screen header={<TabHeader title={title} action={createButton} />}>
       <QueryList
         query={query}
         items={items}

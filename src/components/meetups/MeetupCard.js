@@ -23,6 +23,7 @@ export function MeetupCard({ meetup }) {
         onPress={() => navigation.navigate('MeetupDetail', { meetupId: meetup.id })}
         style={styles.summary}
       >
+        <MeetupStatus meetup={meetup} />
         <Inline gap="md">
           <DateTile meetup={meetup} />
           <View style={styles.titles}>
@@ -30,10 +31,7 @@ export function MeetupCard({ meetup }) {
             <MeetupTitle meetup={meetup} variant="heading" />
           </View>
         </Inline>
-        <Inline wrap style={styles.line}>
-          <MeetupFact icon="location-outline" text={meetup.placeName} />
-          <MeetupStatus meetup={meetup} />
-        </Inline>
+        <MeetupFact icon="location-outline" text={meetup.placeName} />
         {meetup.state !== 'cancelled' && (
           <Inline wrap style={styles.line}>
             <MeetupFact icon="wallet-outline" text={formatCost(meetup.costKrw)} />

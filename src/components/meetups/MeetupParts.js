@@ -17,7 +17,7 @@ export function MeetupStatus({ meetup, children }) {
   const showsAttendance = meetup.isAttending && state !== 'cancelled';
   if (state === 'open' && !showsAttendance && !children) return null;
   return (
-    <Inline wrap style={styles.shrink}>
+    <Inline wrap>
       {children}
       {state !== 'open' && <Chip label={t(`state.${state}`)} {...STATE_CHIPS[state]} />}
       {showsAttendance && (
