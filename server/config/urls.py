@@ -16,5 +16,6 @@ urlpatterns = [
     path("", include("doran.safety.urls")),
 ]
 
+handler400 = "doran.core.views.respond_bad_request"
 handler404 = "doran.core.views.respond_not_found"
 handler500 = "doran.core.views.respond_server_error"

@@ -1,6 +1,8 @@
 """Development settings: local services, throwaway secrets and the fake Kakao server."""
 
-from config.settings import services
+from structlog.dev import ConsoleRenderer, plain_traceback
+
+from config.settings import logs, services
 from config.settings.base import *  # noqa: F403
 from config.settings.base import (
     APP_REDIRECT_URI_PATTERNS,
@@ -9,6 +11,7 @@ from config.settings.base import (
     SPEECH_MODEL_DIRECTORY,
     env,
 )
+from doran.core.logs import redact_event
 from doran.voice.speech.model_files import has_model_files
 
 SECRET_KEY = "development-only-secret-key-0123456789abcdef"
@@ -46,6 +49,15 @@ OPERATOR_EMAIL = "help@doran.example"
 PUBLIC_URL = f"http://localhost:{env.int('API_PORT', default=8000)}"
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 DEFAULT_FROM_EMAIL = OPERATOR_EMAIL
+
+# Plain text, with the exception messages that production omits.
+LOGGING = logs.build_logging(
+    level=env.str("LOG_LEVEL", default="WARNING"),
+    output_processors=[
+        redact_event,
+        ConsoleRenderer(colors=False, exception_formatter=plain_traceback),
+    ],
+)
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 # The browser preview runs on another origin than the API.

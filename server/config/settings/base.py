@@ -5,6 +5,7 @@ from pathlib import Path
 
 import environ
 
+from config.settings import logs
 from config.settings.console import *  # noqa: F403
 
 env = environ.Env()
@@ -27,6 +28,7 @@ INSTALLED_APPS = [
     "allauth.socialaccount.providers.kakao",
     "rest_framework",
     "drf_spectacular",
+    "django_structlog",
     "doran.core",
     "doran.accounts",
     "doran.uploads",
@@ -93,8 +95,8 @@ SIMPLE_JWT = {
 
 # Per member, or per client address before sign-in. Only writes count.
 RATE_LIMITS = {
-    "sign_in": "60/minute",
-    "upload": "300/hour",
+    "sign_in": "300/minute",
+    "upload": "1000/hour",
     "analysis": "20/hour",
     "post": "120/hour",
     "club": "20/hour",
@@ -173,13 +175,8 @@ CELERY_BEAT_SCHEDULE = {
     },
 }
 
-LOGGING = {
-    "version": 1,
-    "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
-    "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {
-        "django": {"handlers": [], "level": "ERROR"},
-        "doran": {"level": "INFO"},
-    },
-}
+LOGGING = logs.build_logging(
+    level=env.str("LOG_LEVEL", default="INFO"), output_processors=logs.JSON_PROCESSORS
+)
+# Passes the request id on to tasks.
+DJANGO_STRUCTLOG_CELERY_ENABLED = True

@@ -1,8 +1,6 @@
 """Single-use tickets for `/ws?token=`, which keep session tokens out of URLs and so out of logs."""
 
 import hashlib
-import logging
-import re
 import secrets
 from typing import NamedTuple
 from uuid import UUID
@@ -12,7 +10,6 @@ from django.core.cache import cache
 from doran.accounts.models import Session
 
 TICKET_TIMEOUT_SECONDS = 30
-TICKET_PARAMETER_PATTERN = re.compile(r"(?<=[?&]token=)[^&\s]+")
 
 
 class Ticket(NamedTuple):
@@ -35,13 +32,3 @@ def redeem_ticket(token: str) -> Ticket | None:
 
 def get_cache_key(token: str) -> str:
     return f"socket-ticket:{hashlib.sha256(token.encode()).hexdigest()}"
-
-
-def redact_ticket(record: logging.LogRecord) -> bool:
-    """A logging filter for the ASGI server, which logs each socket's path with its query."""
-    if isinstance(record.args, tuple):
-        record.args = tuple(
-            TICKET_PARAMETER_PATTERN.sub("[redacted]", value) if isinstance(value, str) else value
-            for value in record.args
-        )
-    return True

@@ -5,6 +5,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from doran.core.errors import UnavailableError
+from doran.core.readiness import list_unavailable_services
 from doran.core.serializers import ServiceInfoSerializer
 
 
@@ -22,11 +24,25 @@ class HealthView(PublicView):
         return Response(status=204)
 
 
+class ReadinessView(PublicView):
+    @extend_schema(operation_id="get_readiness", responses={204: None})
+    def get(self, request: Request) -> Response:
+        """Answers 204 while PostgreSQL and Redis answer, and 503 otherwise."""
+        if service_names := list_unavailable_services():
+            raise UnavailableError("not_ready", f"Unavailable: {', '.join(service_names)}")
+        return Response(status=204)
+
+
 class ServiceInfoView(PublicView):
     @extend_schema(operation_id="get_service_info", responses=ServiceInfoSerializer)
     def get(self, request: Request) -> Response:
         info = {"operator_name": settings.OPERATOR_NAME, "contact_email": settings.OPERATOR_EMAIL}
         return Response(ServiceInfoSerializer(info).data)
+
+
+def respond_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    message = "The Host header, the body size or the number of parameters is not accepted"
+    return JsonResponse({"code": "invalid_input", "message": message}, status=400)
 
 
 def respond_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
