@@ -2096,6 +2096,17 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Failure'
+  /ready:
+    get:
+      operationId: getReadiness
+      description: Answers 204 while PostgreSQL and Redis answer, and 503 otherwise.
+      tags:
+      - ready
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Failure'
   /recommendations:
     get:
       operationId: listRecommendations
