@@ -39,6 +39,7 @@ def update_profile(
     if neighborhood:
         user.set_neighborhood(neighborhood)
     if lat is not None and lng is not None:
+        require_consents(user, ConsentKind.LOCATION)
         user.lat = round(lat, POSITION_DECIMAL_COUNT)
         user.lng = round(lng, POSITION_DECIMAL_COUNT)
     user.save()

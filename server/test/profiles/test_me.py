@@ -133,3 +133,11 @@ def test_age_band_is_half_a_decade(age, decade, part):
     member = UserFactory(birth_year=timezone.localdate().year - age)
 
     assert MemberSerializer(member).data["ageBand"] == {"decade": decade, "part": part}
+
+
+def test_a_device_position_needs_the_location_consent(client, member):
+    member.consents.filter(kind="location").delete()
+
+    response = client.patch("/me", {"neighborhoodCode": "1138052000", "lat": 37.61, "lng": 126.93})
+
+    assert get_error(response) == (403, "consent_required")
