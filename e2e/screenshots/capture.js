@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { setPreferences } from '../support';
 import { auditPage } from './auditPage';
+import { translateOverlays } from './translateOverlays';
 import { OUTPUT_DIRECTORY, SETUP_VARIANT, VARIANTS } from './variants';
 
 /** Runs in the page. Gives up after maxFrameCount, because a timer or waveform never rests. */
@@ -38,6 +39,7 @@ export async function captureVariants(page, { feature, name }) {
 
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    const restoreOverlays = await translateOverlays(page, variant.preferences.language);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, feature, variant.name, `${name}.png`),
       animations: 'disabled',
@@ -47,6 +49,7 @@ export async function captureVariants(page, { feature, name }) {
       const variantNames = variantNamesByViolation.get(violation) ?? new Set();
       variantNamesByViolation.set(violation, variantNames.add(variant.name));
     }
+    await restoreOverlays();
   }
   await applyVariant(page, SETUP_VARIANT);
 

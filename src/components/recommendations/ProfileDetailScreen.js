@@ -16,12 +16,14 @@ export function ProfileDetailScreen({ route, navigation }) {
 
   function openMenu() {
     const { member } = query.data.profile;
-    async function blockMember() {
-      if (!(await confirmBlock(member))) return;
+    function leaveProfile() {
       // A block also removes the chat that this profile may have been opened from.
       const isOverChat = navigation.getState().routes.at(-2)?.name === 'ChatRoom';
       if (isOverChat) navigation.popToTop();
       else navigation.goBack();
+    }
+    async function blockMember() {
+      if (await confirmBlock(member)) leaveProfile();
     }
     showActionMenu({
       title: member.nickname,
@@ -30,7 +32,13 @@ export function ProfileDetailScreen({ route, navigation }) {
           label: t('actions.report'),
           icon: 'flag-outline',
           requiresConnection: true,
-          onPress: () => openReport({ context: 'profile', targetRef: member.id, member }),
+          onPress: () =>
+            openReport({
+              context: 'profile',
+              targetRef: member.id,
+              member,
+              onBlocked: leaveProfile,
+            }),
         },
         {
           label: t('actions.block'),
