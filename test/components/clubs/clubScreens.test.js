@@ -78,7 +78,7 @@ describe('ClubDetailScreen', () => {
 
     act(() => removeMemberFromClubs(queryClient, 'member-1'));
 
-    await waitFor(() => expect(screen.queryByText('솔바람 · Host')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('솔바람 · Host')).not.toBeOnTheScreen());
   });
 });
 
