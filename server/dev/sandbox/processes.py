@@ -26,7 +26,11 @@ class ApiServer:
         while self.process.poll() is None:
             try:
                 httpx.get(
-                    f"{self.url}/health", timeout=START_TIMEOUT_SECONDS, trust_env=False
+                    f"{self.url}/health",
+                    # The production settings redirect a request that did not come through TLS.
+                    headers={"X-Forwarded-Proto": "https"},
+                    timeout=START_TIMEOUT_SECONDS,
+                    trust_env=False,
                 ).raise_for_status()
             except httpx.ConnectError:
                 if time.monotonic() > deadline:
@@ -43,10 +47,10 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def run_module(*arguments: str) -> Iterator[subprocess.Popen[bytes]]:
-    """Run `python -m arguments` with its output on stderr, and stop it on exit."""
+def run_command(*command: str) -> Iterator[subprocess.Popen[bytes]]:
+    """Run `command` with its output on stderr, and stop it on exit."""
     process = subprocess.Popen(
-        [sys.executable, "-m", *arguments],
+        command,
         cwd=SERVER_DIRECTORY,
         stdin=subprocess.DEVNULL,
         stdout=sys.stderr,
@@ -62,14 +66,22 @@ def run_module(*arguments: str) -> Iterator[subprocess.Popen[bytes]]:
             process.wait()
 
 
+def run_module(*arguments: str) -> AbstractContextManager[subprocess.Popen[bytes]]:
+    return run_command(sys.executable, "-m", *arguments)
+
+
 @contextmanager
-def run_api_server(*, worker_count: int = 1, wait: bool = True) -> Iterator[ApiServer]:
-    """Run uvicorn on a free loopback port."""
-    port = find_free_port()
+def run_api_server(
+    *, worker_count: int = 1, wait: bool = True, port: int | None = None
+) -> Iterator[ApiServer]:
+    """Run the production command on the loopback `port`, or on a free one."""
+    port = port or find_free_port()
     options = [
         "--host=127.0.0.1",
         f"--port={port}",
         f"--workers={worker_count}",
+        "--ws-max-size=262144",
+        "--no-access-log",
         "--log-level=warning",
     ]
     with run_module("uvicorn", "config.asgi:application", *options) as process:
