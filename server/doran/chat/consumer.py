@@ -3,6 +3,7 @@
 import asyncio
 import json
 import logging
+from contextlib import suppress
 from enum import IntEnum
 from typing import Any
 
@@ -12,6 +13,7 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
 from django.db import DatabaseError
 from django.http import QueryDict
+from redis import RedisError
 from rest_framework.exceptions import ValidationError
 
 from doran.chat import socket_actions
@@ -19,6 +21,7 @@ from doran.chat.events import get_channel_group
 from doran.chat.tickets import Ticket, redeem_ticket
 from doran.core.errors import ApiError, UnauthorizedError
 from doran.core.exception_handler import describe_validation_error
+from doran.core.outages import OUTAGE_ERRORS, log_outage
 from doran.notifications.events import encode_event, get_user_group
 
 logger = logging.getLogger(__name__)
@@ -26,6 +29,8 @@ logger = logging.getLogger(__name__)
 MAX_FRAME_LENGTH = 65_536
 # The layer drops a socket from its groups after `group_expiry`, even while it is connected.
 RENEWALS_PER_GROUP_EXPIRY = 3
+
+open_consumers: set["ChatConsumer"] = set()
 
 
 class CloseCode(IntEnum):
@@ -49,16 +54,25 @@ class ChatConsumer(AsyncWebsocketConsumer):
         self.frame_count = 0
 
     async def __call__(self, *args: Any, **kwargs: Any) -> None:
-        # Channels skips `disconnect` when a handler raises, so the task is cancelled here.
+        # Channels skips `disconnect` when a handler raises, so the clean-up is here.
         try:
             await super().__call__(*args, **kwargs)
+        except OUTAGE_ERRORS as error:
+            log_outage(error)
+            # A restart of Redis empties every group, but only the one consumer that was reading
+            # for the process gets an error. The others would stay open and receive nothing.
+            affected_consumers = open_consumers if isinstance(error, RedisError) else {self}
+            for consumer in list(affected_consumers):
+                await consumer.close_once(CloseCode.RECONNECT)
         finally:
+            open_consumers.discard(self)
             if self.renewal_task:
                 self.renewal_task.cancel()
 
     async def connect(self) -> None:
         # A refusal before `accept` would reach the client as HTTP 403, without a close code.
         await self.accept()
+        open_consumers.add(self)
         token = QueryDict(self.scope["query_string"]).get("token", "")
         ticket = await sync_to_async(redeem_ticket)(token)
         if ticket is None:
@@ -96,6 +110,10 @@ class ChatConsumer(AsyncWebsocketConsumer):
         if group not in self.groups:
             self.groups.append(group)
         await self.channel_layer.group_add(group, self.channel_name)
+
+    async def websocket_disconnect(self, message: Any) -> None:
+        self.is_closing = True
+        await super().websocket_disconnect(message)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.is_closing:
@@ -176,7 +194,9 @@ class ChatConsumer(AsyncWebsocketConsumer):
     async def close_once(self, code: CloseCode) -> None:
         if not self.is_closing:
             self.is_closing = True
-            await self.close(code.value)
+            # The client may have gone already.
+            with suppress(OSError):
+                await self.close(code.value)
 
 
 def parse_frame(text: str | None) -> Any:

@@ -7,12 +7,16 @@ from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
-from doran.core.errors import ApiError
+from doran.core.errors import ApiError, UnavailableError
+from doran.core.outages import OUTAGE_ERRORS, log_outage
 
 CODES_BY_STATUS = {400: "invalid_input", 401: "unauthorized", 429: "rate_limited"}
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
+    if isinstance(exception, OUTAGE_ERRORS):
+        log_outage(exception)
+        exception = UnavailableError("server_error", "A backing service is unavailable")
     if isinstance(exception, ApiError):
         body: dict[str, Any] = {"code": exception.code, "message": exception.message}
         if exception.details:

@@ -7,6 +7,7 @@ from django.core.files.storage import default_storage
 from django.db import transaction
 
 from doran.accounts.models import User
+from doran.core.outages import convert_storage_errors
 from doran.uploads import variants
 from doran.uploads.audio import encode_audio
 from doran.uploads.models import Media, MediaKind
@@ -42,7 +43,8 @@ def create_audio(*, owner: User, file: IO[bytes]) -> Media:
 
 def save_media_file(media: Media, variant: str, content: bytes) -> None:
     """Runs after the row exists, so the sweep of unattached media also finds a partial upload."""
-    default_storage.save(variants.build_storage_name(media.id, variant), ContentFile(content))
+    with convert_storage_errors():
+        default_storage.save(variants.build_storage_name(media.id, variant), ContentFile(content))
 
 
 def release_media(*, media_ids: Iterable[UUID | None]) -> None:

@@ -13,6 +13,7 @@ from doran.accounts.api_view import ApiView
 from doran.accounts.permissions import IsMemberInGoodStanding
 from doran.core.errors import NotFoundError, TooLargeError
 from doran.core.limits import LIMITS
+from doran.core.outages import convert_storage_errors
 from doran.core.validation import parse_body, parse_query
 from doran.core.views import PublicView
 from doran.uploads import selectors, serializers, services, signed_urls, variants
@@ -62,11 +63,12 @@ class MediaFileView(PublicView):
         """Serves a file to whoever holds its signed URL. Answers `Range` requests."""
         query = parse_query(request, serializers.SignatureQuerySerializer)
         signed_urls.verify_media_url(media_id, variant, **query)
-        try:
-            with selectors.open_media_file(media_id, variant) as file:
-                content = file.read()
-        except FileNotFoundError as error:
-            raise NotFoundError("Media") from error
+        with convert_storage_errors():
+            try:
+                with selectors.open_media_file(media_id, variant) as file:
+                    content = file.read()
+            except FileNotFoundError as error:
+                raise NotFoundError("Media") from error
         response = build_range_response(content, request.headers.get("Range"))
         response["Content-Type"] = variants.CONTENT_TYPES[variant]
         response["Cache-Control"] = f"private, max-age={signed_urls.EXPIRY_WINDOW_SECONDS}"

@@ -1,0 +1,45 @@
+"""A socket that an outage may have cut off from its events tells the client to reconnect."""
+
+from unittest.mock import Mock
+
+from asgiref.sync import sync_to_async
+from channels.layers import get_channel_layer
+from django.db import OperationalError
+from redis import ConnectionError as RedisConnectionError
+
+from doran.chat import socket_actions
+from doran.chat.consumer import CloseCode
+from doran.chat.tickets import issue_ticket
+from doran.notifications.events import get_user_group
+
+
+async def test_a_redis_error_in_one_socket_closes_the_others(connect, member, partner, monkeypatch):
+    layer = get_channel_layer()
+    receive = layer.receive
+
+    async def fail_after_receive(channel):
+        await receive(channel)
+        raise RedisConnectionError
+
+    monkeypatch.setattr(layer, "receive", fail_after_receive)
+    reading_socket, waiting_socket = await connect(member), await connect(partner)
+
+    await layer.group_send(get_user_group(member.id), {"type": "deliver_event"})
+
+    assert await reading_socket.receive_close_code() == CloseCode.RECONNECT
+    assert await waiting_socket.receive_close_code() == CloseCode.RECONNECT
+
+
+async def test_a_postgres_outage_closes_a_new_socket_only(
+    connect, open_socket, member, monkeypatch
+):
+    open_member_socket = await connect(member)
+    token = await sync_to_async(issue_ticket)(open_member_socket.session)
+    monkeypatch.setattr(
+        socket_actions, "list_session_channel_ids", Mock(side_effect=OperationalError)
+    )
+
+    new_socket = await open_socket(token)
+
+    assert await new_socket.receive_close_code() == CloseCode.RECONNECT
+    assert await open_member_socket.receive_nothing()
