@@ -26,11 +26,7 @@ class ApiServer:
         while self.process.poll() is None:
             try:
                 httpx.get(
-                    f"{self.url}/health",
-                    # The production settings redirect a request that did not come through TLS.
-                    headers={"X-Forwarded-Proto": "https"},
-                    timeout=START_TIMEOUT_SECONDS,
-                    trust_env=False,
+                    f"{self.url}/health", timeout=START_TIMEOUT_SECONDS, trust_env=False
                 ).raise_for_status()
             except httpx.ConnectError:
                 if time.monotonic() > deadline:

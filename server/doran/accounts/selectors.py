@@ -4,18 +4,23 @@ from typing import TypeVar
 from uuid import UUID
 
 from django.db.models import Model, QuerySet
+from django.db.models.expressions import RawSQL
 
 from doran.accounts.models import Block, User, UserStatus
 from doran.core.errors import NotFoundError
 
 Row = TypeVar("Row", bound=Model)
 
+# Some reads apply this four times, and the ORM takes longer to build it than PostgreSQL to run it.
+BLOCKED_USER_IDS_SQL = (
+    f"SELECT blocked_id FROM {Block._meta.db_table} WHERE blocker_id = %s "
+    f"UNION ALL SELECT blocker_id FROM {Block._meta.db_table} WHERE blocked_id = %s"
+)
 
-def select_blocked_user_ids(viewer: User) -> QuerySet[Block, UUID]:
-    """Returns the ids of the members whom `viewer` blocked and of those who blocked `viewer`."""
-    blocked_ids = Block.objects.filter(blocker=viewer).values_list("blocked_id", flat=True)
-    blocker_ids = Block.objects.filter(blocked=viewer).values_list("blocker_id", flat=True)
-    return blocked_ids.union(blocker_ids, all=True)
+
+def select_blocked_user_ids(viewer: User) -> RawSQL:
+    """Returns a subquery of the members whom `viewer` blocked and of those who blocked `viewer`."""
+    return RawSQL(BLOCKED_USER_IDS_SQL, [viewer.id, viewer.id])
 
 
 def exclude_blocked(queryset: QuerySet[Row], viewer: User, *, user_field: str) -> QuerySet[Row]:

@@ -84,7 +84,8 @@ def select_unblocked_messages(viewer: User) -> QuerySet[Message]:
     since missing messages would reveal the block.
     """
     # Most members have no block, and then the subqueries of the chat list need no join.
-    if blocked_ids := list(select_blocked_user_ids(viewer)):
+    blocked_users = User.objects.filter(id__in=select_blocked_user_ids(viewer))
+    if blocked_ids := list(blocked_users.values_list("id", flat=True)):
         return Message.objects.exclude(channel__kind=ChannelKind.CLUB, sender__in=blocked_ids)
     return Message.objects.all()
 

@@ -3,8 +3,8 @@
 import math
 from typing import NamedTuple
 
-from django.db.models import Expression, F, Value
-from django.db.models.functions import ASin, Cos, Least, Power, Radians, Sin, Sqrt
+from django.db.models import FloatField
+from django.db.models.expressions import RawSQL
 
 EARTH_RADIUS_KM = 6371.0088
 
@@ -24,10 +24,13 @@ def compute_distance_km(origin: Position, destination: Position) -> float:
     return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(min(haversine, 1.0)))
 
 
-def build_distance_km_expression(origin: Position, *, field_prefix: str = "") -> Expression:
-    """Returns the distance from `origin` to each row's `lat` and `lng` columns."""
-    lat, lng = F(f"{field_prefix}lat"), F(f"{field_prefix}lng")
-    lat_term = Power(Sin(Radians(lat - origin.lat) / 2), 2)
-    lng_term = Power(Sin(Radians(lng - origin.lng) / 2), 2)
-    haversine = lat_term + math.cos(math.radians(origin.lat)) * Cos(Radians(lat)) * lng_term
-    return 2 * EARTH_RADIUS_KM * ASin(Sqrt(Least(haversine, Value(1.0))))
+def build_distance_km_expression(origin: Position) -> RawSQL:
+    """Returns the distance from `origin` to the one table of a query that has `lat` and `lng`.
+
+    As a tree of ORM functions, it takes a millisecond to build and compile for each use.
+    """
+    lat_term = "power(sin(radians(lat - %s) / 2), 2)"
+    lng_term = "power(sin(radians(lng - %s) / 2), 2)"
+    sql = f"%s * asin(sqrt(least({lat_term} + %s * cos(radians(lat)) * {lng_term}, 1)))"
+    parameters = [2 * EARTH_RADIUS_KM, origin.lat, math.cos(math.radians(origin.lat)), origin.lng]
+    return RawSQL(sql, parameters, FloatField())

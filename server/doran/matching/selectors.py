@@ -5,7 +5,16 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from django.db.models import Case, Exists, OuterRef, Q, QuerySet, TextChoices, When
+from django.db.models import (
+    Case,
+    Exists,
+    OuterRef,
+    Q,
+    QuerySet,
+    TextChoices,
+    When,
+    prefetch_related_objects,
+)
 from django.utils import timezone
 
 from doran.accounts.models import User
@@ -135,21 +144,19 @@ def get_match_page(
         .filter(Exists(partners.filter(id=OuterRef("partner_id"))), state=MatchState.ACTIVE)
     )
     page = get_page(matches, cursor=cursor)
-    partners = User.objects.select_related("photo", "voice_profile")
-    partners_by_id = partners.defer("voice_profile__transcript").in_bulk(
-        [match.get_partner_id(viewer) for match in page.results]
-    )
     chats = get_chats(viewer, [match.channel_id for match in page.results])
+    members = [viewer, *(chat.partner for chat in chats.values() if chat.partner)]
+    prefetch_related_objects(members, "voice_profile")
     summaries = [
         MatchSummary(
             match,
-            build_profile(partners_by_id[match.get_partner_id(viewer)], viewer=viewer),
+            build_profile(chat.partner, viewer=viewer),
             last_message=chat.last_message,
             unread_count=chat.unread_count,
         )
         for match in page.results
-        # The chat is missing when the match ended after the first query.
-        if (chat := chats.get(match.channel_id))
+        # The chat or its partner is missing when the match ended after the first query.
+        if (chat := chats.get(match.channel_id)) and chat.partner
     ]
     return summaries, page.next_cursor
 
