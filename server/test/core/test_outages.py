@@ -1,11 +1,13 @@
 """The API while PostgreSQL, Redis or the storage is down."""
 
 import socket
+from unittest.mock import Mock
 
 import pytest
 from django.core.files.storage import FileSystemStorage
 from django.db import connection
 from django.db.backends.postgresql.base import DatabaseWrapper
+from kombu.exceptions import OperationalError as BrokerError
 from psycopg_pool import PoolTimeout
 
 from config.settings import services
@@ -13,9 +15,12 @@ from doran.matching.models import Like
 from doran.notifications.models import Notice
 from doran.uploads.signed_urls import build_media_url
 from doran.uploads.variants import PHOTO_VARIANT
-from test.factories.uploads import PhotoFactory, create_image_file
+from doran.voice.analysis import select_unfinished_recordings
+from doran.voice.tasks import analyze_recording
+from test.factories.uploads import AudioFactory, PhotoFactory, create_image_file
 from test.factories.voice import VoiceProfileFactory
 from test.support import get_error
+from test.voice.support import submit_audio
 
 UNAVAILABLE = (503, "server_error")
 
@@ -92,6 +97,18 @@ def test_a_write_and_its_notice_are_stored_without_redis(client, commit, redis_o
     assert response.status_code == 201
     assert Like.objects.filter(recipient=recipient).exists()
     assert Notice.objects.filter(recipient=recipient).exists()
+
+
+def test_a_recording_is_accepted_when_its_task_cannot_be_queued(
+    client, member, commit, monkeypatch
+):
+    monkeypatch.setattr(analyze_recording, "delay", Mock(side_effect=BrokerError))
+
+    with commit():
+        response = submit_audio(client, AudioFactory(owner=member))
+
+    assert response.status_code == 202
+    assert select_unfinished_recordings().filter(user=member).exists()
 
 
 def test_an_upload_answers_503_without_storage(client, storage_outage):
