@@ -149,3 +149,21 @@ test('the mounted tiles stay bounded while scrolling through 5,000 photos', asyn
 
   expect(maxTileCount).toBeLessThan(100);
 });
+
+test('reporting a photo and blocking its uploader empties the grid', async ({
+  club,
+  runScenario,
+}) => {
+  await runScenario('boards.create_album_photos', { clubId: club.clubId, count: 1 });
+  const page = await club.openTab('album');
+  await getTiles(page).click();
+  await pressButton(page, 'More');
+  await pressButton(page, 'Report');
+  await page.getByRole('radio', { name: 'Advertising or selling' }).click();
+  await pressButton(page, 'Submit');
+  await page.getByText('Report received').waitFor();
+
+  await pressButton(page, 'Block');
+
+  await expect(page.getByText('No photos yet')).toBeVisible();
+});

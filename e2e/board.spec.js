@@ -208,3 +208,16 @@ test('offline, a listed post opens and writing is disabled', async ({ club }) =>
   await getCommentField(page).fill('댓글');
   await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
+
+test('blocking from a comment removes it and corrects the count', async ({ club }) => {
+  const post = await club.createPost({ author: '은하수', threads: [[{ 수선화: '불쾌한 말' }]] });
+  const page = await club.openPost(post);
+  await pressButton(page, 'More for the comment by 수선화');
+  await pressButton(page, 'Block');
+  await page.getByText('Block 수선화?').waitFor();
+
+  await pressButton(page, 'Block');
+
+  await expect(page.getByText('No comments yet.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Comments', exact: true })).toBeVisible();
+});

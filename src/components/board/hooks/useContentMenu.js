@@ -29,7 +29,7 @@ export function useContentMenu() {
 
     function reportContent() {
       options.onBeforeReport?.();
-      openReport({ context, targetRef, member: author });
+      openReport({ context, targetRef, member: author, onBlocked: options.onBlocked });
     }
 
     async function blockAuthor() {
