@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { failRequests, holdRequests } from './network';
 
 const ILLUSTRATION_DIRECTORY = path.resolve(__dirname, '../../server/dev/assets/illustrations');
 const ILLUSTRATION_NAMES = ['cosmos-field', 'snowy-pines', 'ginkgo-avenue', 'bamboo-grove'];
@@ -45,4 +46,22 @@ export async function createClubWithMember({ createMember, runScenario, openApp 
     openPost: (post, options) =>
       openApp({ member, route: 'PostDetail', params: { postId: post.id }, ...options }),
   };
+}
+
+/** Captures the loading, empty and error states of the club `tab` whose list is at `apiPath`. */
+export async function captureTabStates({ capture, ...fixtures }, { tab, apiPath, emptyTitle }) {
+  const club = await createClubWithMember(fixtures);
+  let releaseRequests;
+  const beforeLoad = async (page) => (releaseRequests = await holdRequests(page, apiPath));
+  const page = await club.openTab(tab, { beforeLoad });
+  await page.getByRole('tab', { name: 'Album' }).waitFor();
+  await capture(page, 'loading');
+  releaseRequests();
+  await page.getByText(emptyTitle).waitFor();
+  await capture(page, 'empty');
+  const failingPage = await club.openTab(tab, {
+    beforeLoad: (newPage) => failRequests(newPage, apiPath),
+  });
+  await failingPage.getByRole('button', { name: 'Try again' }).waitFor();
+  await capture(failingPage, 'error');
 }

@@ -1,5 +1,6 @@
 import { failRequests, goOffline, holdRequests } from '../../support';
 import {
+  captureTabStates,
   choosePhotos,
   CORRUPT_PHOTO,
   createClubWithMember,
@@ -59,20 +60,6 @@ export default {
     await page.getByTestId('toast').waitFor({ state: 'hidden' });
     await capture(page, 'failed');
   },
-  states: async ({ capture, ...fixtures }) => {
-    const club = await createClubWithMember(fixtures);
-    let releaseRequests;
-    const beforeLoad = async (page) => (releaseRequests = await holdRequests(page, /\/photos$/));
-    const page = await club.openTab('album', { beforeLoad });
-    await page.getByRole('button', { name: 'Add photos' }).waitFor();
-    await capture(page, 'loading');
-    releaseRequests();
-    await page.getByText('No photos yet').waitFor();
-    await capture(page, 'empty');
-    const failingPage = await club.openTab('album', {
-      beforeLoad: (newPage) => failRequests(newPage, /\/photos$/),
-    });
-    await failingPage.getByRole('button', { name: 'Try again' }).waitFor();
-    await capture(failingPage, 'error');
-  },
+  states: (fixtures) =>
+    captureTabStates(fixtures, { tab: 'album', apiPath: /\/photos$/, emptyTitle: 'No photos yet' }),
 };

@@ -1,5 +1,6 @@
-import { failRequests, goOffline, holdRequests, navigateTo } from '../../support';
+import { goOffline, holdRequests, navigateTo } from '../../support';
 import {
+  captureTabStates,
   choosePhotos,
   CORRUPT_PHOTO,
   createClubWithMember,
@@ -37,22 +38,8 @@ export default {
     await goOffline(page);
     await capture(page, 'offline');
   },
-  states: async ({ capture, ...fixtures }) => {
-    const club = await createClubWithMember(fixtures);
-    let releaseRequests;
-    const beforeLoad = async (page) => (releaseRequests = await holdRequests(page, /\/posts$/));
-    const page = await club.openTab('board', { beforeLoad });
-    await page.getByRole('button', { name: 'Write a post' }).waitFor();
-    await capture(page, 'loading');
-    releaseRequests();
-    await page.getByText('No posts yet').waitFor();
-    await capture(page, 'empty');
-    const failingPage = await club.openTab('board', {
-      beforeLoad: (newPage) => failRequests(newPage, /\/posts$/),
-    });
-    await failingPage.getByRole('button', { name: 'Try again' }).waitFor();
-    await capture(failingPage, 'error');
-  },
+  states: (fixtures) =>
+    captureTabStates(fixtures, { tab: 'board', apiPath: /\/posts$/, emptyTitle: 'No posts yet' }),
   photos: async ({ capture, ...fixtures }) => {
     const club = await createClubWithMember(fixtures);
     const page = await club.openTab('info');
