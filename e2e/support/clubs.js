@@ -1,12 +1,11 @@
+import { pressButton } from './boards';
+
+export { pressButton };
+
 /** Sets members of `window.doranPreview` that the adapters read; pass it as `beforeLoad`. */
 export function withPreviewFlags(flags) {
   return (page) =>
     page.addInitScript((values) => Object.assign(window.doranPreview, values), flags);
-}
-
-/** Presses the visible button whose name is `name`, in the open dialog if there is one. */
-export async function pressButton(page, name) {
-  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 /** Fills the meetup editor's date and time, both in Korean time. */
