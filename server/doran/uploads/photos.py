@@ -15,7 +15,7 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 64_000_000
 MAX_SIDE = LIMITS["media"]["photoMaxSide"]
 # A thumbnail takes the largest of these sides at which it fits its share of the photo's bytes.
-THUMBNAIL_SIDES = (480, 400, 340, 280, 230, 190)
+THUMBNAIL_SIDES = (480, 400, 340, 280, 230, 190, 150)
 PHOTO_TO_THUMBNAIL_BYTE_RATIO = 15
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
