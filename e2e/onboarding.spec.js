@@ -117,7 +117,8 @@ test('declining consent revokes the session', async ({
   const member = await createMember({ stage: 'consent' });
   const page = await openApp({ member });
 
-  await getButton(page, 'Decline and sign out').click();
+  await getButton(page, 'Decline and leave').click();
+  await getButton(page, 'Sign out').click();
 
   await expect(getButton(page, 'Start with KakaoTalk')).toBeVisible();
   await expect

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useMeQuery } from '../api/me';
+import { useRecordingCleanup } from '../components/voice/hooks/useLocalRecording';
 import { useAdapters } from '../context/adapters';
 import { useSession } from '../stores/session';
 import { colors } from '../theme';
@@ -26,6 +27,7 @@ export function RootNavigator() {
   const isSuspended = useSession((session) => session.isSuspended);
   const meQuery = useMeQuery();
   usePreferenceSync(meQuery);
+  useRecordingCleanup();
 
   const stage = getStage({ isSignedIn, isSuspended, me: meQuery.data });
   if (stage === 'loading') return <StartupScreen query={meQuery} />;

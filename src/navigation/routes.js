@@ -16,8 +16,8 @@ import { Tabs } from './Tabs';
 /** The screens of each stage. The first one opens when the stage begins. */
 export const ROUTES_BY_STAGE = {
   signIn: [...signInRoutes, ...legalRoutes],
-  consent: [...consentRoutes, ...legalRoutes],
-  basicInfo: basicInfoRoutes,
+  consent: [...consentRoutes, ...accountDeletionRoutes, ...legalRoutes],
+  basicInfo: [...basicInfoRoutes, ...accountDeletionRoutes],
   voice: [...voiceOnboardingRoutes, ...accountDeletionRoutes, ...legalRoutes],
   suspended: [
     { name: 'Suspended', component: SuspendedScreen },

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { signOut } from '../../api/auth';
 import { deleteDraft, getDraft, saveDraft } from '../../stores/drafts';
-import { Button, confirm, ErrorNotice, Screen, StepIndicator, Text } from '../ui';
+import { Button, ErrorNotice, Screen, StepIndicator, Text } from '../ui';
 import { BasicInfoFields } from './BasicInfoFields';
+import { ExitButton } from './ExitButton';
 import { useBasicInfoForm } from './hooks/useBasicInfoForm';
 
 const DRAFT_KEY = 'basicInfo';
@@ -27,16 +27,6 @@ export function BasicInfoScreen() {
     };
   }, [subscribe]);
 
-  async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: t('basicInfo.signOutTitle'),
-      message: t('common:unsaved.message'),
-      confirmLabel: t('common:actions.signOut'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await signOut();
-  }
-
   const footer = (
     <>
       <ErrorNotice error={basicInfo.saveError} />
@@ -55,12 +45,7 @@ export function BasicInfoScreen() {
         {t('basicInfo.title')}
       </Text>
       <BasicInfoFields basicInfo={basicInfo} />
-      <Button
-        label={t('common:actions.signOut')}
-        variant="plain"
-        size="medium"
-        onPress={confirmSignOut}
-      />
+      <ExitButton />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { signOut } from '../../api/auth';
 import { useGiveConsents } from '../../api/me';
 import { spacing } from '../../theme';
 import {
@@ -17,6 +16,7 @@ import {
   Screen,
   Text,
 } from '../ui';
+import { ExitButton } from './ExitButton';
 
 const REQUIRED_KINDS = ['terms', 'privacy'];
 const SUMMARY_ICONS = {
@@ -103,7 +103,7 @@ export function ConsentScreen({ navigation }) {
         ))}
       </RowGroup>
       <PrivacySummary />
-      <Button label={t('consent.decline')} variant="plain" size="medium" onPress={signOut} />
+      <ExitButton label={t('consent.decline')} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteAccount } from '../../api/me';
+import { useDeleteAccount, useMe } from '../../api/me';
 import {
   Button,
   confirm,
@@ -20,10 +20,14 @@ const CONSEQUENCE_ICONS = {
   posts: 'document-text-outline',
   remainder: 'time-outline',
 };
+// A newcomer has no matches, clubs or posts yet.
+const NEWCOMER_CONSEQUENCE_ICONS = { signUp: 'person-outline', remainder: 'time-outline' };
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
   const deleteAccount = useDeleteAccount({ onDeleted: () => showToast(t('deletion.done')) });
+  const isNewcomer = useMe()?.status === 'onboarding';
+  const icons = isNewcomer ? NEWCOMER_CONSEQUENCE_ICONS : CONSEQUENCE_ICONS;
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -54,7 +58,7 @@ export function DeleteAccountScreen() {
         {t('deletion.heading')}
       </Text>
       <RowGroup>
-        {Object.entries(CONSEQUENCE_ICONS).map(([name, icon]) => (
+        {Object.entries(icons).map(([name, icon]) => (
           <Row key={name} icon={icon} label={t(`deletion.consequences.${name}`)} />
         ))}
       </RowGroup>

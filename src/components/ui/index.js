@@ -15,6 +15,7 @@ export { FullScreenModal } from './FullScreenModal';
 export { Header, HeaderButton, TabHeader } from './Header';
 export { useAnnouncement } from './hooks/useAnnouncement';
 export { useBottomInset } from './hooks/useBottomInset';
+export { useHardwareBack } from './hooks/useHardwareBack';
 export { useRefreshControl } from './hooks/useRefreshControl';
 export { useUnsavedChangesGuard } from './hooks/useUnsavedChangesGuard';
 export { Icon } from './Icon';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { signOut } from '../../api/auth';
 import { useMe } from '../../api/me';
 import { useDiscardRecording } from '../../api/voice';
+import { ExitButton } from '../onboarding/ExitButton';
 import { Button, confirm, showErrorToast } from '../ui';
 
 /** Lets an active member drop a submitted recording and keep the live profile. */
@@ -35,9 +35,7 @@ export function KeepCurrentButton() {
   );
 }
 
-/** The way out for a newcomer, who has no My tab yet. */
-export function NewcomerSignOutButton() {
-  const { t } = useTranslation();
-  if (useMe().status === 'active') return null;
-  return <Button label={t('actions.signOut')} variant="plain" size="medium" onPress={signOut} />;
+/** Sign-out and account deletion for a newcomer, who has no My tab yet. */
+export function NewcomerExitButton() {
+  return useMe().status === 'active' ? null : <ExitButton />;
 }

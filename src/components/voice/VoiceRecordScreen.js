@@ -7,6 +7,7 @@ import { useConfirmRecording, useVocabulary, useVoiceState } from '../../api/voi
 import { QueryFallback, Screen, showToast, SkeletonList } from '../ui';
 import { AnalyzingStep } from './analysis/AnalyzingStep';
 import { FailedStep } from './analysis/FailedStep';
+import { NewcomerExitButton } from './ExitButtons';
 import { FlowHeader } from './FlowHeader';
 import { useLocalRecording } from './hooks/useLocalRecording';
 import { ReviewStep } from './keywords/ReviewStep';
@@ -39,6 +40,7 @@ export function VoiceRecordScreen() {
     return (
       <Screen scroll header={<FlowHeader step="voice" />}>
         <QueryFallback query={query} skeleton={<SkeletonList variant="card" count={2} />} />
+        {query.isError && <NewcomerExitButton />}
       </Screen>
     );
   }

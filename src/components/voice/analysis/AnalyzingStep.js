@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useVoiceState } from '../../../api/voice';
 import { colors, spacing } from '../../../theme';
 import { Card, Icon, Inline, Notice, Screen, Text } from '../../ui';
+import { NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { StepIntro } from '../StepIntro';
 import { ListeningBars } from './ListeningBars';
@@ -75,6 +76,7 @@ export function AnalyzingStep({ stage }) {
         ))}
       </Card>
       {isSlow && <Notice icon="time" message={t('analyzing.slow')} />}
+      {isSlow && <NewcomerExitButton />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSubmitRecording } from '../../../api/voice';
 import { Button, ErrorNotice, Notice, Screen } from '../../ui';
-import { KeepCurrentButton, NewcomerSignOutButton } from '../ExitButtons';
+import { KeepCurrentButton, NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { IconList } from '../IconList';
 import { StepIntro } from '../StepIntro';
@@ -52,7 +52,7 @@ export function FailedStep({ recording, onRerecord, onPickKeywords }) {
       <VoicePlayer audio={recording.audio} label={t('player.playOwn')} />
       {isUnavailable && <Button label={t('rerecord')} variant="surface" onPress={onRerecord} />}
       <KeepCurrentButton />
-      <NewcomerSignOutButton />
+      <NewcomerExitButton />
     </Screen>
   );
 }

@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { useAdapters } from '../../../context/adapters';
 import { deleteDraft, getDraft, saveDraft } from '../../../stores/drafts';
+import { useSession } from '../../../stores/session';
+import { deleteRecordingFile } from '../audio/recordingFiles';
 
 const DRAFT_KEY = 'voice.recording';
 
@@ -29,8 +31,22 @@ export function useLocalRecording() {
   function discard() {
     deleteDraft(DRAFT_KEY);
     setRecording(null);
-    localFiles.deleteFile(uri).catch((error) => console.warn(`Cannot delete ${uri}`, error));
+    deleteRecordingFile(localFiles, uri);
   }
 
   return { recording, save, discard };
+}
+
+/** Deletes the file of an unsubmitted recording when the session ends, on whichever screen. */
+export function useRecordingCleanup() {
+  const { localFiles } = useAdapters();
+  // An `onSignOut` handler would run after the one that clears the drafts.
+  useEffect(
+    () =>
+      useSession.subscribe(({ status }) => {
+        const recording = getDraft(DRAFT_KEY);
+        if (status === 'signedOut' && recording) deleteRecordingFile(localFiles, recording.uri);
+      }),
+    [localFiles],
+  );
 }

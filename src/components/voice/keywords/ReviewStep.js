@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { deleteDraft, getDraft, saveDraft } from '../../../stores/drafts';
 import { spacing } from '../../../theme';
 import { Button, ButtonRow, ErrorNotice, RowGroup, Screen, Text, useAnnouncement } from '../../ui';
-import { KeepCurrentButton } from '../ExitButtons';
+import { KeepCurrentButton, NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useKeywordSelection } from '../hooks/useKeywordSelection';
@@ -87,6 +87,7 @@ export function ReviewStep({ recording, confirmation, onRerecord }) {
         </Text>
       )}
       <KeepCurrentButton />
+      <NewcomerExitButton />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGiveConsents } from '../../../api/me';
-import { Button, ErrorNotice, Screen, Text } from '../../ui';
-import { NewcomerSignOutButton } from '../ExitButtons';
+import { Button, ErrorNotice, Screen, Text, useAnnouncement } from '../../ui';
+import { NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { IconList } from '../IconList';
 import { StepTitle } from '../StepTitle';
@@ -13,6 +13,7 @@ const POINT_ICONS = { audience: 'people', sensitive: 'eye', contact: 'call', ret
 export function ConsentStep({ onAgreed, onBack }) {
   const { t } = useTranslation('voice');
   const consents = useGiveConsents({ meta: { hasOwnErrorUi: true } });
+  useAnnouncement(t('consent.title'));
   const points = Object.entries(POINT_ICONS).map(([name, icon]) => ({
     icon,
     text: t(`consent.points.${name}`),
@@ -33,7 +34,7 @@ export function ConsentStep({ onAgreed, onBack }) {
       <StepTitle title={t('consent.title')} />
       <IconList items={points} />
       <Text color="textMuted">{t('consent.refusal')}</Text>
-      <NewcomerSignOutButton />
+      <NewcomerExitButton />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../../context/adapters';
 import { Badge, Button, Card, Inline, Screen, Text } from '../../ui';
-import { NewcomerSignOutButton } from '../ExitButtons';
+import { NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { StepIntro } from '../StepIntro';
 
@@ -40,7 +40,7 @@ export function PermissionStep({ permission, onBack }) {
           onPress={permission.request}
         />
       )}
-      <NewcomerSignOutButton />
+      <NewcomerExitButton />
     </Screen>
   );
 }

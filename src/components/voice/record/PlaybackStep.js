@@ -16,7 +16,9 @@ import {
   Screen,
   Stack,
   Text,
+  useAnnouncement,
 } from '../../ui';
+import { NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { usePlayer } from '../hooks/usePlayer';
@@ -78,6 +80,8 @@ export function PlaybackStep({ recording, onRerecord, onSubmitted }) {
   const { t } = useTranslation('voice');
   const upload = useRecordingUpload({ uri: recording.uri, onSubmitted });
   const isTooShort = recording.durationSec < minSeconds;
+  const title = t(isTooShort ? 'preview.shortTitle' : 'preview.title');
+  useAnnouncement(title);
 
   async function confirmRerecording() {
     const isConfirmed =
@@ -113,7 +117,7 @@ export function PlaybackStep({ recording, onRerecord, onSubmitted }) {
       header={<FlowHeader step="voice" />}
       footer={upload.isPending ? <UploadProgress upload={upload} /> : actions}
     >
-      <StepTitle title={t(isTooShort ? 'preview.shortTitle' : 'preview.title')} />
+      <StepTitle title={title} />
       <ErrorNotice error={upload.error} title={t('preview.kept')} />
       {isTooShort && <Notice tone="warning" message={t('preview.tooShort', { minSeconds })} />}
       {recording.endReason !== 'stopped' && (
@@ -125,6 +129,7 @@ export function PlaybackStep({ recording, onRerecord, onSubmitted }) {
           {t('preview.message')}
         </Text>
       )}
+      {!upload.isPending && <NewcomerExitButton />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { hasConsent, useMe } from '../../../api/me';
 import { spacing } from '../../../theme';
 import { limits } from '../../../utils/limits';
 import { ErrorNotice, Icon, Inline, Screen, Text, useUnsavedChangesGuard } from '../../ui';
+import { NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useMicrophonePermission } from '../hooks/useMicrophonePermission';
@@ -86,6 +87,7 @@ export function RecordStep({ local, onSubmitted, onBack }) {
           </Text>
         </Inline>
       )}
+      {recorder.phase === 'idle' && <NewcomerExitButton />}
     </Screen>
   );
 }
