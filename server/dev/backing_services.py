@@ -14,18 +14,24 @@ from psycopg import sql
 CONNECT_TIMEOUT_SECONDS = 5
 
 
-def connect_to_postgres() -> psycopg.Connection:
-    """Connect to the maintenance database, or exit with one line that names the address."""
+def build_conninfo(database_name: str) -> str:
+    """Return the libpq connection string of a database on the configured server."""
     database = settings.DATABASES["default"]
     parameters = {
         key.lower(): str(database[key])
         for key in ("HOST", "PORT", "USER", "PASSWORD")
         if database.get(key)
     }
-    conninfo = psycopg.conninfo.make_conninfo("dbname=postgres", **parameters)
+    return psycopg.conninfo.make_conninfo("", dbname=database_name, **parameters)
+
+
+def connect_to_postgres() -> psycopg.Connection:
+    """Connect to the maintenance database, or exit with one line that names the address."""
+    conninfo = build_conninfo("postgres")
     try:
         return psycopg.connect(conninfo, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS)
     except psycopg.OperationalError as error:
+        parameters = psycopg.conninfo.conninfo_to_dict(conninfo)
         address = f"{parameters.get('host', 'localhost')}:{parameters.get('port', 5432)}"
         reason = str(error).splitlines()[0].rpartition("failed: ")[2]
         sys.exit(
