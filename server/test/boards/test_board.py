@@ -83,7 +83,7 @@ class TestPins:
         assert list_pinned_ids(client, club) == [str(post.id) for post in posts]
 
     def test_member_cannot_pin(self, client, post):
-        assert get_error(client.put(f"/posts/{post.id}/pin")) == (403, "host_only")
+        assert get_error(client.put(f"/posts/{post.id}/pin")) == (403, "host_required")
 
     def test_fourth_pin_is_refused(self, host_client, club, post):
         PostFactory.create_batch(3, club=club, pinned_at=timezone.now())

@@ -77,7 +77,7 @@ def set_pin(*, viewer: User, post_id: UUID, is_pinned: bool) -> None:
     # The lock keeps concurrent pins within the limit.
     club = Club.objects.select_for_update(no_key=True).get(id=post.club_id)
     if club.host_id != viewer.id:
-        raise ForbiddenError("host_only", "Only the host may pin a post")
+        raise ForbiddenError("host_required", "Only the host may pin a post")
     if is_pinned == post.is_pinned:
         return
     if is_pinned:
