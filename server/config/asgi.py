@@ -25,6 +25,6 @@ from doran.chat.routing import websocket_urlpatterns  # noqa: E402
 application = ProtocolTypeRouter(
     {
         "http": log_requests(http_application),
-        "websocket": log_requests(URLRouter(websocket_urlpatterns)),
+        "websocket": log_requests(URLRouter(websocket_urlpatterns)),  # type: ignore[arg-type]
     }
 )
