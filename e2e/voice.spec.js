@@ -3,6 +3,7 @@ import {
   expect,
   failRequests,
   fillBasicInfo,
+  getButton,
   navigateTo,
   signInWithKakao,
   test,
@@ -14,7 +15,6 @@ const INTRODUCTION_SECONDS = 18;
 // The first analysis of a worker also loads its models.
 const ANALYSIS = { timeout: 90_000 };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getSection = (page, name) => page.getByRole('group', { name, exact: true });
 const listIds = (keywords) => keywords.map(({ id }) => id).sort();
 
@@ -161,7 +161,7 @@ test('a re-recording survives a failed upload and goes live only on Confirm', as
   expect(await listLiveIds()).toEqual(['fishing']);
 
   await getButton(page, 'Confirm').click();
-  await expect(page.getByText('Your new introduction is live')).toBeVisible();
+  await expect(page.getByText('Your introduction is updated')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Meet' })).toBeVisible();
   expect(await listLiveIds()).toEqual(['cooking', 'hiking']);
 });

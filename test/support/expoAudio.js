@@ -1,6 +1,5 @@
 /** Replaces expo-audio, whose import needs its native part. Tests drive it through `fakeAudio`. */
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
-const DENIED = { status: 'denied', granted: false, canAskAgain: false };
 
 function createFakeRecorder() {
   let fileCount = 0;
@@ -41,9 +40,10 @@ export const fakeAudio = {
   reset() {
     Object.assign(this, { permission: GRANTED, mode: {}, players: [] });
     this.recorder = createFakeRecorder();
+    this.requestPermission = jest.fn(async () => this.permission);
   },
-  denyPermission() {
-    this.permission = DENIED;
+  denyPermission({ canAskAgain = false } = {}) {
+    this.permission = { status: 'denied', granted: false, canAskAgain };
   },
   grantPermission() {
     this.permission = GRANTED;
@@ -54,16 +54,17 @@ fakeAudio.reset();
 export const RecordingPresets = { HIGH_QUALITY: {} };
 export const useAudioRecorder = () => fakeAudio.recorder;
 export const getRecordingPermissionsAsync = async () => fakeAudio.permission;
-export const requestRecordingPermissionsAsync = async () => fakeAudio.permission;
+export const requestRecordingPermissionsAsync = () => fakeAudio.requestPermission();
 
 export async function setAudioModeAsync(mode) {
   fakeAudio.mode = mode;
 }
 
-export function createAudioPlayer(source) {
+export function createAudioPlayer(source, options) {
   let listener;
   const player = {
     source,
+    options,
     playing: false,
     emitStatus: (status) => listener?.({ currentTime: 0, playing: player.playing, ...status }),
     addListener(eventName, newListener) {
@@ -78,6 +79,7 @@ export function createAudioPlayer(source) {
       player.playing = false;
       player.emitStatus();
     },
+    remove: jest.fn(),
     release: jest.fn(),
   };
   fakeAudio.players.push(player);

@@ -1,4 +1,4 @@
-import { failRequests, goOffline, holdRequests } from '../../support';
+import { failRequests, getButton, goOffline, holdRequests } from '../../support';
 import { createSilenceFile, recordFor, startRecording, waitForTimer } from '../../support/voice';
 
 const INTRODUCTION =
@@ -7,8 +7,6 @@ const LONG_INTRODUCTION =
   '안녕하세요. 불광동에서 삼십 년 넘게 살았어요. 아침마다 북한산 둘레길을 걷고 복지관에서 탁구도 쳐요. ' +
   '요즘은 분재를 배우고 있고 요리하는 것도 좋아해요. 주일에는 성당에 나가요. 술은 입에도 못 대요. ' +
   '다정하고 유머 있는 분이면 좋겠어요. 같이 여행 다니면서 말벗이 되어 주실 분을 찾아요.';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openStage({ createMember, openApp }, stage, options) {
   const member = await createMember({ stage });

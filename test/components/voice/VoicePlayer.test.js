@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 
 import { VoicePlayer } from '../../../src/components/voice/VoicePlayer';
 import { renderScreen } from '../../support';
@@ -79,4 +79,19 @@ test('says so when the audio cannot be played', async () => {
   await act(async () => player.emitStatus({ error: 'HTTP 403' }));
 
   expect(screen.getByText("Couldn't play this. Please tap again.")).toBeOnTheScreen();
+});
+
+test('is released in the background, so that it does not resume by itself', async () => {
+  const { player } = await playFirstOfTwo();
+
+  act(() => AppState.addEventListener.mock.lastCall[1]('background'));
+
+  expect(player.remove).toHaveBeenCalled();
+  expect(player.release).toHaveBeenCalled();
+});
+
+test('keeps the iOS audio session active for a recording that follows', async () => {
+  const { player } = await playFirstOfTwo();
+
+  expect(player.options.keepAudioSessionActive).toBe(true);
 });

@@ -2,7 +2,10 @@ import { act, renderHook } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
+import { stopPlayback, togglePlayback } from '../../../src/components/voice/audio/playback';
 import { useVoiceRecorder } from '../../../src/components/voice/hooks/useVoiceRecorder';
+import { AdaptersContext } from '../../../src/context/adapters';
+import { createFakeAdapters } from '../../support';
 import { fakeAudio } from '../../support/expoAudio';
 import { advanceSeconds } from './support';
 
@@ -15,15 +18,23 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
 });
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  stopPlayback();
+  jest.useRealTimers();
+});
 
 function renderRecorder() {
   const listeners = { onFinish: jest.fn(), onError: jest.fn(), onRender: jest.fn() };
-  const hook = renderHook(() => {
-    listeners.onRender();
-    return useVoiceRecorder({ maxSeconds: 120, ...listeners });
-  });
-  return { ...listeners, ...hook };
+  const adapters = createFakeAdapters();
+  const wrapper = ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>;
+  const hook = renderHook(
+    () => {
+      listeners.onRender();
+      return useVoiceRecorder({ maxSeconds: 120, ...listeners });
+    },
+    { wrapper },
+  );
+  return { ...listeners, ...hook, adapters };
 }
 
 async function recordFor(seconds) {
@@ -144,4 +155,26 @@ test('a busy microphone is reported and can be tried again', async () => {
 
   expect(onError.mock.calls).toMatchObject([[{ code: 'recording_failed' }]]);
   expect(result.current.phase).toBe('recording');
+});
+
+test('cancel deletes the file', async () => {
+  const { result, adapters } = await recordFor(5);
+
+  await act(result.current.cancel);
+
+  expect(adapters.localFiles.deleteFile).toHaveBeenCalledWith('file:///cache/recording-1.m4a');
+});
+
+test('a granted permission is not requested again', async () => {
+  await recordFor(1);
+
+  expect(fakeAudio.requestPermission).not.toHaveBeenCalled();
+});
+
+test('starting a playback ends the recording and keeps it', async () => {
+  const { onFinish } = await recordFor(5);
+
+  await act(() => togglePlayback({ uri: 'file:///message.m4a' }));
+
+  expect(onFinish.mock.calls).toMatchObject([[{ durationSec: 5, endReason: 'interrupted' }]]);
 });

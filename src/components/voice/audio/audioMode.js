@@ -7,7 +7,7 @@ export function enterRecordingMode() {
   return setAudioModeAsync({ ...SHARED_MODE, allowsRecording: true });
 }
 
-/** While recording is allowed, iOS plays through the earpiece instead of the speaker. */
+/** While recording is allowed, iOS plays more quietly, and at call quality over Bluetooth. */
 export function enterPlaybackMode() {
   return setAudioModeAsync({ ...SHARED_MODE, allowsRecording: false });
 }

@@ -1,4 +1,5 @@
 import { createAudioPlayer } from 'expo-audio';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { resolveUrl } from '../../../api/client';
@@ -7,7 +8,9 @@ import { AppError } from '../../../utils/AppError';
 import { showErrorToast } from '../../ui/toast';
 import { enterPlaybackMode } from './audioMode';
 
-const UPDATE_INTERVAL_MS = 200;
+// Without keepAudioSessionActive, iOS deactivates the session 100 ms after a pause, which ends a
+// recording or another player that has just started.
+const PLAYER_OPTIONS = { updateInterval: 200, keepAudioSessionActive: true };
 const IDLE = { audioKey: null, phase: 'idle', positionSec: 0 };
 
 /** The app's one playback. `phase` is idle, loading, playing or paused. */
@@ -36,6 +39,11 @@ function handleStatus({ error, didJustFinish, playing, isBuffering, currentTime 
   usePlayback.setState({ phase: playing ? 'playing' : stoppedPhase, positionSec: currentTime });
 }
 
+/** expo-audio would resume the voice, unasked, when the app returns to the foreground. */
+function handleAppState(state) {
+  if (state === 'background') stopPlayback();
+}
+
 async function playCurrentSession() {
   const startedSession = session;
   usePlayback.setState({ phase: 'loading' });
@@ -55,8 +63,12 @@ export async function togglePlayback(audio) {
   if (audioKey !== getAudioKey(audio)) {
     stopPlayback();
     const source = { uri: audio.url ? resolveUrl(audio.url) : audio.uri };
-    const player = createAudioPlayer(source, { updateInterval: UPDATE_INTERVAL_MS });
-    session = { player, subscription: player.addListener('playbackStatusUpdate', handleStatus) };
+    const player = createAudioPlayer(source, PLAYER_OPTIONS);
+    const subscriptions = [
+      player.addListener('playbackStatusUpdate', handleStatus),
+      AppState.addEventListener('change', handleAppState),
+    ];
+    session = { player, subscriptions };
     usePlayback.setState({ audioKey: getAudioKey(audio) });
     await playCurrentSession();
   } else if (phase === 'paused') {
@@ -70,10 +82,12 @@ export async function togglePlayback(audio) {
 /** Ends the playback and frees its player. With `audioKey`, only if that audio is the one. */
 export function stopPlayback(audioKey) {
   if (!session || (audioKey && audioKey !== usePlayback.getState().audioKey)) return;
-  const { player, subscription } = session;
+  const { player, subscriptions } = session;
   session = null;
-  subscription.remove();
+  subscriptions.forEach((subscription) => subscription.remove());
   player.pause();
+  // On Android, release alone leaves the player in the list that the module resumes.
+  player.remove();
   player.release();
   usePlayback.setState(IDLE);
 }

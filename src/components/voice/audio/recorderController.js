@@ -1,4 +1,8 @@
-import { RecordingPresets, requestRecordingPermissionsAsync } from 'expo-audio';
+import {
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+} from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
@@ -6,7 +10,7 @@ import { createStore } from 'zustand';
 import { AppError } from '../../../utils/AppError';
 import { enterPlaybackMode, enterRecordingMode } from './audioMode';
 import { convertDecibelsToPeak, resamplePeaks } from './peaks';
-import { stopPlayback } from './playback';
+import { stopPlayback, usePlayback } from './playback';
 
 /** Mono AAC at 64 kbit/s: two minutes take 1 MB. */
 export const RECORDING_OPTIONS = {
@@ -23,6 +27,12 @@ const IDLE = { phase: 'idle', elapsedMs: 0, peaks: [] };
 
 // Recording works without the wake lock, which a device may refuse.
 const ignoreError = () => {};
+
+async function requireMicrophonePermission() {
+  // Android pauses the activity for every request, which would cancel a held button.
+  if ((await getRecordingPermissionsAsync()).granted) return;
+  if (!(await requestRecordingPermissionsAsync()).granted) throw new AppError('microphone_denied');
+}
 
 /**
  * Drives an expo-audio `recorder`. `meter` is a store of `{phase, elapsedMs, peaks}`; `phase` is
@@ -56,10 +66,15 @@ export function createRecorderController({ recorder, maxSeconds }) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') finish('interrupted');
     });
+    // A voice message that starts playing would be recorded on Android.
+    const unsubscribePlayback = usePlayback.subscribe(({ audioKey }) => {
+      if (audioKey) finish('interrupted');
+    });
     activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreError);
     return () => {
       clearInterval(timer);
       subscription.remove();
+      unsubscribePlayback();
       deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreError);
     };
   }
@@ -69,8 +84,7 @@ export function createRecorderController({ recorder, maxSeconds }) {
     const startedId = ++attemptId;
     meter.setState({ phase: 'starting' });
     try {
-      const { granted } = await requestRecordingPermissionsAsync();
-      if (!granted) throw new AppError('microphone_denied');
+      await requireMicrophonePermission();
       if (attemptId !== startedId) return meter.setState(IDLE);
       stopPlayback();
       await enterRecordingMode();
@@ -97,7 +111,8 @@ export function createRecorderController({ recorder, maxSeconds }) {
       await recorder.stop();
       // `togglePlayback` sets the mode again, so a failure here must not lose the recording.
       await enterPlaybackMode().catch(ignoreError);
-      if (endReason !== 'cancelled') listeners?.onFinish(buildResult(endReason));
+      if (endReason === 'cancelled') listeners?.onCancel(recorder.uri);
+      else listeners?.onFinish(buildResult(endReason));
     } catch (error) {
       if (endReason !== 'cancelled') reportError(error);
     }

@@ -2,8 +2,10 @@ import { useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useAdapters } from '../../../context/adapters';
 import { showErrorToast } from '../../ui/toast';
 import { createRecorderController, RECORDING_OPTIONS } from '../audio/recorderController';
+import { deleteRecordingFile } from '../audio/recordingFiles';
 
 /**
  * Records from the microphone. The caller re-renders only when `phase` (idle, starting, recording
@@ -15,6 +17,7 @@ import { createRecorderController, RECORDING_OPTIONS } from '../audio/recorderCo
  * recording_failed.
  */
 export function useVoiceRecorder({ maxSeconds, onFinish, onError = showErrorToast }) {
+  const { localFiles } = useAdapters();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const { meter, attach, start, stop, cancel } = useMemo(
     () => createRecorderController({ recorder, maxSeconds }),
@@ -27,9 +30,10 @@ export function useVoiceRecorder({ maxSeconds, onFinish, onError = showErrorToas
     () =>
       attach({
         onFinish: (result) => handleFinish(result),
+        onCancel: (uri) => deleteRecordingFile(localFiles, uri),
         onError: (error) => handleError(error),
       }),
-    [attach],
+    [attach, localFiles],
   );
 
   return { phase: useStore(meter, (state) => state.phase), meter, start, stop, cancel };

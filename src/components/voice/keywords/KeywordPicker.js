@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useVocabulary } from '../../../api/voice';
 import { spacing } from '../../../theme';
@@ -9,11 +9,10 @@ import {
   Button,
   Chip,
   EmptyState,
-  Header,
+  FullScreenModal,
   Inline,
   OverlayHost,
   QueryView,
-  Screen,
   SearchField,
   showToast,
   Stack,
@@ -101,34 +100,28 @@ export function KeywordPicker({ side, editor, ownKeywords, onClose }) {
 
   const count = { total: countKeywords(selection), max: MAX_KEYWORD_COUNT };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      onRequestClose={onClose}
+    <FullScreenModal
+      title={t(`keywords.sides.${side}`)}
+      onClose={onClose}
+      isFooterRaised
+      footer={
+        <Inline gap="lg">
+          <Text variant="label" aria-label={t('picker.count', count)}>
+            {count.total} / {count.max}
+          </Text>
+          <Button label={t('picker.done')} onPress={onClose} style={styles.done} />
+        </Inline>
+      }
     >
-      <Screen
-        header={<Header title={t(`keywords.sides.${side}`)} onBack={onClose} />}
-        isFooterRaised
-        footer={
-          <Inline gap="lg">
-            <Text variant="label" aria-label={t('picker.count', count)}>
-              {count.total} / {count.max}
-            </Text>
-            <Button label={t('picker.done')} onPress={onClose} style={styles.done} />
-          </Inline>
-        }
-      >
-        <SearchField
-          label={t('picker.search')}
-          value={typedText}
-          onChangeText={setTypedText}
-          style={styles.search}
-        />
-        <QueryView query={query}>{renderGroups}</QueryView>
-      </Screen>
+      <SearchField
+        label={t('picker.search')}
+        value={typedText}
+        onChangeText={setTypedText}
+        style={styles.search}
+      />
+      <QueryView query={query}>{renderGroups}</QueryView>
       <OverlayHost />
-    </Modal>
+    </FullScreenModal>
   );
 }
 
