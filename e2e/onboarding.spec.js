@@ -5,6 +5,7 @@ import {
   expect,
   failRequests,
   fillBasicInfo,
+  getButton,
   openKakaoPage,
   openNeighborhoodPicker,
   setPreferences,
@@ -15,7 +16,6 @@ import {
 const UNDER_AGE_MESSAGE = 'This community is for ages 50+';
 const BULGWANG_POSITION = { latitude: 37.61789, longitude: 126.93456 };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const readStoredSession = (page) => page.evaluate(() => localStorage.getItem('doran.session'));
 
 async function submitBirthYear(page, birthYear) {
@@ -224,3 +224,21 @@ test('the account follows the language of the app', async ({
 
   await expect.poll(readLanguage).toBe('ko');
 });
+
+for (const stage of ['basic_info', 'voice_record']) {
+  test(`a newcomer deletes the account at ${stage}`, async ({
+    createMember,
+    createApiClient,
+    openApp,
+  }) => {
+    const member = await createMember({ stage });
+    const page = await openApp({ member });
+
+    for (const name of ['Stop for now', 'Delete account', 'Delete my account', 'Yes, delete it']) {
+      await getButton(page, name).click();
+    }
+
+    await expect(getButton(page, 'Start with KakaoTalk')).toBeVisible();
+    expect((await createApiClient(member).sendRequest('GET', '/me')).status()).toBe(401);
+  });
+}

@@ -9,8 +9,7 @@ import {
   openNeighborhoodPicker,
   signInWithKakao,
 } from '../../support';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from '../../support/boards';
 
 export default {
   welcome: async ({ openApp, capture }) => {
@@ -76,6 +75,14 @@ export default {
     await chooseProfilePhoto(page);
     await page.getByText('Uploading photo').waitFor();
     await capture(page, 'upload');
+  },
+  exit: async ({ createMember, openApp, capture }) => {
+    const page = await openApp({ member: await createMember({ stage: 'basic_info' }) });
+    await pressButton(page, 'Stop for now');
+    await capture(page);
+    await pressButton(page, 'Delete account');
+    await page.getByText('What will happen').waitFor();
+    await capture(page, 'deletion');
   },
   neighborhood: async ({ createMember, openApp, capture }) => {
     const page = await openApp({

@@ -1,25 +1,9 @@
-import { StyleSheet } from 'react-native';
-
 import { useChatQuery } from '../../api/chats';
-import { Header, QueryView, Screen, Text } from '../ui';
+import { Header, QueryView, Screen } from '../ui';
 import { hasQueryData } from '../ui/QueryView';
-import { ChatPicture } from './ChatPicture';
+import { ChatHeader } from './ChatHeader';
 import { Conversation } from './Conversation';
 import { ConversationSkeleton } from './ConversationSkeleton';
-import { useChatMenu } from './hooks/useChatMenu';
-import { getChatTitle } from './labels';
-
-function ChatHeader({ chat }) {
-  const showChatMenu = useChatMenu(chat);
-  return (
-    <Header onMore={showChatMenu}>
-      <ChatPicture chat={chat} size={44} />
-      <Text role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
-        {getChatTitle(chat)}
-      </Text>
-    </Header>
-  );
-}
 
 export function ChatRoomScreen({ route }) {
   const query = useChatQuery(route.params.channelId);
@@ -34,7 +18,3 @@ export function ChatRoomScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

@@ -7,6 +7,7 @@ import { ConversationSkeleton } from './ConversationSkeleton';
 import { ConversationStart } from './ConversationStart';
 import { EndedNotice } from './EndedNotice';
 import { useConversation } from './hooks/useConversation';
+import { useMessageAnnouncement } from './hooks/useMessageAnnouncement';
 import { useReadMark } from './hooks/useReadMark';
 import { MessageList } from './messages/MessageList';
 
@@ -15,6 +16,7 @@ export function Conversation({ chat }) {
   const { query, rows, history } = useConversation(chat);
   const composerRef = useRef(null);
   useReadMark(chat, query.data?.cursor ?? 0);
+  useMessageAnnouncement(rows.at(-1));
 
   // Messages that were queued before the history ever loaded stay visible.
   const content =
@@ -25,7 +27,7 @@ export function Conversation({ chat }) {
         {() => (
           <ConversationStart
             chat={chat}
-            onChooseOpener={(opener) => composerRef.current?.setText(opener)}
+            onChooseOpener={(opener) => composerRef.current?.insertOpener(opener)}
           />
         )}
       </QueryView>

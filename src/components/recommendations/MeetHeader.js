@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
+import { NoticesButton } from '../notices/NoticesButton';
 import { HeaderButton, Inline, TabHeader, Text } from '../ui';
 import { useIsNarrow } from './hooks/useIsNarrow';
 
 // The Korean title, Undo and the counter need this much to share one line.
 const FULL_TITLE_MIN_WIDTH = 388;
 
-/** The title, and while `stack` has a card, Undo and the position in the day's list. */
-export function MeetHeader({ stack: { topCard, cardNumber, cardCount, undoPass, isOnline } }) {
+/** The title, then Undo and the position in the day's list, or Notices once `stack` is empty. */
+export function MeetHeader({ stack }) {
+  const { query, topCard, cardNumber, cardCount, undoPass, isOnline } = stack;
   const { t } = useTranslation('recommendations');
   const title = t(useIsNarrow(FULL_TITLE_MIN_WIDTH) ? 'common:tabs.Meet' : 'title');
-  if (!topCard) return <TabHeader title={title} />;
+  if (!topCard) return <TabHeader title={title} action={query.data && <NoticesButton />} />;
 
   const action = (
     <Inline gap="xs">

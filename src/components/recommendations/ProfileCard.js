@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme';
-import { Card, Icon, Photo, Text, Touchable } from '../ui';
+import { Button, Card, Icon, Photo, Text, Touchable } from '../ui';
+import { useIsShortScreen } from '../voice/hooks/useIsShortScreen';
 import { VoicePlayer } from '../voice/VoicePlayer';
 import { KeywordChips } from './KeywordChips';
 import { selectKeywords } from './keywords';
@@ -24,6 +25,10 @@ export function ProfileCard({ profile, onOpen, style }) {
   const { t } = useTranslation('recommendations');
   const { height } = useWindowDimensions();
   const { member } = profile;
+  // A short screen shows the player first, so that it never needs scrolling.
+  const isPlayerFirst = useIsShortScreen();
+  const hasOpenHint = height >= OPEN_HINT_MIN_HEIGHT;
+  const player = <VoicePlayer audio={profile.audio} />;
   const photoStyle = [styles.photoArea, { minHeight: height * MIN_PHOTO_HEIGHT_RATIO }];
   const photo = (
     <Photo
@@ -43,7 +48,7 @@ export function ProfileCard({ profile, onOpen, style }) {
           style={photoStyle}
         >
           {photo}
-          {height >= OPEN_HINT_MIN_HEIGHT && (
+          {hasOpenHint && (
             <View style={styles.openHint}>
               <Text variant="label">{t('card.details')}</Text>
               <Icon name="chevron-forward" size={20} />
@@ -54,12 +59,16 @@ export function ProfileCard({ profile, onOpen, style }) {
         <View style={photoStyle}>{photo}</View>
       )}
       <View style={styles.body}>
+        {isPlayerFirst && player}
         <MemberHeading member={member} />
         <KeywordChips
           keywords={selectKeywords(profile, KEYWORD_COUNT)}
           sharedKeywordIds={profile.sharedKeywordIds}
         />
-        <VoicePlayer audio={profile.audio} />
+        {!isPlayerFirst && player}
+        {onOpen && !hasOpenHint && (
+          <Button label={t('card.details')} variant="neutral" size="medium" onPress={onOpen} />
+        )}
       </View>
     </Card>
   );

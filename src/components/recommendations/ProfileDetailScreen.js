@@ -9,45 +9,24 @@ import { RelationAction } from './RelationAction';
 
 export function ProfileDetailScreen({ route, navigation }) {
   const { t } = useTranslation('recommendations');
-  const { confirmBlock, openReport } = useSafetyActions();
+  const { getSafetyMenuActions } = useSafetyActions();
   const query = useProfile(route.params.userId);
   const isUnavailable = query.error?.status === 404;
   const isOtherMember = !isUnavailable && query.data && query.data.relation !== 'self';
 
+  function leaveProfile() {
+    // A block also removes the chat that this profile may have been opened from.
+    const isOverChat = navigation.getState().routes.at(-2)?.name === 'ChatRoom';
+    if (isOverChat) navigation.popToTop();
+    else navigation.goBack();
+  }
+
   function openMenu() {
     const { member } = query.data.profile;
-    function leaveProfile() {
-      // A block also removes the chat that this profile may have been opened from.
-      const isOverChat = navigation.getState().routes.at(-2)?.name === 'ChatRoom';
-      if (isOverChat) navigation.popToTop();
-      else navigation.goBack();
-    }
-    async function blockMember() {
-      if (await confirmBlock(member)) leaveProfile();
-    }
+    const target = { context: 'profile', targetRef: member.id, member, onBlocked: leaveProfile };
     showActionMenu({
       title: member.nickname,
-      actions: [
-        {
-          label: t('actions.report'),
-          icon: 'flag-outline',
-          requiresConnection: true,
-          onPress: () =>
-            openReport({
-              context: 'profile',
-              targetRef: member.id,
-              member,
-              onBlocked: leaveProfile,
-            }),
-        },
-        {
-          label: t('actions.block'),
-          icon: 'ban-outline',
-          isDestructive: true,
-          requiresConnection: true,
-          onPress: blockMember,
-        },
-      ],
+      actions: Object.values(getSafetyMenuActions(target)),
     });
   }
 
@@ -55,6 +34,7 @@ export function ProfileDetailScreen({ route, navigation }) {
     <Screen
       scroll
       header={<Header title={t('profile.title')} onMore={isOtherMember ? openMenu : undefined} />}
+      isFooterRaised
       footer={isOtherMember && <RelationAction detail={query.data} />}
     >
       {isUnavailable ? (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Card, Icon, Photo, PhotoViewer, Text, Touchable } from '../ui';
+import { useIsShortScreen } from '../voice/hooks/useIsShortScreen';
 import { VoicePlayer } from '../voice/VoicePlayer';
 import { KeywordChips } from './KeywordChips';
 import { MemberHeading } from './MemberHeading';
@@ -14,9 +15,12 @@ import { describeReason } from './reasons';
 export function ProfileSections({ detail: { profile, reasons, relation } }) {
   const { t } = useTranslation('recommendations');
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const isShortScreen = useIsShortScreen();
   const { member, selfKeywords, idealKeywords } = profile;
   const isOwnProfile = relation === 'self';
   const sharedKeywordIds = isOwnProfile ? [] : profile.sharedKeywordIds;
+  const titlePrefix = isOwnProfile ? 'voice:keywords.sides' : 'profile.keywords';
+  const player = <VoicePlayer audio={profile.audio} />;
 
   return (
     <>
@@ -25,11 +29,16 @@ export function ProfileSections({ detail: { profile, reasons, relation } }) {
           aria-label={t('common:member.photo', { nickname: member.nickname })}
           onPress={() => setIsViewerOpen(true)}
         >
-          <Photo photo={member.photo} contentPosition={PORTRAIT_POSITION} style={styles.photo} />
+          <Photo
+            photo={member.photo}
+            contentPosition={PORTRAIT_POSITION}
+            style={[styles.photo, isShortScreen && styles.shortPhoto]}
+          />
         </Touchable>
         <View style={styles.introduction}>
+          {isShortScreen && player}
           <MemberHeading member={member} variant="title" />
-          <VoicePlayer audio={profile.audio} />
+          {!isShortScreen && player}
         </View>
       </Card>
       {!isOwnProfile && reasons.length > 0 && (
@@ -42,11 +51,11 @@ export function ProfileSections({ detail: { profile, reasons, relation } }) {
           ))}
         </Section>
       )}
-      <Section title={t('profile.selfKeywords')}>
+      <Section title={t(`${titlePrefix}.self`)}>
         <KeywordChips keywords={selfKeywords} sharedKeywordIds={sharedKeywordIds} tone="primary" />
       </Section>
       {idealKeywords.length > 0 && (
-        <Section title={t('profile.idealKeywords')}>
+        <Section title={t(`${titlePrefix}.ideal`)}>
           <KeywordChips keywords={idealKeywords} sharedKeywordIds={sharedKeywordIds} tone="ideal" />
         </Section>
       )}
@@ -74,6 +83,7 @@ function Section({ title, children }) {
 
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 1.1 },
+  shortPhoto: { aspectRatio: 1.35 },
   introduction: { gap: spacing.md, padding: 18, paddingTop: spacing.md },
   reason: { flexDirection: 'row', gap: spacing.sm },
   reasonIcon: { marginTop: 2 },

@@ -1,20 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useBlocks, useUnblockMember } from '../../api/blocks';
-import { formatMemberSummary } from '../../utils/labels';
-import {
-  Avatar,
-  Button,
-  Card,
-  confirm,
-  EmptyState,
-  Header,
-  Inline,
-  QueryList,
-  Screen,
-  Text,
-} from '../ui';
+import { MemberIdentity } from '../recommendations/MemberIdentity';
+import { Button, Card, confirm, EmptyState, Header, QueryList, Screen } from '../ui';
 
 function BlockedMemberCard({ member }) {
   const { t } = useTranslation('safety');
@@ -32,13 +20,7 @@ function BlockedMemberCard({ member }) {
 
   return (
     <Card>
-      <Inline gap="md">
-        <Avatar member={member} size={60} />
-        <View style={styles.texts}>
-          <Text variant="subheading">{nickname}</Text>
-          <Text color="textMuted">{formatMemberSummary(member)}</Text>
-        </View>
-      </Inline>
+      <MemberIdentity member={member} avatarSize={60} variant="subheading" />
       <Button
         label={t('unblock.action')}
         aria-label={t('unblock.actionFor', { nickname })}
@@ -75,5 +57,3 @@ export function BlockedMembersScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });

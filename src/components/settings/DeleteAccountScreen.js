@@ -20,13 +20,14 @@ const CONSEQUENCE_ICONS = {
   posts: 'document-text-outline',
   remainder: 'time-outline',
 };
+const NEWCOMER_STATUSES = ['onboarding', 'analyzing'];
 // A newcomer has no matches, clubs or posts yet.
 const NEWCOMER_CONSEQUENCE_ICONS = { signUp: 'person-outline', remainder: 'time-outline' };
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
   const deleteAccount = useDeleteAccount({ onDeleted: () => showToast(t('deletion.done')) });
-  const isNewcomer = useMe()?.status === 'onboarding';
+  const isNewcomer = NEWCOMER_STATUSES.includes(useMe()?.status);
   const icons = isNewcomer ? NEWCOMER_CONSEQUENCE_ICONS : CONSEQUENCE_ICONS;
 
   async function confirmDeletion() {

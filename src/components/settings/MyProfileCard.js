@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useMe } from '../../api/me';
 import { useVoiceState } from '../../api/voice';
-import { formatMemberSummary, getKeywordLabel } from '../../utils/labels';
-import { Avatar, Card, Chip, Icon, Inline, Text } from '../ui';
+import { getKeywordLabel } from '../../utils/labels';
+import { MemberIdentity } from '../recommendations/MemberIdentity';
+import { Card, Chip, Icon, Inline } from '../ui';
 
 /** The member's photo, name and keywords. It opens the profile that others see. */
 export function MyProfileCard({ onPress }) {
@@ -13,14 +13,12 @@ export function MyProfileCard({ onPress }) {
   const keywords = useVoiceState().data?.profile?.selfKeywords ?? [];
   return (
     <Card aria-label={t('my.viewProfile', { nickname: me.nickname })} onPress={onPress}>
-      <Inline gap="md">
-        <Avatar member={me} size={80} />
-        <View style={styles.texts}>
-          <Text variant="heading">{me.nickname}</Text>
-          <Text color="textMuted">{formatMemberSummary(me)}</Text>
-        </View>
-        <Icon name="chevron-forward" color="outline" />
-      </Inline>
+      <MemberIdentity
+        member={me}
+        avatarSize={80}
+        variant="heading"
+        accessory={<Icon name="chevron-forward" color="outline" />}
+      />
       <Inline wrap>
         {keywords.map((keyword) => (
           <Chip key={keyword.id} tone="primary" label={getKeywordLabel(keyword)} />
@@ -29,5 +27,3 @@ export function MyProfileCard({ onPress }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -40,3 +40,9 @@ test('a missing member is shown as unavailable', async () => {
 
   expect(await screen.findByText("This profile isn't available")).toBeOnTheScreen();
 });
+
+test("the member's own profile speaks in the first person", async () => {
+  await renderProfile('self');
+
+  expect(screen.getByText('About me')).toBeOnTheScreen();
+});

@@ -13,11 +13,12 @@ const MAX_LENGTH = limits.chat.messageMaxLength;
 const COUNTER_THRESHOLD = MAX_LENGTH * 0.9;
 const MAX_HEIGHT_RATIO = 0.17;
 
-/** The text box and Send. `ref.current.setText(text)` fills the box. */
+/** The text box and Send. `ref.current.insertOpener(opener)` adds a greeting to the box. */
 export function TextComposer({ ref, channelId }) {
   const { t } = useTranslation('chat');
   const { height } = useWindowDimensions();
   const inputRef = useRef(null);
+  const lastOpener = useRef('');
   const draftKey = `chat.${channelId}`;
   const [text, setText] = useState(() => getDraft(draftKey) ?? '');
   const characterCount = countCharacters(text);
@@ -27,7 +28,14 @@ export function TextComposer({ ref, channelId }) {
     saveDraft(draftKey, newText);
   }
 
-  useImperativeHandle(ref, () => ({ setText: changeText }));
+  // An opener replaces the previous opener, but never typed text.
+  function insertOpener(opener) {
+    const typedText = text.replace(lastOpener.current, '').trim();
+    lastOpener.current = opener;
+    changeText(`${opener} ${typedText}`.trim());
+  }
+
+  useImperativeHandle(ref, () => ({ insertOpener }));
 
   function sendText() {
     if (characterCount === 0) {

@@ -11,14 +11,10 @@ import { useSafetyActions } from '../../safety/hooks/useSafetyActions';
 export function useMemberActions(chat) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const { confirmBlock, openReport } = useSafetyActions();
+  const { getSafetyMenuActions } = useSafetyActions();
 
   function leaveBlockedChat() {
     if (chat.kind === 'match') navigate('Chats');
-  }
-
-  async function blockMember(member) {
-    if (await confirmBlock(member)) leaveBlockedChat();
   }
 
   return (member, messageId) => ({
@@ -27,24 +23,11 @@ export function useMemberActions(chat) {
       icon: 'person-outline',
       onPress: () => navigation.navigate('ProfileDetail', { userId: member.id }),
     },
-    report: {
-      label: t('menu.report'),
-      icon: 'flag-outline',
-      requiresConnection: true,
-      onPress: () =>
-        openReport({
-          context: messageId ? 'chat' : 'profile',
-          targetRef: messageId ?? member.id,
-          member,
-          onBlocked: leaveBlockedChat,
-        }),
-    },
-    block: {
-      label: t('menu.block'),
-      icon: 'ban-outline',
-      isDestructive: true,
-      requiresConnection: true,
-      onPress: () => blockMember(member),
-    },
+    ...getSafetyMenuActions({
+      context: messageId ? 'chat' : 'profile',
+      targetRef: messageId ?? member.id,
+      member,
+      onBlocked: leaveBlockedChat,
+    }),
   });
 }

@@ -7,7 +7,7 @@ import { Notice } from '../../ui';
 export function ScamWarning({ kind, onReport }) {
   const { t } = useTranslation('chat');
   const action = onReport && {
-    label: t('menu.report'),
+    label: t('safety:report.action'),
     icon: 'flag-outline',
     requiresConnection: true,
     onPress: onReport,

@@ -28,5 +28,27 @@ export function useSafetyActions() {
     return true;
   }
 
-  return { confirmBlock, openReport };
+  /** Returns the `{report, block}` menu actions for `target`, the argument of `openReport`. */
+  function getSafetyMenuActions(target) {
+    async function blockAuthor() {
+      if (await confirmBlock(target.member)) target.onBlocked?.();
+    }
+    return {
+      report: {
+        label: t('report.action'),
+        icon: 'flag-outline',
+        requiresConnection: true,
+        onPress: () => openReport(target),
+      },
+      block: {
+        label: t('block.confirm'),
+        icon: 'ban-outline',
+        isDestructive: true,
+        requiresConnection: true,
+        onPress: blockAuthor,
+      },
+    };
+  }
+
+  return { confirmBlock, openReport, getSafetyMenuActions };
 }
