@@ -1,9 +1,9 @@
 """Helpers that the tests of several apps share."""
 
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from threading import Barrier
 
-from django.db import connection
+from django.db import connection, transaction
 from django.test.utils import CaptureQueriesContext
 from rest_framework.test import APIClient
 
@@ -47,6 +47,28 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def run_overlapping(first, second):
+    """Commits `first` once `second`, in another thread, has ended or waits for one of its locks.
+
+    Returns the finished future of `second`. Needs `transactional_db`.
+    """
+    with ThreadPoolExecutor(1) as executor, transaction.atomic():
+        first()
+        future = executor.submit(lambda: run_concurrently([second])[0])
+        while not future.done() and not is_blocking_another_connection():
+            wait([future], timeout=0.02)
+    return future
+
+
+def is_blocking_another_connection():
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT 1 FROM pg_locks "
+            "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+        )
+        return cursor.fetchone() is not None
 
 
 def list_all_pages(client, path, **query):

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.albums.models import AlbumPhoto
 from doran.albums.selectors import get_album_photo
@@ -18,6 +19,7 @@ from doran.uploads.services import release_media
 @transaction.atomic
 def create_album_photo(*, uploader: User, club_id: UUID, media_id: UUID) -> AlbumPhoto:
     """Adds one of `uploader`'s uploads. Repeating the call returns the same photo."""
+    lock_caller(uploader)
     club = get_membership(uploader, club_id).club
     media = get_own_media(uploader, media_id, kind=MediaKind.PHOTO)
     add_to_album(uploader=uploader, club=club, media_list=[media])

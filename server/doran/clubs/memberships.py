@@ -8,6 +8,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.chat.services import add_channel_member, remove_channel_member
 from doran.clubs import selectors
@@ -22,10 +23,6 @@ from doran.notifications.services import send_notice
 MAX_JOINED_COUNT = LIMITS["club"]["maxJoinedCount"]
 
 
-def lock_user(user: User) -> None:
-    User.objects.select_for_update(no_key=True).filter(id=user.id).exists()
-
-
 def lock_club(club_id: UUID) -> None:
     Club.objects.select_for_update(no_key=True).filter(id=club_id).exists()
 
@@ -38,7 +35,7 @@ def lock_membership(user: User, club_id: UUID) -> ClubMember:
 
 @transaction.atomic
 def join_club(*, user: User, club_id: UUID) -> Club:
-    lock_user(user)
+    lock_caller(user)
     lock_club(club_id)
     club = selectors.get_visible_club(user, club_id)
     if club.memberships.filter(user=user).exists():

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.chat.models import Channel, ChannelKind
 from doran.chat.services import close_channel, create_channel, update_channel
@@ -21,7 +22,7 @@ from doran.uploads.services import release_media
 @transaction.atomic
 def create_club(*, host: User, club_id: UUID, **fields: Any) -> Club:
     """A repeated `club_id` returns the club that the first call created."""
-    memberships.lock_user(host)
+    lock_caller(host)
     if existing_club := Club.objects.filter(id=club_id, host=host).first():
         return existing_club
     # Every club has a channel, and a channel's subject id is unique among clubs and matches.

@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import F
 
+from doran.accounts.locks import lock_members
 from doran.accounts.models import User, UserStatus
 from doran.clubs import memberships
 from doran.clubs.models import Club, ClubMember, ClubRemoval
@@ -54,7 +55,7 @@ def dissolve_club(*, club_id: UUID) -> None:
 @transaction.atomic
 def delete_club_data(*, user: User) -> None:
     """For account deletion: passes on or archives hosted clubs, frees seats and drops covers."""
-    memberships.lock_user(user)
+    lock_members(user.id)
     club_ids = {
         *ClubMember.objects.filter(user=user).values_list("club_id", flat=True),
         *Attendance.objects.filter(user=user).values_list("meetup__club_id", flat=True),

@@ -4,8 +4,8 @@ from uuid import UUID
 from django.db import transaction
 
 from doran.accounts.consents import require_consents
-from doran.accounts.models import ConsentKind, Session, User, UserStatus
-from doran.core.errors import NotFoundError
+from doran.accounts.locks import lock_caller
+from doran.accounts.models import ConsentKind, Session, User
 from doran.core.neighborhoods import Neighborhood
 from doran.notifications.events import close_sockets
 from doran.uploads.models import MediaKind
@@ -26,9 +26,7 @@ def update_profile(
     **field_values: Any,
 ) -> User:
     """Applies the given changes. `field_values` are validated `User` fields."""
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
-    if user.status == UserStatus.DELETED:
-        raise NotFoundError("User")
+    user = lock_caller(user)
     if photo_id or neighborhood or field_values.keys() & {"nickname", "gender"}:
         require_consents(user, ConsentKind.TERMS, ConsentKind.PRIVACY)
     for field_name, value in field_values.items():

@@ -11,7 +11,8 @@ from django.db import transaction
 from django.db.models import Case, F, QuerySet, When
 from django.utils import timezone
 
-from doran.accounts.models import Language, User, UserStatus
+from doran.accounts.locks import lock_members
+from doran.accounts.models import Language, UserStatus
 from doran.uploads.audio import decode_audio
 from doran.uploads.selectors import open_media_file
 from doran.uploads.variants import AUDIO_VARIANT
@@ -93,7 +94,7 @@ def extract_from_transcript(transcript: str, language: str) -> tuple[str, list[d
 @transaction.atomic
 def fail_recording(*, recording: VoiceRecording, reason: FailureReason) -> None:
     # The member's row is locked before the recording's, in the same order as in `services`.
-    member = User.objects.select_for_update(no_key=True).filter(id=recording.user_id).first()
+    member = lock_members(recording.user_id).get(recording.user_id)
     is_failed = _update_unfinished(
         recording,
         state=RecordingState.FAILED,

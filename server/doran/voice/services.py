@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import transaction
 
 from doran.accounts.consents import require_consents
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import ConsentKind, User, UserStatus
 from doran.core.errors import ConflictError, InvalidInputError, NotFoundError
 from doran.core.limits import LIMITS
@@ -26,7 +27,7 @@ MIN_DURATION_TOLERANCE_SECONDS = 0.75
 @transaction.atomic
 def submit_recording(*, user: User, audio_id: UUID, language: str) -> None:
     """Replaces `user`'s unconfirmed recording and queues its analysis. A live profile stays."""
-    user = _lock_member(user)
+    user = lock_caller(user)
     require_consents(user, ConsentKind.VOICE)
     if not user.has_basic_info:
         raise ConflictError("basic_info_required", "Basic info must precede the recording")
@@ -56,7 +57,7 @@ def submit_recording(*, user: User, audio_id: UUID, language: str) -> None:
 
 @transaction.atomic
 def discard_recording(*, user: User) -> None:
-    user = _lock_member(user)
+    user = lock_caller(user)
     _delete_recording(user)
     if user.status == UserStatus.ANALYZING:
         _set_status(user, UserStatus.ONBOARDING)
@@ -67,7 +68,7 @@ def confirm_recording(
     *, user: User, audio_id: UUID, self_keywords: list[str], ideal_keywords: list[str]
 ) -> None:
     """Makes the recording of `audio_id` the live profile, and a new member active."""
-    user = _lock_member(user)
+    user = lock_caller(user)
     state = get_voice_state(user)
     recording = state.recording
     if recording is None or recording.audio_id != audio_id:
@@ -95,7 +96,7 @@ def confirm_recording(
 
 @transaction.atomic
 def update_keywords(*, user: User, self_keywords: list[str], ideal_keywords: list[str]) -> None:
-    user = _lock_member(user)
+    user = lock_caller(user)
     profile = get_voice_state(user).profile
     if profile is None:
         raise NotFoundError("Voice profile")
@@ -138,13 +139,6 @@ def delete_voice_data(*, user: User) -> None:
     profiles = VoiceProfile.objects.filter(user=user)
     release_media(media_ids=profiles.values_list("audio_id", flat=True))
     profiles.delete()
-
-
-def _lock_member(user: User) -> User:
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
-    if user.status == UserStatus.DELETED:
-        raise NotFoundError("User")
-    return user
 
 
 def _set_status(user: User, status: UserStatus) -> None:

@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.boards.models import Comment, Post
 from doran.boards.selectors import get_comment, lock_post
@@ -21,6 +22,7 @@ def create_comment(
 
     A reply to a reply joins the thread of the top-level comment.
     """
+    lock_caller(author)
     post = lock_post(author, post_id)
     target = get_comment(author, parent_id) if parent_id else None
     if target and target.post_id != post.id:

@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.albums.services import add_to_album
 from doran.boards.models import BoardVisit, Post, PostHeart, PostPhoto
@@ -32,6 +33,7 @@ class PostContent:
 @transaction.atomic
 def create_post(*, author: User, club_id: UUID, post_id: UUID, content: PostContent) -> Post:
     """A retry with the same `post_id` makes no second post, and its `content` wins."""
+    lock_caller(author)
     club = get_membership(author, club_id).club
     post, _ = Post.objects.select_for_update().get_or_create(
         id=post_id, defaults={"club": club, "author": author}
@@ -44,6 +46,7 @@ def create_post(*, author: User, club_id: UUID, post_id: UUID, content: PostCont
 
 @transaction.atomic
 def update_post(*, viewer: User, post_id: UUID, content: PostContent) -> None:
+    lock_caller(viewer)
     post = lock_post(viewer, post_id)
     require_author(viewer, post)
     if (post.body, [photo.id for photo in post.photos]) != (content.body, content.photo_ids):
@@ -93,6 +96,7 @@ def set_pin(*, viewer: User, post_id: UUID, is_pinned: bool) -> None:
 
 @transaction.atomic
 def set_heart(*, viewer: User, post_id: UUID, has_heart: bool) -> None:
+    lock_caller(viewer)
     post = lock_post(viewer, post_id)
     if has_heart:
         PostHeart.objects.get_or_create(post=post, user=viewer)

@@ -3,13 +3,13 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.accounts.selectors import exclude_undiscoverable
 from doran.core.errors import ConflictError, LimitReachedError, NotFoundError
 from doran.matching import selectors
 from doran.matching.models import Like, LikeUsage, Match, MatchState, RecommendationAction
 from doran.matching.serializers import MemberEventSerializer
-from doran.matching.services.locks import lock_members
 from doran.matching.services.matches import create_match
 from doran.notifications.events import publish_event
 from doran.notifications.models import NoticeKind
@@ -19,7 +19,7 @@ from doran.notifications.services import send_notice
 @transaction.atomic
 def create_like(*, sender: User, recipient_id: UUID) -> Match | None:
     """Returns the match when the Like is mutual. Repeating a Like changes and costs nothing."""
-    lock_members(sender.id, recipient_id)
+    sender = lock_caller(sender, recipient_id)
     recipient = get_recipient(sender, recipient_id)
     match = selectors.find_match(sender, recipient)
     if match and match.state == MatchState.ENDED:

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from django.db import transaction
 from django.db.models import Q
 
+from doran.accounts.locks import lock_members
 from doran.accounts.models import User
 from doran.chat.models import ChannelKind
 from doran.chat.services import close_channel, create_channel, remove_channel_member
@@ -12,7 +13,6 @@ from doran.matching import selectors
 from doran.matching.models import Like, LikeUsage, Match, MatchState, Recommendation
 from doran.matching.profiles import ReasonKind, build_profile
 from doran.matching.serializers import MatchSerializer, MemberEventSerializer
-from doran.matching.services.locks import lock_members
 from doran.notifications.events import publish_event
 from doran.notifications.models import NoticeKind
 from doran.notifications.services import send_notice

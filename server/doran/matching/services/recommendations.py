@@ -5,12 +5,12 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.core.limits import LIMITS
 from doran.matching import selectors
 from doran.matching.models import Recommendation, RecommendationAction
 from doran.matching.ranking import rank_candidates
-from doran.matching.services.locks import lock_members
 
 DAILY_RECOMMENDATION_COUNT = LIMITS["matching"]["dailyRecommendationCount"]
 
@@ -27,7 +27,7 @@ def prepare_recommendations(*, user: User) -> list[Recommendation]:
 @transaction.atomic
 def fill_daily_list(user: User) -> None:
     """Appends the best candidates. A removed card counts toward the day only if it was shown."""
-    lock_members(user.id)
+    lock_caller(user)
     stored = selectors.select_daily_recommendations(user)
     missing_count = DAILY_RECOMMENDATION_COUNT - stored.count()
     if missing_count < DAILY_RECOMMENDATION_COUNT:

@@ -2,11 +2,11 @@ from uuid import UUID
 
 from django.db import transaction
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import Block, User
 from doran.chat.services import refresh_shared_chats
 from doran.core.errors import InvalidInputError
 from doran.matching.services import disconnect_members
-from doran.matching.services.locks import lock_members
 from doran.safety.content import get_named_member
 
 
@@ -15,7 +15,7 @@ def block_member(*, blocker: User, user_id: UUID) -> Block:
     """Blocks `user_id` and ends the match. Repeating the call returns the same block."""
     if user_id == blocker.id:
         raise InvalidInputError("cannot_block_self", "userId is the caller's own id")
-    lock_members(blocker.id, user_id)
+    lock_caller(blocker, user_id)
     blocked = get_named_member(user_id)
     block, _ = Block.objects.get_or_create(blocker=blocker, blocked=blocked)
     disconnect_members(user=blocker, other_user=blocked)

@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
+from doran.accounts.locks import lock_members
 from doran.accounts.models import Block, Session, SuspendedIdentity, User, UserStatus
 from doran.accounts.services import hash_kakao_id
 from doran.albums.services import delete_album_data
@@ -17,7 +18,6 @@ from doran.chat.services import delete_chat_data
 from doran.matching.models import Match
 from doran.matching.selectors import select_matches
 from doran.matching.services import delete_matching_data
-from doran.matching.services.locks import lock_members
 from doran.meetups.departures import delete_club_data
 from doran.notifications.events import close_sockets
 from doran.notifications.services import delete_notice_data
@@ -33,8 +33,8 @@ PURGE_DELAY = timedelta(days=28)
 @transaction.atomic
 def delete_account(*, user: User, is_unlinked: bool = False) -> None:
     """Deletes `user`'s account; a repeat does nothing. `is_unlinked` skips the call to Kakao."""
-    lock_members(user.id, *(match.get_partner_id(user) for match in select_matches(user)))
-    user = User.objects.get(id=user.id)
+    partner_ids = [match.get_partner_id(user) for match in select_matches(user)]
+    user = lock_members(user.id, *partner_ids)[user.id]
     if user.kakao_id is None:
         return
     deletion = AccountDeletion.objects.create(
@@ -47,12 +47,16 @@ def delete_account(*, user: User, is_unlinked: bool = False) -> None:
     # Every other field returns to its default, so a field added later is erased too.
     User(
         id=user.id,
+        kakao_id=user.kakao_id,
         created_at=user.created_at,
         birth_year=0,
         status=UserStatus.DELETED,
         deleted_at=timezone.now(),
     ).save(force_update=True)
     delete_member_data(user)
+    # Changing a unique column blocks every commit that refers to the row. Doing it last avoids a
+    # deadlock with such a commit that holds the lock of one of the member's clubs or chats.
+    User.objects.filter(id=user.id).update(kakao_id=None)
     if not is_unlinked:
         task = signature("doran.safety.tasks.unlink_kakao_account")
         transaction.on_commit(lambda: task.delay(str(user.id)), robust=True)
@@ -92,7 +96,7 @@ def list_purgeable_user_ids() -> list[UUID]:
 @transaction.atomic
 def purge_account(*, user_id: UUID) -> None:
     for user in User.objects.select_for_update().filter(id=user_id, status=UserStatus.DELETED):
-        # A request that was in flight during the deletion may have written rows since.
+        # An upload, notice or card that was being stored during the deletion may be left.
         delete_member_data(user)
         user.audit_records.update(note="")
         user.delete()

@@ -7,8 +7,8 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from doran.accounts.locks import lock_members
 from doran.accounts.models import AgeRejection, Moderator, User, UserStatus
-from doran.matching.services.locks import lock_members
 from doran.notifications.models import NoticeKind
 from doran.notifications.services import send_notice
 from doran.safety.models import AuditAction, AuditRecord, Report, ReportContext, ReportState
@@ -75,7 +75,7 @@ def suspend_member(
     should_remove_content: bool = False,
 ) -> User:
     """Returns the suspended account, which is the newer one if `user_id` left and joined again."""
-    user = suspension.get_current_account(lock_member(user_id))
+    user = suspension.get_current_account(lock_members(user_id)[user_id])
     if suspension.find_suspension_reason(user) is not None:
         raise AlreadyHandledError(f"User {user.id} is already suspended")
     open_reports = lock_open_reports(reports)
@@ -91,7 +91,7 @@ def suspend_member(
 
 @transaction.atomic
 def reinstate_member(*, decision: Decision, user_id: UUID) -> None:
-    user = lock_member(user_id)
+    user = lock_members(user_id)[user_id]
     if suspension.find_suspension_reason(user) is None:
         raise AlreadyHandledError(f"User {user_id} is not suspended")
     suspension.lift_suspension(user)
@@ -114,10 +114,6 @@ def clear_age_rejection(*, decision: Decision, kakao_id: str) -> None:
         raise AlreadyHandledError("kakao_id has no age rejection")
     note = f"…{kakao_id[-AUDITED_KAKAO_DIGIT_COUNT:]} {decision.note}".strip()
     Decision(decision.moderator, note).record(AuditAction.CLEAR_AGE_REJECTION)
-
-
-def lock_member(user_id: UUID) -> User:
-    return User.objects.select_for_update(no_key=True).get(id=user_id)
 
 
 def lock_open_reports(reports: QuerySet[Report]) -> list[Report]:

@@ -5,9 +5,9 @@ from celery import signature
 from django.db import transaction
 from django.utils import timezone
 
+from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.core.errors import InvalidInputError
-from doran.matching.services.locks import lock_members
 from doran.safety.content import ReportedContent, get_reported_content
 from doran.safety.models import Evidence, EvidenceMedia, Report, ReportState
 from doran.safety.services.hiding import hide_if_reported
@@ -27,7 +27,7 @@ def create_report(
     author_id = content.target.author_id
     if author_id == reporter.id:
         raise InvalidInputError("cannot_report_self", "targetRef is the caller's own content")
-    lock_members(*filter(None, [reporter.id, author_id]))
+    lock_caller(reporter, *filter(None, [author_id]))
     report, is_new = Report.objects.get_or_create(
         reporter=reporter,
         context=context,

@@ -2,6 +2,7 @@
 
 from django.utils import translation
 
+from doran.accounts.locks import lock_members
 from doran.accounts.models import SuspendedIdentity, User, UserStatus
 from doran.accounts.services import hash_kakao_id
 from doran.safety.models import ReportReason
@@ -24,7 +25,7 @@ def get_current_account(user: User) -> User:
     newer_users = User.objects.filter(created_at__gte=user.deleted_at).exclude(kakao_id=None)
     for user_id, kakao_id in newer_users.values_list("id", "kakao_id").iterator():
         if hash_kakao_id(str(kakao_id)) == user.deletion.kakao_id_hash:
-            return User.objects.select_for_update(no_key=True).get(id=user_id)
+            return lock_members(user_id)[user_id]
     return user
 
 
