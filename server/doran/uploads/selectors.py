@@ -16,8 +16,12 @@ def get_own_media(owner: User, media_id: UUID, *, kind: MediaKind) -> Media:
 
 
 def list_own_media(owner: User, media_ids: Sequence[UUID], *, kind: MediaKind) -> list[Media]:
-    """Returns `owner`'s uploads in the order of `media_ids`; members attach no one else's."""
-    media_by_id = Media.objects.filter(owner=owner, kind=kind).in_bulk(media_ids)
+    """Returns `owner`'s uploads in the order of `media_ids`; members attach no one else's.
+
+    Locks them against deletion, since a foreign key is checked only at the commit.
+    """
+    own_media = Media.objects.filter(owner=owner, kind=kind).select_for_update(no_key=True)
+    media_by_id = own_media.order_by("id").in_bulk(media_ids)
     for media_id in media_ids:
         if media_id not in media_by_id:
             raise InvalidInputError(
