@@ -77,8 +77,8 @@ def check_age(*, kakao_id: str, birth_year: int) -> None:
         return
     AgeRejection.objects.update_or_create(kakao_id=kakao_id, defaults={"is_rejected": True})
     # Kakao's year overrides one typed earlier. Deletion spans apps, so the safety app runs it.
-    for user_id in User.objects.filter(kakao_id=kakao_id).values_list("id", flat=True):
-        signature("doran.safety.tasks.delete_under_age_account").delay(str(user_id))
+    if User.objects.filter(kakao_id=kakao_id).exists():
+        signature("doran.safety.tasks.delete_under_age_accounts").delay()
     raise UnderAgeError(kakao_id)
 
 

@@ -2,16 +2,17 @@ from uuid import UUID
 
 from celery import shared_task
 
-from doran.accounts.models import User
+from doran.accounts.models import AgeRejection, User
 from doran.safety import kakao, mail
 from doran.safety.models import AccountDeletion, Report
 from doran.safety.services import deletion, reports
 
 
 @shared_task
-def delete_under_age_account(user_id: str) -> None:
-    """Deletes an account whose birth year from Kakao turned out to fail the age check."""
-    for user in User.objects.filter(id=user_id):
+def delete_under_age_accounts() -> None:
+    """Deletes the accounts whose birth year from Kakao turned out to fail the age check."""
+    rejections = AgeRejection.objects.filter(is_rejected=True)
+    for user in User.objects.filter(kakao_id__in=rejections.values("kakao_id")):
         deletion.delete_account(user=user)
 
 
@@ -33,6 +34,8 @@ def purge_expired_data() -> None:
     """Queues one task an account, so that a failure holds up no other purge."""
     for user_id in deletion.list_purgeable_user_ids():
         purge_account.delay(str(user_id))
+    # Sign-in queues this task too, but the broker can lose it.
+    delete_under_age_accounts.delay()
     deletion.delete_abandoned_chats()
     reports.delete_expired_reports()
 

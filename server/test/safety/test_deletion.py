@@ -5,7 +5,7 @@ from doran.accounts.models import AgeRejection, UserStatus
 from doran.accounts.services import UnderAgeError, sign_in
 from doran.accounts.sessions import AccountSuspendedError
 from doran.safety.models import AccountDeletion
-from doran.safety.tasks import retry_kakao_unlinks
+from doran.safety.tasks import purge_expired_data, retry_kakao_unlinks
 from test.factories.accounts import UserFactory
 from test.factories.boards import CommentFactory
 from test.factories.matching import create_match
@@ -99,6 +99,14 @@ def test_an_under_age_year_from_kakao_deletes_the_account(member):
 
     assert reload_row(member).status == UserStatus.DELETED
     assert AgeRejection.objects.get().kakao_id == member.kakao_id
+
+
+def test_the_sweep_deletes_an_under_age_account_whose_task_was_lost(member):
+    AgeRejection.objects.create(kakao_id=member.kakao_id)
+
+    purge_expired_data()
+
+    assert reload_row(member).status == UserStatus.DELETED
 
 
 def test_deletion_unlinks_kakao_and_forgets_the_id(client, member, commit, kakao_unlink):
