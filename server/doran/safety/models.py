@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -52,6 +54,11 @@ class Report(Entity):
                 name="report_open_unique",
             )
         ]
+
+    @property
+    def target_key(self) -> tuple[str, UUID]:
+        """Identifies the content. Clients generate ids, so `target_ref` alone is not unique."""
+        return self.context, self.target_ref
 
 
 class Evidence(models.Model):

@@ -4,7 +4,7 @@ import pytest
 
 from doran.accounts.models import Moderator
 from doran.safety.models import Report
-from test.factories.boards import PostFactory
+from test.factories.boards import CommentFactory, PostFactory
 from test.factories.clubs import ClubMemberFactory
 from test.factories.matching import create_member
 from test.factories.safety import open_report
@@ -96,3 +96,13 @@ def test_a_double_tap_stores_one_report(transactional_db, member, author):
     run_concurrently([partial(open_report, author, reporter=member)] * 2)
 
     assert Report.objects.get().evidence.count() == 1
+
+
+def test_reports_about_a_comment_do_not_count_against_a_post_with_the_same_id(member, club):
+    post = PostFactory(club=club)
+    comment = CommentFactory(id=post.id, post=post, author=member)
+    report_by_new_members(comment, club, count=2)
+
+    report_by_new_members(post, club, count=1)
+
+    assert not reload_row(post).is_hidden

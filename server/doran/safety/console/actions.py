@@ -64,7 +64,9 @@ class ActionPage(ConsolePage, FormView):
 
     def select_reports(self, values: dict[str, Any]) -> QuerySet[Report]:
         reports = Report.objects.filter(target_user=self.member, created_at__lte=values["until"])
-        return reports.filter(target_ref=self.report.target_ref) if self.report else reports
+        if self.report:
+            return reports.filter(context=self.report.context, target_ref=self.report.target_ref)
+        return reports
 
     def get_initial(self) -> dict[str, Any]:
         return {"until": self.request.GET.get("until") or timezone.now().isoformat()}

@@ -74,5 +74,5 @@ def list_reported_items(reports: QuerySet[Report]) -> list[ReportedItem]:
     reports = reports.select_related("reporter").prefetch_related(Prefetch("evidence", evidence))
     reports_by_item = defaultdict(list)
     for report in reports.order_by("-decided_at", "created_at"):
-        reports_by_item[report.target_ref, report.decided_at].append(report)
+        reports_by_item[report.target_key, report.decided_at].append(report)
     return [ReportedItem(item_reports) for item_reports in reports_by_item.values()]

@@ -38,7 +38,8 @@ def list_hiding_targets(report: Report) -> list[HidingTarget]:
         targets.append(HidingTarget(users, open_reports.filter(target_user=report.target_user_id)))
     if model := HIDEABLE_MODELS_BY_CONTEXT.get(report.context):
         rows = model.objects.filter(id=report.target_ref)
-        targets.append(HidingTarget(rows, open_reports.filter(target_ref=report.target_ref)))
+        content_reports = open_reports.filter(context=report.context, target_ref=report.target_ref)
+        targets.append(HidingTarget(rows, content_reports))
     return targets
 
 

@@ -130,7 +130,7 @@ def require_open_reports(reports: QuerySet[Report]) -> list[Report]:
 
 
 def remove_targets(reports: list[Report], decision: Decision) -> None:
-    for context, target_ref in {(report.context, report.target_ref) for report in reports}:
+    for context, target_ref in {report.target_key for report in reports}:
         REMOVERS_BY_CONTEXT[context](target_ref)
     decision.record(
         AuditAction.REMOVE_CONTENT, member_id=reports[0].target_user_id, report_count=len(reports)
@@ -141,7 +141,7 @@ def close_reports(reports: list[Report], state: ReportState) -> None:
     """Ends auto-hiding where too few reports remain, and tells each reporter once."""
     report_ids = [report.id for report in reports]
     Report.objects.filter(id__in=report_ids).update(state=state, decided_at=timezone.now())
-    for report in {report.target_ref: report for report in reports}.values():
+    for report in {report.target_key: report for report in reports}.values():
         unhide_if_cleared(report)
     for reporter_id, report_id in {row.reporter_id: row.id for row in reports}.items():
         if reporter_id:
