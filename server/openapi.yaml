@@ -2512,7 +2512,11 @@ components:
         nextCursor:
           type: string
           nullable: true
+        laterUnreadCount:
+          type: integer
+          description: Unread messages on the later pages.
       required:
+      - laterUnreadCount
       - nextCursor
       - results
     ChatRead:

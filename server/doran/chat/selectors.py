@@ -12,6 +12,7 @@ from django.db.models import (
     Prefetch,
     QuerySet,
     Subquery,
+    Sum,
     TextField,
 )
 from django.db.models.functions import Cast
@@ -20,9 +21,10 @@ from doran.accounts.models import Block, User, UserStatus
 from doran.accounts.selectors import exclude_blocked, select_blocked_user_ids
 from doran.chat.models import Channel, ChannelKind, ChannelMember, Message
 from doran.core.errors import NotFoundError
-from doran.core.pagination import get_page
+from doran.core.pagination import build_keyset_filter, get_page
 
 CHAT_PAGE_SIZE = 50
+CHAT_ORDERING = ("-last_activity_at", "-id")
 MESSAGE_PAGE_SIZE = 30
 # Counting stops here; the app shows "99+".
 MAX_UNREAD_COUNT = 100
@@ -49,6 +51,7 @@ class Chat:
 class ChatPage:
     results: list[Chat]
     next_cursor: str | None
+    later_unread_count: int
 
 
 @dataclass(frozen=True)
@@ -167,10 +170,18 @@ def get_chat_page(viewer: User, *, cursor: str | None = None) -> ChatPage:
     page = get_page(
         select_chat_rows(viewer),
         cursor=cursor,
-        ordering=("-last_activity_at", "-id"),
+        ordering=CHAT_ORDERING,
         page_size=CHAT_PAGE_SIZE,
     )
-    return ChatPage(build_chats(page.results), page.next_cursor)
+    later_count = count_later_unread(viewer, page.results[-1]) if page.next_cursor else 0
+    return ChatPage(build_chats(page.results), page.next_cursor, later_count)
+
+
+def count_later_unread(viewer: User, last_row: ChannelMember) -> int:
+    """Returns the number of unread messages in the chats that follow `last_row` in the list."""
+    is_later = build_keyset_filter(CHAT_ORDERING, [last_row.channel.last_activity_at, last_row.id])
+    rows = select_chat_rows(viewer).filter(is_later, channel__last_sequence__gt=F("read_sequence"))
+    return rows.aggregate(total=Sum("unread_count"))["total"] or 0
 
 
 def get_chats(viewer: User, channel_ids: Iterable[UUID]) -> dict[UUID, Chat]:

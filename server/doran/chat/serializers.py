@@ -98,6 +98,12 @@ class ChatSerializer(ApiSerializer):
     partner_read_sequence = serializers.IntegerField()
 
 
+class ChatPageSerializer(ApiSerializer):
+    results = ChatSerializer(many=True)
+    next_cursor = serializers.CharField(allow_null=True)
+    later_unread_count = serializers.IntegerField(help_text="Unread messages on the later pages.")
+
+
 class ReadMarkSerializer(ApiSerializer):
     sequence = SequenceField()
 

@@ -7,19 +7,19 @@ from rest_framework.response import Response
 from doran.accounts.api_view import ApiView
 from doran.chat import selectors, serializers, services
 from doran.chat.tickets import issue_ticket
-from doran.core.pagination import CursorQuerySerializer, create_page_serializer
+from doran.core.pagination import CursorQuerySerializer
 from doran.core.validation import parse_body, parse_query
-
-ChatPageSerializer = create_page_serializer(serializers.ChatSerializer)
 
 
 class ChatsView(ApiView):
     @extend_schema(
-        operation_id="list_chats", parameters=[CursorQuerySerializer], responses=ChatPageSerializer
+        operation_id="list_chats",
+        parameters=[CursorQuerySerializer],
+        responses=serializers.ChatPageSerializer,
     )
     def get(self, request: Request) -> Response:
         page = selectors.get_chat_page(self.viewer, **parse_query(request, CursorQuerySerializer))
-        return Response(ChatPageSerializer(page).data)
+        return Response(serializers.ChatPageSerializer(page).data)
 
 
 class ChatView(ApiView):

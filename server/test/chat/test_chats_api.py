@@ -36,6 +36,20 @@ def test_chats_are_ordered_by_their_latest_message(client, partner, match_channe
     assert list_values(client.get("/chats").json(), "kind") == ["match", "club"]
 
 
+def test_a_page_counts_the_unread_messages_of_later_pages(client, member, partner, monkeypatch):
+    monkeypatch.setattr("doran.chat.selectors.CHAT_PAGE_SIZE", 1)
+    for message_count in (1, 2, 4):
+        channel = ChannelFactory(members=[member, partner])
+        for _ in range(message_count):
+            send_text(partner, channel)
+
+    pages = [client.get("/chats").json()]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(client.get("/chats", {"cursor": cursor}).json())
+
+    assert [page["laterUnreadCount"] for page in pages] == [3, 1, 0]
+
+
 def test_the_unread_count_skips_own_and_read_messages(client, member, partner, match_channel):
     for sender in (partner, partner, member, partner):
         send_text(sender, match_channel)

@@ -1,7 +1,10 @@
 import { useChatsQuery } from '../../../api/chats';
 import { getItems } from '../../../api/paging';
 
-const sumUnreadCounts = (data) => getItems(data).reduce((sum, chat) => sum + chat.unreadCount, 0);
+function sumUnreadCounts(data) {
+  const { laterUnreadCount } = data.pages.at(-1);
+  return getItems(data).reduce((sum, chat) => sum + chat.unreadCount, laterUnreadCount);
+}
 
 /** Returns the number of unread messages that the Chats tab announces. */
 export function useChatsBadge() {
