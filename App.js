@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { configureApi } from './src/api/client';
 import { watchConnection } from './src/api/connection';
 import { QueryProvider } from './src/api/QueryProvider';
+import { watchRevocations } from './src/api/revocation';
 import { ErrorBoundary, OverlayHost } from './src/components/ui';
 import { AdaptersContext } from './src/context/adapters';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -31,6 +32,8 @@ export function App({ adapters }) {
     restoreSession(adapters.tokenStorage);
     return watchConnection(adapters.apiUrl);
   }, [adapters]);
+
+  useEffect(watchRevocations, []);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -3,6 +3,7 @@ import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { clearSession, saveTokens, useSession } from '../stores/session';
 import { AppError } from '../utils/AppError';
 import { publicClient, resolveUrl } from './client';
+import { addRevocation, sendRevocations } from './revocation';
 
 async function requestAuthorizationCode() {
   const request = new AuthRequest({
@@ -42,19 +43,9 @@ export async function signUp({ signupToken, birthYear }) {
   await saveTokens(data);
 }
 
-async function revokeSession({ refreshToken }) {
-  // The stored access token may have expired.
-  const { data } = await publicClient.post('/auth/refresh', { refreshToken });
-  const headers = { Authorization: `Bearer ${data.accessToken}` };
-  await publicClient.post('/auth/sign-out', undefined, { headers });
-}
-
-/** Clears the device at once, then revokes the session on the server if it is reachable. */
+/** Clears the device at once. The server's session ends now, or when it is next reachable. */
 export async function signOut() {
   const { tokens } = useSession.getState();
-  await clearSession();
-  if (!tokens) return;
-  await revokeSession(tokens).catch((error) =>
-    console.warn(`Session revocation failed with code ${error.code}.`),
-  );
+  await Promise.all([tokens && addRevocation(tokens.refreshToken), clearSession()]);
+  await sendRevocations();
 }

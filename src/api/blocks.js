@@ -31,7 +31,7 @@ const MEMBER_REMOVERS = [
 ];
 
 export function useBlocks() {
-  return usePagedQuery({ queryKey: BLOCKS_KEY, url: '/blocks' });
+  return usePagedQuery({ queryKey: BLOCKS_KEY, url: '/blocks', meta: { isEssential: true } });
 }
 
 /** `mutate(userId)` blocks a member and removes them from every cached list. */

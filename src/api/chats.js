@@ -9,7 +9,12 @@ export const CHAT_LIST_KEY = [...CHATS_KEY, 'list'];
 const CHAT_DETAILS_KEY = [...CHATS_KEY, 'detail'];
 
 export function useChatsQuery(options) {
-  return usePagedQuery({ queryKey: CHAT_LIST_KEY, url: '/chats', ...options });
+  return usePagedQuery({
+    queryKey: CHAT_LIST_KEY,
+    url: '/chats',
+    meta: { isEssential: true },
+    ...options,
+  });
 }
 
 /** @returns {import('./schema').Chat | undefined} */

@@ -2,6 +2,7 @@ import { create, isCancel } from 'axios';
 
 import { clearSession, markSuspended, saveTokens, useSession } from '../stores/session';
 import { AppError } from '../utils/AppError';
+import { checkConnection } from './connection';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const CLIENT_OPTIONS = {
@@ -47,8 +48,9 @@ function throwAppError(error) {
   const { status, data } = error.response ?? {};
   const { message = error.message, fields, details } = data ?? {};
   // The refusal of a request that outlived its session must not undo the sign-out.
-  if (code === 'account_suspended' && (getTokens() || error.config.isSignIn))
-    markSuspended(details?.reason);
+  const isOwnSession = (getTokens() || error.config?.isSignIn) && !error.config?.isRevocation;
+  if (code === 'account_suspended' && isOwnSession) markSuspended(details?.reason);
+  if (code === 'no_connection' || code === 'timeout') checkConnection();
   throw new AppError(code, { message, status, fields, details, cause: error });
 }
 

@@ -1,8 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
 import { MEETUPS_KEY } from './meetups';
 import { removePagedItems, usePagedQuery } from './paging';
+import { useScreenQuery } from './screenQuery';
 
 /** @import { Club, ClubSummary } from './schema' */
 
@@ -20,21 +21,22 @@ export function useClubSearch({ origin, params, enabled }) {
     url: '/clubs',
     params,
     enabled,
-    meta: { isPersisted: !params.search },
+    meta: { isPersisted: !params.search, isEssential: !params.category },
   });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<ClubSummary[]>} */
 export function useJoinedClubs() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: JOINED_KEY,
     queryFn: ({ signal }) => api.get('/me/clubs', { signal }),
+    meta: { isEssential: true },
   });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Club>} */
 export function useClub(clubId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...DETAIL_KEY, clubId],
     queryFn: ({ signal }) => api.get(`/clubs/${clubId}`, { signal }),
   });

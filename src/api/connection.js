@@ -13,7 +13,9 @@ export function watchConnection(apiUrl) {
     useNativeReachability: false,
   });
   const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+    if (isConnected === false) onlineManager.setOnline(false);
+    // Reachability is null during a probe, which must not hide the banner.
+    else if (typeof isInternetReachable === 'boolean') onlineManager.setOnline(isInternetReachable);
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
@@ -23,6 +25,11 @@ export function watchConnection(apiUrl) {
     unsubscribe();
     appStateSubscription.remove();
   };
+}
+
+/** Probes the API after a request got no answer, instead of waiting for the next probe. */
+export function checkConnection() {
+  if (onlineManager.isOnline()) NetInfo.refresh();
 }
 
 const subscribeToConnection = (listener) => onlineManager.subscribe(listener);

@@ -17,7 +17,11 @@ export const getLikesQueryKey = (direction) => [...LIKES_QUERY_KEY, direction];
 
 /** `direction` is received or sent. */
 export function useLikes(direction) {
-  return usePagedQuery({ queryKey: getLikesQueryKey(direction), url: `/likes/${direction}` });
+  return usePagedQuery({
+    queryKey: getLikesQueryKey(direction),
+    url: `/likes/${direction}`,
+    meta: { isEssential: true },
+  });
 }
 
 /** `mutate()` marks every received Like as seen. A failure only leaves the tab's badge on. */

@@ -6,7 +6,12 @@ import { removePagedItems, usePagedQuery } from './paging';
 export const MATCHES_QUERY_KEY = ['matches'];
 
 export function useMatches() {
-  return usePagedQuery({ queryKey: MATCHES_QUERY_KEY, url: '/matches', staleTime: 0 });
+  return usePagedQuery({
+    queryKey: MATCHES_QUERY_KEY,
+    url: '/matches',
+    staleTime: 0,
+    meta: { isEssential: true },
+  });
 }
 
 /** `mutate(matchId)` leaves the match chat, which ends the match. `options` go to `useMutation`. */

@@ -1,7 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
 import { getItems, removePagedItems, updatePagedItems, usePagedQuery } from './paging';
+import { useScreenQuery } from './screenQuery';
 
 /** @import { Meetup } from './schema' */
 
@@ -48,7 +49,7 @@ export function useAttendingMeetups() {
  */
 export function useMeetup(meetupId) {
   const queryClient = useQueryClient();
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...DETAIL_KEY, meetupId],
     queryFn: ({ signal }) => api.get(`/meetups/${meetupId}`, { signal }),
     initialData: () =>

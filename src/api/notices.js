@@ -6,7 +6,7 @@ import { removePagedItems, usePagedQuery } from './paging';
 export const NOTICES_KEY = ['notices'];
 
 export function useNoticesQuery() {
-  return usePagedQuery({ queryKey: NOTICES_KEY, url: '/notices' });
+  return usePagedQuery({ queryKey: NOTICES_KEY, url: '/notices', meta: { isEssential: true } });
 }
 
 /** `mutate({id})` marks one notice as read, and `mutate({until})` all up to that time. */
@@ -16,6 +16,8 @@ export function useMarkNoticesRead() {
     mutationFn: ({ id, until }) =>
       id ? api.put(`/notices/${id}/read`) : api.post('/notices/read', { until }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: NOTICES_KEY }),
+    // Offline, the mark waits for the connection.
+    networkMode: 'online',
     meta: { hasOwnErrorUi: true },
   });
 }

@@ -1,9 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { api } from './client';
+import { useRefetchOnScreenFocus } from './screenQuery';
 
 /** Reads the `{results, nextCursor}` pages of `url`. Other `options` go to `useInfiniteQuery`. */
 export function usePagedQuery({ url, params, ...options }) {
+  useRefetchOnScreenFocus(options.queryKey);
   return useInfiniteQuery({
     queryFn: ({ pageParam, signal }) =>
       api.get(url, { params: { ...params, cursor: pageParam }, signal }),
@@ -21,14 +23,16 @@ export function getItems(data) {
 
 /** Applies `updateResults(results, pageIndex)` to every paged query whose key starts `queryKey`. */
 export function updatePages(queryClient, queryKey, updateResults) {
-  queryClient.setQueriesData({ queryKey }, (data) => {
-    if (!data?.pages) return undefined;
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { data, dataUpdatedAt } = query.state;
+    if (!data?.pages) continue;
     const pages = data.pages.map((page, pageIndex) => ({
       ...page,
       results: updateResults(page.results, pageIndex),
     }));
-    return { ...data, pages };
-  });
+    // A local edit does not make the rest of the list fresh.
+    queryClient.setQueryData(query.queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
+  }
 }
 
 /** Replaces each item with `updateItem(item)`. */

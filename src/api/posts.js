@@ -1,5 +1,5 @@
 /** @import { Post } from './schema' */
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { invalidateAlbum } from './albumPhotos';
 import { api } from './client';
@@ -11,6 +11,7 @@ import {
   updatePagedItems,
   usePagedQuery,
 } from './paging';
+import { useScreenQuery } from './screenQuery';
 
 const LISTS_KEY = ['posts', 'list'];
 const DETAILS_KEY = ['posts', 'detail'];
@@ -59,7 +60,7 @@ export function invalidatePost(queryClient, postId) {
 
 /** Returns the ids of the member's clubs whose board has posts that they have not seen. */
 export function useUnreadBoardClubIds() {
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     queryKey: UNREAD_KEY,
     queryFn: ({ signal }) => api.get('/boards/unread', { signal }),
     refetchInterval: UNREAD_REFETCH_INTERVAL_MS,
@@ -69,7 +70,7 @@ export function useUnreadBoardClubIds() {
 
 /** Reads the pinned posts and the member's read position. */
 export function useBoard(clubId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...BOARDS_KEY, clubId],
     queryFn: ({ signal }) => api.get(`/clubs/${clubId}/board`, { signal }),
     refetchOnMount: 'always',
@@ -116,7 +117,7 @@ export function usePostSearch(clubId, search) {
 /** Shows the list's copy until the post has loaded, then brings that copy up to date. */
 export function usePost(postId, options) {
   const queryClient = useQueryClient();
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...DETAILS_KEY, postId],
     async queryFn({ signal }) {
       const post = await api.get(`/posts/${postId}`, { signal });

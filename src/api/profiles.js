@@ -1,13 +1,12 @@
 /** @import { ProfileDetail } from './schema' */
-import { useQuery } from '@tanstack/react-query';
-
 import { api } from './client';
+import { useScreenQuery } from './screenQuery';
 
 export const getProfileQueryKey = (userId) => ['profiles', userId];
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<ProfileDetail>} */
 export function useProfile(userId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: getProfileQueryKey(userId),
     queryFn: ({ signal }) => api.get(`/users/${userId}`, { signal }),
     // The other member can change the relation at any time.

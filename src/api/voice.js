@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from './client';
 import { ME_QUERY_KEY } from './me';
+import { useScreenQuery } from './screenQuery';
 
 export const VOICE_QUERY_KEY = ['voice'];
 const VOCABULARY_STALE_TIME_MS = 60 * 60 * 1000;
@@ -14,9 +15,10 @@ const VOCABULARY_STALE_TIME_MS = 60 * 60 * 1000;
  * @returns {UseQueryResult<VoiceState>}
  */
 export function useVoiceState(options) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: VOICE_QUERY_KEY,
     queryFn: ({ signal }) => api.get('/me/voice', { signal }),
+    meta: { isEssential: true },
     ...options,
   });
 }

@@ -1,3 +1,5 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
 import {
   applyMessageToChat,
   applyReadMark,
@@ -15,6 +17,8 @@ import {
 import { queryClient } from '../api/queryClient';
 import { subscribeToEvent } from './events';
 import { hasGap, insertMessage, trimTimeline } from './timeline';
+
+export const RECONCILE_INTERVAL_MS = 60_000;
 
 const catchingUpChannelIds = new Set();
 
@@ -74,11 +78,27 @@ function catchUpOnEverything() {
   }
 }
 
+/** An event that the server dropped leaves no gap to detect when it was the last of its chat. */
+function reconcileChats() {
+  if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
+  queryClient.invalidateQueries({ queryKey: CHATS_KEY }, { cancelRefetch: false });
+  for (const { queryKey, state } of findOpenTimelines(TIMELINES_KEY)) {
+    const channelId = queryKey.at(-1);
+    if (state.data && !catchingUpChannelIds.has(channelId)) catchUp(channelId);
+  }
+}
+
 function reloadHistory({ channelId }) {
   restartQueries(CHATS_KEY);
   queryClient.removeQueries({ queryKey: getTimelineKey(channelId), type: 'inactive' });
   restartQueries(getTimelineKey(channelId));
   restartQueries([...OLDER_MESSAGES_KEY, channelId]);
+}
+
+/** The list's `laterUnreadCount` covers a chat that is not in a loaded page. */
+function refetchListIfUnlisted(channelId) {
+  if (findListedChat(queryClient, channelId)) return;
+  queryClient.invalidateQueries({ queryKey: CHAT_LIST_KEY }, { cancelRefetch: false });
 }
 
 /** Keeps the cached chats of `userId` in step with the socket; returns the function that stops it. */
@@ -89,14 +109,14 @@ export function startChatSync(userId) {
     applyAroundFetch(CHATS_KEY, () =>
       applyMessageToChat(queryClient, message, { isOwn: senderId === userId }),
     );
-    if (!findListedChat(queryClient, channelId))
-      queryClient.invalidateQueries({ queryKey: CHAT_LIST_KEY }, { cancelRefetch: false });
+    refetchListIfUnlisted(channelId);
   }
 
   function receiveReadMark(mark) {
     applyAroundFetch(CHATS_KEY, () =>
       applyReadMark(queryClient, mark, { isOwn: mark.userId === userId }),
     );
+    refetchListIfUnlisted(mark.channelId);
   }
 
   const unsubscribers = Object.entries({
@@ -107,5 +127,9 @@ export function startChatSync(userId) {
     'chat.changed': () => restartQueries(CHATS_KEY),
     'history.changed': reloadHistory,
   }).map(([type, handler]) => subscribeToEvent(type, handler));
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  const reconcileTimer = setInterval(reconcileChats, RECONCILE_INTERVAL_MS);
+  return () => {
+    clearInterval(reconcileTimer);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  };
 }

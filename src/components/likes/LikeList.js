@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../api/connection';
 import { useLikes, useMarkLikesSeen } from '../../api/likes';
 import { getItems } from '../../api/paging';
 import { navigate } from '../../navigation/navigationRef';
@@ -21,11 +22,12 @@ const renderLike = ({ item }) => <LikeCard profile={item.profile} />;
 export function LikeList({ direction }) {
   const query = useLikes(direction);
   const { mutate: markSeen } = useMarkLikesSeen();
+  const isOnline = useIsOnline();
   const showsNewLikes = useIsFocused() && getItems(query.data).some((like) => like.isNew);
 
   useEffect(() => {
-    if (showsNewLikes) markSeen();
-  }, [showsNewLikes, markSeen]);
+    if (showsNewLikes && isOnline) markSeen();
+  }, [showsNewLikes, isOnline, markSeen]);
 
   return (
     <QueryList

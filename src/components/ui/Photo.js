@@ -13,8 +13,8 @@ const TRANSITION_MS = 150;
 export function getPhotoSource(photo, size = 'full') {
   if (!photo.url) return { uri: photo.uri };
   const url = size === 'thumbnail' ? photo.thumbnailUrl : photo.url;
-  // Signed URLs change; the media id does not.
-  return { uri: resolveUrl(url), cacheKey: `${photo.id}-${size}` };
+  // Signed URLs change; the media id does not. iOS names the cached file after the extension.
+  return { uri: resolveUrl(url), cacheKey: `${photo.id}-${size}.jpg` };
 }
 
 /**
@@ -23,17 +23,17 @@ export function getPhotoSource(photo, size = 'full') {
  */
 export function Photo({ photo, size = 'full', fallback, label, style, ...props }) {
   const isOnline = useIsOnline();
-  const [hasFailedOffline, setHasFailedOffline] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
 
   function handleError() {
+    setHasFailed(true);
     if (isOnline) renewMediaUrls();
-    else setHasFailedOffline(true);
   }
 
   return (
     <Image
-      // Remounts to retry when the connection returns.
-      key={hasFailedOffline && isOnline ? 'retry' : 'initial'}
+      // Remounts to retry after the first failure, and when the connection returns.
+      key={hasFailed && isOnline ? 'retry' : 'initial'}
       source={photo ? getPhotoSource(photo, size) : fallback}
       placeholder={photo?.blurhash ? { blurhash: photo.blurhash } : undefined}
       placeholderContentFit="cover"

@@ -14,6 +14,10 @@ import { Text } from './Text';
 // The adapter takes its bars as component types, so they read their props from a context.
 const ViewerContext = createContext(null);
 
+function getViewerSource(photo) {
+  return { ...getPhotoSource(photo), thumbnail: getPhotoSource(photo, 'thumbnail') };
+}
+
 function ViewerHeader() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
@@ -81,7 +85,7 @@ function ViewerFooter() {
 export function PhotoViewer({ photos, initialIndex = 0, onIndexChange, onClose, ...barProps }) {
   const { ImageViewer } = useAdapters();
   const [requestedIndex, setRequestedIndex] = useState(initialIndex);
-  const images = useMemo(() => photos.map((photo) => getPhotoSource(photo)), [photos]);
+  const images = useMemo(() => photos.map(getViewerSource), [photos]);
   if (photos.length === 0) return null;
   const index = Math.min(requestedIndex, photos.length - 1);
 

@@ -1,9 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import { createAudioPlayer } from 'expo-audio';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { resolveUrl } from '../../../api/client';
-import { renewMediaUrls } from '../../../api/media';
+import { fetchRenewedUrl } from '../../../api/media';
 import { AppError } from '../../../utils/AppError';
 import { showErrorToast } from '../../ui/toast';
 import { enterPlaybackMode } from './audioMode';
@@ -24,14 +25,27 @@ export function getAudioKey(audio) {
 }
 
 function handleFailure() {
+  const isUnreachable = session?.audio.url && !onlineManager.isOnline();
   stopPlayback();
-  showErrorToast(new AppError('playback_failed'));
-  // The signed URL may have expired.
-  renewMediaUrls();
+  showErrorToast(new AppError(isUnreachable ? 'no_connection' : 'playback_failed'));
+}
+
+/** The signed URL may have expired, so server audio restarts once with a renewed one. */
+async function retryWithRenewedUrl() {
+  const failedSession = session;
+  const { audio, isRetry } = failedSession;
+  if (isRetry || !audio.url || !onlineManager.isOnline()) return handleFailure();
+  failedSession.hasFailed = true;
+  const url = await fetchRenewedUrl(audio);
+  if (session !== failedSession) return;
+  if (!url) return handleFailure();
+  if (usePlayback.getState().phase === 'paused') return stopPlayback();
+  await startSession({ ...audio, url }, { isRetry: true });
 }
 
 function handleStatus({ error, didJustFinish, playing, isBuffering, currentTime }) {
-  if (error) return handleFailure();
+  if (session.hasFailed) return;
+  if (error) return retryWithRenewedUrl();
   if (didJustFinish) return stopPlayback();
   // A call or unplugged earphones pause the player without a press.
   const isWaiting = isBuffering || usePlayback.getState().phase === 'loading';
@@ -57,20 +71,24 @@ async function playCurrentSession() {
   }
 }
 
+function startSession(audio, { isRetry }) {
+  stopPlayback();
+  const source = { uri: audio.url ? resolveUrl(audio.url) : audio.uri };
+  const player = createAudioPlayer(source, PLAYER_OPTIONS);
+  const subscriptions = [
+    player.addListener('playbackStatusUpdate', handleStatus),
+    AppState.addEventListener('change', handleAppState),
+  ];
+  session = { audio, isRetry, player, subscriptions };
+  usePlayback.setState({ audioKey: getAudioKey(audio) });
+  return playCurrentSession();
+}
+
 /** Plays `audio` in place of any other, or pauses it if it is playing. */
 export async function togglePlayback(audio) {
   const { audioKey, phase } = usePlayback.getState();
   if (audioKey !== getAudioKey(audio)) {
-    stopPlayback();
-    const source = { uri: audio.url ? resolveUrl(audio.url) : audio.uri };
-    const player = createAudioPlayer(source, PLAYER_OPTIONS);
-    const subscriptions = [
-      player.addListener('playbackStatusUpdate', handleStatus),
-      AppState.addEventListener('change', handleAppState),
-    ];
-    session = { player, subscriptions };
-    usePlayback.setState({ audioKey: getAudioKey(audio) });
-    await playCurrentSession();
+    await startSession(audio, { isRetry: false });
   } else if (phase === 'paused') {
     await playCurrentSession();
   } else {
