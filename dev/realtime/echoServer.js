@@ -18,6 +18,7 @@ export function createEchoServer({ user } = {}) {
   }
 
   function publishEvent(type, payload) {
+    if (server.isDroppingEvents) return;
     sockets.forEach((socket) => sendFrame(socket, type, payload));
   }
 
@@ -88,6 +89,8 @@ export function createEchoServer({ user } = {}) {
     getFault: () => undefined,
     /** Ignores every frame, as a dead connection does. */
     isSilent: false,
+    /** Publishes nothing, as when Redis loses an event. */
+    isDroppingEvents: false,
     connectionCount: 0,
     messages,
     addMessage,

@@ -8,6 +8,8 @@ import { buildPhoto, renderScreen } from '../support';
 // The list's batched rendering would otherwise update it outside act().
 jest.useFakeTimers();
 
+jest.mock('../../src/adapters/useCachedImages', () => ({ useCachedImages: (images) => images }));
+
 const PHOTOS = ['a', 'b', 'c'].map((id) => buildPhoto({ id }));
 const getList = () => screen.UNSAFE_getByType(VirtualizedList);
 

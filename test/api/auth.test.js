@@ -9,9 +9,11 @@ jest.mock('expo-auth-session', () => ({
   makeRedirectUri: () => 'doran://auth',
 }));
 
+const CODE_VERIFIER = 'v'.repeat(43);
+
 function answerPrompt(result) {
   AuthRequest.mockImplementation(() => ({
-    codeVerifier: 'verifier',
+    codeVerifier: CODE_VERIFIER,
     promptAsync: async () => result,
   }));
 }
@@ -19,7 +21,7 @@ function answerPrompt(result) {
 const refuseAsSuspended = refuseWith(403, 'account_suspended');
 
 beforeEach(() => {
-  stubApi({ 'GET /health': {} });
+  stubApi({ 'GET /health': null });
   answerPrompt({ type: 'success', params: { code: 'code' } });
 });
 
@@ -28,7 +30,7 @@ test('sign-in exchanges the code with its verifier and starts the session', asyn
 
   await signInWithKakao();
 
-  expect(requests.at(-1).body).toEqual({ code: 'code', codeVerifier: 'verifier' });
+  expect(requests.at(-1).body).toEqual({ code: 'code', codeVerifier: CODE_VERIFIER });
   expect(useSession.getState()).toMatchObject({ status: 'signedIn', userId: 'me' });
 });
 
@@ -68,12 +70,10 @@ test('sign-out revokes the session with a fresh access token', async () => {
 });
 
 test('a suspended member can sign out', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
   stubApi({ 'POST /auth/refresh': refuseAsSuspended });
   await saveTokens(buildTokens());
 
   await signOut();
 
   expect(useSession.getState()).toMatchObject({ status: 'signedOut', isSuspended: false });
-  warn.mockRestore();
 });

@@ -18,37 +18,44 @@ function requireNewToken({ headers }) {
 beforeEach(() => saveTokens(buildTokens()));
 
 test('a request carries the access token', async () => {
-  stubApi({ 'GET /me': ({ headers }) => headers.Authorization });
-  await expect(api.get('/me')).resolves.toBe(`Bearer ${buildTokens().accessToken}`);
+  stubApi({ 'GET /resource': ({ headers }) => headers.Authorization });
+  await expect(api.get('/resource')).resolves.toBe(`Bearer ${buildTokens().accessToken}`);
 });
 
 test('concurrent 401 responses share one refresh and are repeated', async () => {
-  const requests = stubApi({ 'GET /me': requireNewToken, 'POST /auth/refresh': NEW_TOKENS });
+  const requests = stubApi({ 'GET /resource': requireNewToken, 'POST /auth/refresh': NEW_TOKENS });
 
-  const results = await Promise.all([api.get('/me'), api.get('/me'), api.get('/me')]);
+  const results = await Promise.all([
+    api.get('/resource'),
+    api.get('/resource'),
+    api.get('/resource'),
+  ]);
 
   expect(results).toEqual(['accepted', 'accepted', 'accepted']);
   expect(requests.filter(({ route }) => route === 'POST /auth/refresh')).toHaveLength(1);
 });
 
 test('a repeated request keeps its body', async () => {
-  const requests = stubApi({ 'POST /likes': requireNewToken, 'POST /auth/refresh': NEW_TOKENS });
-  await api.post('/likes', { toId: 'member-1' });
+  const requests = stubApi({ 'POST /resource': requireNewToken, 'POST /auth/refresh': NEW_TOKENS });
+  await api.post('/resource', { toId: 'member-1' });
   expect(requests.at(-1).body).toEqual({ toId: 'member-1' });
 });
 
 test('a request is repeated only once', async () => {
   const requests = stubApi({
-    'GET /me': refuseWith(401, 'unauthorized'),
+    'GET /resource': refuseWith(401, 'unauthorized'),
     'POST /auth/refresh': NEW_TOKENS,
   });
-  await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+  await expect(api.get('/resource')).rejects.toMatchObject({ status: 401 });
   expect(requests).toHaveLength(3);
 });
 
 test('a refused refresh signs the member out', async () => {
-  stubApi({ 'GET /me': requireNewToken, 'POST /auth/refresh': refuseWith(401, 'unauthorized') });
-  await expect(api.get('/me')).rejects.toMatchObject({ code: 'unauthorized' });
+  stubApi({
+    'GET /resource': requireNewToken,
+    'POST /auth/refresh': refuseWith(401, 'unauthorized'),
+  });
+  await expect(api.get('/resource')).rejects.toMatchObject({ code: 'unauthorized' });
   expect(useSession.getState().status).toBe('signedOut');
 });
 
@@ -58,23 +65,23 @@ test.each([
   ['server_error', refuseWith(502)],
   ['rate_limited', refuseWith(429, 'rate_limited')],
 ])('a refresh that fails with %s keeps the session', async (code, handler) => {
-  stubApi({ 'GET /me': requireNewToken, 'POST /auth/refresh': handler });
-  await expect(api.get('/me')).rejects.toMatchObject({ code });
+  stubApi({ 'GET /resource': requireNewToken, 'POST /auth/refresh': handler });
+  await expect(api.get('/resource')).rejects.toMatchObject({ code });
   expect(useSession.getState().status).toBe('signedIn');
 });
 
 test('a refresh that completes after sign-out does not sign in again', async () => {
   stubApi({
-    'GET /me': requireNewToken,
+    'GET /resource': requireNewToken,
     'POST /auth/refresh': () => clearSession().then(() => NEW_TOKENS),
   });
-  await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+  await expect(api.get('/resource')).rejects.toMatchObject({ status: 401 });
   expect(useSession.getState().tokens).toBeNull();
 });
 
 test('a response that arrives after sign-out is discarded', async () => {
-  stubApi({ 'PATCH /me': () => clearSession().then(() => ({ id: 'me' })) });
-  await expect(api.patch('/me', {})).rejects.toMatchObject({ code: 'cancelled' });
+  stubApi({ 'PATCH /resource': () => clearSession().then(() => ({ id: 'me' })) });
+  await expect(api.patch('/resource', {})).rejects.toMatchObject({ code: 'cancelled' });
 });
 
 test('account_suspended marks the session with its reason', async () => {

@@ -5,12 +5,13 @@ import { configureApi } from '../../src/api/client';
 import { fetchTimeline, getTimelineKey } from '../../src/api/messages';
 import { queryClient } from '../../src/api/queryClient';
 import { getBackoffDelay } from '../../src/realtime/backoff';
+import { RECONCILE_INTERVAL_MS } from '../../src/realtime/chatSync';
 import { enqueueMessage, outboxStore, retryMessage } from '../../src/realtime/outbox';
 import { PING_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from '../../src/realtime/SocketClient';
 import { startRealtime } from '../../src/realtime/startRealtime';
 import { clearSession } from '../../src/stores/session';
 import { createFakeAdapters, stubApi } from '../support';
-import { CHANNEL_ID, PARTNER, stubChatServer } from '../support/chat';
+import { CHANNEL_ID, stubChatServer } from '../support/chat';
 
 const MINUTE_MS = 60_000;
 const MESSAGES_ROUTE = `GET /chats/${CHANNEL_ID}/messages`;
@@ -187,13 +188,9 @@ describe('catch-up', () => {
   test('a gap in the sequence fetches the lost message', async () => {
     await connect();
     await openChat();
-    server.messages.push({
-      id: 'lost',
-      channelId: CHANNEL_ID,
-      sequence: 1,
-      sender: PARTNER,
-      body: '1',
-    });
+    server.isDroppingEvents = true;
+    server.receive('1');
+    server.isDroppingEvents = false;
 
     server.receive('2');
     await advanceTime();
@@ -223,7 +220,7 @@ describe('catch-up', () => {
     server.dropSockets();
 
     createBodies(1000).forEach((body) => server.receive(body));
-    await advanceTime(MINUTE_MS);
+    await advanceTime(RECONCILE_INTERVAL_MS / 2);
 
     expect(getShownBodies()).toEqual(createBodies(1000).slice(-30));
     expect(server.requests.filter(({ route }) => route === MESSAGES_ROUTE)).toHaveLength(3);
@@ -248,4 +245,16 @@ describe('catch-up', () => {
     const ownBodies = getShownBodies().filter((body) => body.startsWith('own'));
     expect(ownBodies).toEqual(createBodies(100, 'own '));
   });
+});
+
+test('a last message whose event was lost appears while the socket stays open', async () => {
+  await connect();
+  await openChat();
+  server.isDroppingEvents = true;
+  server.receive('안녕');
+
+  await advanceTime(RECONCILE_INTERVAL_MS);
+
+  expect(getShownBodies()).toEqual(['안녕']);
+  expect(server.connectionCount).toBe(1);
 });

@@ -3,9 +3,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createEchoServer } from '../../dev/realtime/echoServer';
 import { createFakePushGateway } from '../../dev/realtime/fakePushGateway';
+import { uploadFile } from './api';
 
 export function createMemoryTokenStorage(initialTokens = null) {
   let storedTokens = initialTokens;
+  let revocations = [];
   return {
     readTokens: async () => storedTokens,
     writeTokens: async (tokens) => {
@@ -13,6 +15,10 @@ export function createMemoryTokenStorage(initialTokens = null) {
     },
     deleteTokens: async () => {
       storedTokens = null;
+    },
+    readRevocations: async () => revocations,
+    writeRevocations: async (refreshTokens) => {
+      revocations = refreshTokens;
     },
   };
 }
@@ -50,7 +56,7 @@ export function createFakeAdapters(overrides) {
     SafeAreaProvider,
     SheetTextInput: TextInput,
     tokenStorage: createMemoryTokenStorage(),
-    uploadFile: jest.fn(),
+    uploadFile: jest.fn(uploadFile),
     ...overrides,
   };
 }

@@ -31,7 +31,7 @@ export function stubChatServer(chat = buildChat()) {
   const server = createEchoServer({ user: ME });
   server.requests = stubApi({
     'POST /socket-tickets': { token: 'ticket' },
-    'GET /chats': () => ({ results: [chat], nextCursor: null }),
+    'GET /chats': () => ({ results: [chat], nextCursor: null, laterUnreadCount: 0 }),
     'GET /notices': { results: [], nextCursor: null, unreadCount: 0 },
     [`GET /chats/${chat.id}`]: () => chat,
     [`GET /chats/${chat.id}/messages`]: ({ params }) => server.listMessages(chat.id, params),

@@ -7,23 +7,30 @@ export const buildPage = (results, nextCursor = null) => ({ results, nextCursor 
 export const getIsoTimeInDays = (dayCount) =>
   new Date(Date.now() + dayCount * DAY_MS).toISOString();
 
-export function buildClub(overrides) {
+export function buildClubSummary(overrides) {
   return {
     id: 'club-1',
     name: '북한산 느린 걸음',
     category: 'hiking',
-    description: '',
     cover: null,
-    neighborhoodCode: '1138052000',
     neighborhoodName: '불광1동',
-    lat: 37.61731,
-    lng: 126.93927,
     distanceKm: 0.8,
     memberCount: 2,
     memberLimit: 30,
-    memberPreviews: [{ member: buildMember(), role: 'host', joinedAt: '2026-01-05T09:00:00Z' }],
     role: null,
     matchingKeyword: null,
+    ...overrides,
+  };
+}
+
+export function buildClub(overrides) {
+  return {
+    ...buildClubSummary(),
+    description: '',
+    neighborhoodCode: '1138052000',
+    lat: 37.61731,
+    lng: 126.93927,
+    memberPreviews: [{ member: buildMember(), role: 'host', joinedAt: '2026-01-05T09:00:00Z' }],
     chatChannelId: null,
     isHidden: false,
     isRemoved: false,

@@ -15,6 +15,11 @@ export function buildProfile(nickname, overrides) {
   };
 }
 
+export function buildProfileSummary(nickname, overrides) {
+  const { audio, ...summary } = buildProfile(nickname, overrides);
+  return summary;
+}
+
 export function buildRecommendationList(actionsByNickname, overrides) {
   const results = Object.entries(actionsByNickname).map(([nickname, action]) => ({
     profile: buildProfile(nickname),
@@ -30,7 +35,7 @@ export function buildMatch(nickname, overrides) {
     id: `match-${nickname}`,
     channelId: `channel-${nickname}`,
     createdAt: '2027-01-11T09:00:00+09:00',
-    profile: buildProfile(nickname),
+    profile: buildProfileSummary(nickname),
     lastMessage: null,
     unreadCount: 0,
     ...overrides,

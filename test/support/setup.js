@@ -1,5 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
-import { cleanup } from '@testing-library/react-native';
+import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanupAsync } from '@testing-library/react-native';
+// Replaces `requestAnimationFrame`, which is wrapped below.
+import 'react-native-worklets';
 
 import { configureApi } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
@@ -7,7 +9,7 @@ import { useDialogs } from '../../src/components/ui/dialogs';
 import { setPreferences } from '../../src/stores/preferences';
 import { clearSession, restoreSession } from '../../src/stores/session';
 import { createFakeAdapters } from './adapters';
-import { resetApiStubs } from './api';
+import { getContractErrors, resetApiStubs } from './api';
 import { fakeAudio } from './expoAudio';
 
 // Infinite gcTime starts no timer that would keep Jest running.
@@ -16,6 +18,12 @@ queryClient.setDefaultOptions({
   queries: { ...queries, retry: false, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// React Query and FlashList update state from timers and frames, outside the act() of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
+const { requestAnimationFrame } = globalThis;
+globalThis.requestAnimationFrame = (callback) =>
+  requestAnimationFrame((time) => act(() => void callback(time)));
 
 beforeEach(async () => {
   const adapters = createFakeAdapters();
@@ -26,9 +34,11 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await clearSession();
   onlineManager.setOnline(true);
+  focusManager.setFocused(undefined);
   useDialogs.setState({ requests: [] });
   setPreferences({ language: null, fontScale: null });
+  expect(getContractErrors()).toEqual([]);
 });

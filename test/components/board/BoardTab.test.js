@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { removeMemberFromPosts } from '../../../src/api/posts';
 import { BoardTab } from '../../../src/components/board/BoardTab';
-import { ApiRefusal, buildMe, buildPhoto, renderScreen, stubApi } from '../../support';
+import { ApiRefusal, buildMember, buildPhoto, renderScreen, stubApi } from '../../support';
 import { buildPage, buildPost } from '../../support/boardBuilders';
 
 const SEEN_UNTIL = '2027-01-09T09:00:00+09:00';
@@ -42,7 +42,7 @@ test('the marker stays after the visit is recorded', async () => {
 });
 
 test("one's own post is not new", async () => {
-  await renderBoard(buildPost({ author: buildMe() }));
+  await renderBoard(buildPost({ author: buildMember({ id: 'me' }) }));
 
   expect(screen.queryByText('New')).toBeNull();
 });

@@ -20,7 +20,7 @@ async function renderPost({ post = buildPost(), comments = [], me } = {}) {
 }
 
 test.each([
-  ['the author', { post: buildPost({ author: buildMe() }) }, ['Edit', 'Delete']],
+  ['the author', { post: buildPost({ author: buildMember({ id: 'me' }) }) }, ['Edit', 'Delete']],
   ['a member', {}, ['Report', 'Block']],
   ['the host', { me: buildMe({ id: 'host' }) }, ['Pin to the top', 'Delete', 'Report', 'Block']],
   ["a deleted member's reader", { post: buildPost({ author: null }) }, ['Report']],

@@ -4,19 +4,21 @@ import { removeMemberFromClubs } from '../../../src/api/clubs';
 import { ClubDetailScreen } from '../../../src/components/clubs/ClubDetailScreen';
 import { ClubEditorScreen } from '../../../src/components/clubs/ClubEditorScreen';
 import { ClubsScreen } from '../../../src/components/clubs/ClubsScreen';
-import { ApiRefusal, renderScreen, stubApi } from '../../support';
-import { buildClub, buildPage } from '../../support/clubBuilders';
+import { ApiRefusal, renderScreen, seedApi, stubApi } from '../../support';
+import { buildClub, buildClubSummary, buildPage } from '../../support/clubBuilders';
 
 async function renderDetail(club, { tab, adapters } = {}) {
-  stubApi({ 'GET /clubs/club-1': club });
+  const state = seedApi({ clubs: [club] });
   const view = await renderScreen(ClubDetailScreen, { params: { clubId: club.id, tab }, adapters });
   await screen.findByText('Since January 2026');
-  return view;
+  return { ...view, state };
 }
 
 describe('ClubsScreen', () => {
   test('"My clubs" marks only the club with new posts', async () => {
-    const clubs = ['club-1', 'club-2'].map((id) => buildClub({ id, name: id, role: 'member' }));
+    const clubs = ['club-1', 'club-2'].map((id) =>
+      buildClubSummary({ id, name: id, role: 'member' }),
+    );
     stubApi({
       'GET /clubs': buildPage([]),
       'GET /me/clubs': clubs,
@@ -53,6 +55,24 @@ describe('ClubDetailScreen', () => {
     await renderDetail(buildClub({ role: 'member' }));
 
     expect(screen.getAllByRole('tab')).toHaveLength(5);
+  });
+
+  test('joining opens the tabs', async () => {
+    await renderDetail(buildClub());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Join' }));
+
+    expect(await screen.findAllByRole('tab')).toHaveLength(5);
+  });
+
+  test('a club that has just filled refuses with "Club full"', async () => {
+    const { state } = await renderDetail(buildClub({ memberCount: 2, memberLimit: 3 }));
+    state.clubs[0].memberCount = 3;
+
+    fireEvent.press(screen.getByRole('button', { name: 'Join' }));
+
+    expect(await screen.findByText(/You can join when a place opens/)).toBeOnTheScreen();
+    expect(screen.getAllByText('Club full')).not.toHaveLength(0);
   });
 
   test('a join past 20 clubs is explained', async () => {

@@ -4,7 +4,7 @@ import { HeartsScreen } from '../../../src/components/likes/HeartsScreen';
 import { MatchAnnouncer } from '../../../src/components/likes/MatchAnnouncer';
 import { emitEvent } from '../../../src/realtime/events';
 import { renderScreen, stubApi } from '../../support';
-import { buildMatch, buildProfile } from '../../support/matching';
+import { buildMatch, buildProfileSummary } from '../../support/matching';
 
 const announceMatch = (nickname) =>
   act(async () => emitEvent('match.created', buildMatch(nickname)));
@@ -36,7 +36,11 @@ test('Say hello opens the chat of the match', async () => {
 });
 
 test('a new match leaves the received Likes', async () => {
-  const like = { profile: buildProfile('봄날'), isNew: false };
+  const like = {
+    profile: buildProfileSummary('봄날'),
+    isNew: false,
+    createdAt: '2027-01-11T09:00:00+09:00',
+  };
   stubApi({ 'GET /likes/received': { results: [like], nextCursor: null } });
   await renderScreen(
     <>

@@ -2,10 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MeetupsTab } from '../../../src/components/meetups/MeetupsTab';
-import { ApiRefusal, createFakeReminders, renderScreen, stubApi } from '../../support';
+import { createFakeReminders, renderScreen, seedApi, stubApi } from '../../support';
 import { buildClub, buildMeetup, buildPage, getIsoTimeInDays } from '../../support/clubBuilders';
 
-function stubSchedule(upcoming, past = []) {
+function stubSchedule(meetups, past = []) {
+  const upcoming = seedApi({ meetups }).meetups;
   stubApi({
     'GET /clubs/club-1/meetups': ({ params }) => buildPage({ upcoming, past }[params.period]),
   });
@@ -32,9 +33,6 @@ test('losing the last seat explains why and disables Attend', async () => {
   await renderTab();
   const button = await findAttendButton();
   stubSchedule([buildMeetup({ state: 'full' })]);
-  stubApi({
-    'POST /meetups/meetup-1/attend': () => Promise.reject(new ApiRefusal(409, 'meetup_full')),
-  });
 
   fireEvent.press(button);
 
@@ -45,7 +43,6 @@ test('losing the last seat explains why and disables Attend', async () => {
 test('attending asks for the notification permission', async () => {
   const reminders = createFakeReminders({ isGranted: false });
   stubSchedule([buildMeetup()]);
-  stubApi({ 'POST /meetups/meetup-1/attend': buildMeetup({ isAttending: true }) });
   await renderTab({ adapters: { reminders } });
 
   fireEvent.press(await findAttendButton());

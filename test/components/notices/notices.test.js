@@ -6,9 +6,9 @@ import { viewedChatStore } from '../../../src/components/chat/viewedChat';
 import { NoticeBanners } from '../../../src/components/notices/NoticeBanners';
 import { NoticesScreen } from '../../../src/components/notices/NoticesScreen';
 import { emitEvent } from '../../../src/realtime/events';
-import { buildMember, renderScreen, stubApi } from '../../support';
+import { renderScreen, stubApi } from '../../support';
 
-const ACTOR = buildMember();
+const ACTOR = { id: 'member-1', nickname: '솔바람' };
 const EmptyScreen = () => null;
 const ROUTES = ['ChatRoom', 'MeetupDetail', 'PostDetail'].map((name) => ({
   name,
@@ -93,7 +93,7 @@ describe('Notices', () => {
     stubNotices([notice]);
     const requests = stubApi({
       'POST /notices/read': () => {
-        stubNotices([{ ...notice, isRead: true, actor: buildMember({ nickname: '청산' }) }]);
+        stubNotices([{ ...notice, isRead: true, actor: { id: 'member-2', nickname: '청산' } }]);
       },
     });
 

@@ -3,22 +3,23 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { removeMemberFromRecommendations } from '../../../src/api/recommendations';
 import { MeetScreen } from '../../../src/components/recommendations/MeetScreen';
-import { ApiRefusal, renderScreen, stubApi } from '../../support';
+import { renderScreen, seedApi, stubApi } from '../../support';
 import { buildRecommendationList } from '../../support/matching';
 
 const EXIT_WAIT = { timeout: 5000 };
 
-async function renderMeet(actionsByNickname, { handlers, ...listOverrides } = {}) {
+async function renderMeet(actionsByNickname, { sentLikeCount = 0 } = {}) {
+  const state = seedApi({
+    cards: buildRecommendationList(actionsByNickname).results,
+    sentLikeCount,
+  });
   const requests = stubApi({
-    'GET /recommendations': buildRecommendationList(actionsByNickname, listOverrides),
-    'POST /likes': { match: null, remainingLikeCount: 29 },
     'POST /recommendations/봄날/pass': null,
     'DELETE /recommendations/봄날/pass': null,
-    ...handlers,
   });
   const { queryClient } = await renderScreen(MeetScreen);
   await screen.findByRole('button', { name: 'Pass' });
-  return { queryClient, requests, listRoutes: () => requests.map(({ route }) => route) };
+  return { state, queryClient, requests, listRoutes: () => requests.map(({ route }) => route) };
 }
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
@@ -71,18 +72,16 @@ test('Undo brings back the last passed card', async () => {
 });
 
 test('without Likes left, only Pass is enabled', async () => {
-  await renderMeet({ 봄날: 'none' }, { remainingLikeCount: 0 });
+  await renderMeet({ 봄날: 'none' }, { sentLikeCount: 30 });
 
   expect(screen.getByRole('button', { name: 'Like' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Pass' })).toBeEnabled();
 });
 
 test('a refusal at the daily limit is explained and keeps the card', async () => {
-  const refuseLike = () => Promise.reject(new ApiRefusal(429, 'like_limit_reached'));
-  const { queryClient } = await renderMeet(
-    { 봄날: 'none', 한결: 'none' },
-    { handlers: { 'POST /likes': refuseLike } },
-  );
+  const { state, queryClient } = await renderMeet({ 봄날: 'none', 한결: 'none' });
+  // Another device has used the Likes.
+  state.sentLikeCount = 30;
 
   pressButton('Like');
 

@@ -2,10 +2,9 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { ReportSheetHost } from '../../../src/components/safety/ReportSheetHost';
 import { closeReport, openReport } from '../../../src/components/safety/reportTarget';
-import { buildMember, renderScreen, stubApi } from '../../support';
+import { buildMember, renderScreen, seedApi, stubApi } from '../../support';
 import { refuseWith } from '../../support/api';
 
-const REPORT = { id: 'report-1', state: 'open', createdAt: '2027-01-11T09:00:00+09:00' };
 const author = buildMember({ id: 'author', nickname: '청산' });
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
@@ -20,13 +19,13 @@ async function fillReport({ member = author, note = '' } = {}) {
 afterEach(() => act(async () => closeReport()));
 
 test('sends the reason and the trimmed note', async () => {
-  const requests = stubApi({ 'POST /reports': REPORT });
+  const { reports } = seedApi();
   await fillReport({ note: ' 송금해 달래요 ' });
 
   await pressButton('Submit');
   await screen.findByText('Report received');
 
-  expect(requests[0].body).toEqual({
+  expect(reports[0]).toMatchObject({
     context: 'post',
     targetRef: 'post-1',
     reason: 'money_request',
@@ -53,21 +52,17 @@ test('asks before closing over a typed note', async () => {
 });
 
 test('blocks the author when the offer is accepted', async () => {
-  const requests = stubApi({
-    'POST /reports': REPORT,
-    'POST /blocks': { member: author, createdAt: REPORT.createdAt },
-  });
+  const { blocks } = seedApi({ members: [author] });
   await fillReport();
 
   await pressButton('Submit');
   await pressButton('Block');
   await screen.findByText('청산 is blocked.');
 
-  expect(requests.find(({ route }) => route === 'POST /blocks').body).toEqual({ userId: 'author' });
+  expect(blocks).toMatchObject([{ member: author }]);
 });
 
 test('offers no block for the content of a deleted member', async () => {
-  stubApi({ 'POST /reports': REPORT });
   await fillReport({ member: null });
 
   await pressButton('Submit');

@@ -2,11 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DeleteAccountScreen } from '../../../src/components/settings/DeleteAccountScreen';
 import { useSession } from '../../../src/stores/session';
-import { buildMe, refuseWith, renderScreen, stubApi } from '../../support';
+import { buildMe, refuseWith, renderScreen, seedApi, stubApi } from '../../support';
 import { pressButton } from '../voice/support';
 
-async function deleteAccount(handler) {
-  stubApi({ 'DELETE /me': handler });
+async function deleteAccount() {
   await renderScreen(DeleteAccountScreen);
   await pressButton('Delete my account');
   await pressButton('Yes, delete it');
@@ -23,13 +22,16 @@ test.each([
 });
 
 test('a deletion ends the session', async () => {
-  await deleteAccount(null);
+  const state = seedApi();
+  await deleteAccount();
 
   await waitFor(() => expect(useSession.getState().status).toBe('signedOut'));
+  expect(state.isDeleted).toBe(true);
 });
 
 test('a failed deletion shows the error and keeps the session', async () => {
-  await deleteAccount(refuseWith(500, 'server_error'));
+  stubApi({ 'DELETE /me': refuseWith(500, 'server_error') });
+  await deleteAccount();
 
   expect(await screen.findByText(/Doran is having trouble/)).toBeOnTheScreen();
   expect(useSession.getState().status).toBe('signedIn');

@@ -22,7 +22,7 @@ function Cover() {
 
 test('an expired URL is renewed under the same cache key', async () => {
   stubApi({ 'GET /cover': buildPhoto({ url: '/media/renewed' }) });
-  queryClient.setQueryData(QUERY_KEY, buildPhoto({ url: '/media/expired' }), { updatedAt: 1 });
+  queryClient.setQueryData(QUERY_KEY, buildPhoto({ url: '/media/expired' }));
   await renderScreen(Cover);
   const { cacheKey } = getImage().props.source;
 
@@ -37,7 +37,7 @@ test('an expired URL is renewed under the same cache key', async () => {
 });
 
 test('a failure of a fresh URL causes no refetch loop', async () => {
-  queryClient.setQueryData(QUERY_KEY, buildPhoto());
+  await queryClient.prefetchQuery({ queryKey: QUERY_KEY, queryFn: () => buildPhoto() });
   await renderScreen(Cover);
 
   fireEvent(getImage(), 'error');

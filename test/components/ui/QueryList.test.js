@@ -8,7 +8,7 @@ import { refuseWith, renderScreen, stubApi } from '../../support';
 const buildPage = (id, nextCursor = null) => ({ results: [{ id }], nextCursor });
 
 function ClubList() {
-  const query = usePagedQuery({ queryKey: ['clubs'], url: '/clubs' });
+  const query = usePagedQuery({ queryKey: ['clubs'], url: '/items' });
   return (
     <QueryList
       testID="list"
@@ -20,29 +20,29 @@ function ClubList() {
 }
 
 async function renderLoadedList() {
-  stubApi({ 'GET /clubs': buildPage('Hiking') });
+  stubApi({ 'GET /items': buildPage('Hiking') });
   const { queryClient } = await renderScreen(ClubList);
   await screen.findByText('Hiking');
   return queryClient;
 }
 
 test('a pending query shows the skeleton', async () => {
-  stubApi({ 'GET /clubs': () => new Promise(() => {}) });
+  stubApi({ 'GET /items': () => new Promise(() => {}) });
   await renderScreen(ClubList);
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
 test('an empty page shows the empty element', async () => {
-  stubApi({ 'GET /clubs': { results: [], nextCursor: null } });
+  stubApi({ 'GET /items': { results: [], nextCursor: null } });
   await renderScreen(ClubList);
   expect(await screen.findByText('No clubs')).toBeOnTheScreen();
 });
 
 test('a failed load can be retried', async () => {
-  stubApi({ 'GET /clubs': refuseWith(500) });
+  stubApi({ 'GET /items': refuseWith(500) });
   await renderScreen(ClubList);
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
-  stubApi({ 'GET /clubs': buildPage('Hiking') });
+  stubApi({ 'GET /items': buildPage('Hiking') });
 
   await userEvent.press(retryButton);
 
@@ -57,7 +57,7 @@ test('offline and without a cache, the list says so instead of loading', async (
 
 test('the end of the list loads the next page', async () => {
   stubApi({
-    'GET /clubs': ({ params }) =>
+    'GET /items': ({ params }) =>
       params.cursor ? buildPage('Guitar') : buildPage('Hiking', 'next'),
   });
   await renderScreen(ClubList);
@@ -70,7 +70,7 @@ test('the end of the list loads the next page', async () => {
 
 test('a failed refresh keeps the items under a notice', async () => {
   const queryClient = await renderLoadedList();
-  stubApi({ 'GET /clubs': refuseWith(500) });
+  stubApi({ 'GET /items': refuseWith(500) });
 
   await act(() => queryClient.refetchQueries({ queryKey: ['clubs'] }));
 
@@ -80,7 +80,7 @@ test('a failed refresh keeps the items under a notice', async () => {
 
 test('a 404 withdraws cached items', async () => {
   const queryClient = await renderLoadedList();
-  stubApi({ 'GET /clubs': refuseWith(404, 'not_found') });
+  stubApi({ 'GET /items': refuseWith(404, 'not_found') });
 
   await act(() => queryClient.refetchQueries({ queryKey: ['clubs'] }));
 

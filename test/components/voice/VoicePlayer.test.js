@@ -1,6 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
 
+import { queryClient } from '../../../src/api/queryClient';
 import { VoicePlayer } from '../../../src/components/voice/VoicePlayer';
 import { renderScreen } from '../../support';
 import { fakeAudio } from '../../support/expoAudio';
@@ -94,4 +96,21 @@ test('keeps the iOS audio session active for a recording that follows', async ()
   const { player } = await playFirstOfTwo();
 
   expect(player.options.keepAudioSessionActive).toBe(true);
+});
+
+test('an expired URL is renewed and played without another press', async () => {
+  function CachedPlayer() {
+    const queryFn = () => ({ ...buildAudio('first'), url: '/media/renewed' });
+    return <VoicePlayer audio={useQuery({ queryKey: ['audio'], queryFn }).data} label="First" />;
+  }
+  queryClient.setQueryData(['audio'], buildAudio('first'));
+  await renderScreen(CachedPlayer);
+  await pressButton('First');
+
+  await act(async () => fakeAudio.players[0].emitStatus({ error: 'HTTP 403' }));
+
+  expect(fakeAudio.players[1]).toMatchObject({
+    playing: true,
+    source: { uri: 'https://api.doran.test/media/renewed' },
+  });
 });
