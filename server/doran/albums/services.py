@@ -47,16 +47,12 @@ def delete_album_photo(*, viewer: User, photo_id: UUID) -> None:
     photo = get_album_photo(viewer, photo_id)
     if viewer.id not in (photo.uploader_id, photo.club.host_id):
         raise ForbiddenError("author_only", "Only the uploader or the host may delete a photo")
-    remove_album_photo(photo=photo)
-
-
-def remove_album_photo(*, photo: AlbumPhoto) -> None:
-    """Deletes `photo` without an access check, as a moderator does."""
     remove_album_photos(photos=AlbumPhoto.objects.filter(id=photo.id))
 
 
 @transaction.atomic
 def remove_album_photos(*, photos: QuerySet[AlbumPhoto]) -> None:
+    """Deletes `photos` without an access check."""
     release_media(media_ids=photos.values_list("media_id", flat=True))
     photos.delete()
 

@@ -93,18 +93,6 @@ def select_unblocked_messages(viewer: User) -> QuerySet[Message]:
     return Message.objects.all()
 
 
-def get_visible_message(viewer: User, message_id: UUID) -> Message:
-    """Returns a message that was sent to a chat of `viewer` while they were in it."""
-    memberships = ChannelMember.objects.filter(
-        user=viewer, channel=OuterRef("channel"), joined_sequence__lt=OuterRef("sequence")
-    )
-    messages = Message.objects.filter(Exists(memberships), id=message_id)
-    message = messages.select_related("sender", "media").first()
-    if message is None:
-        raise NotFoundError("Message")
-    return message
-
-
 def list_messages(
     viewer: User, channel_id: UUID, *, before: int | None = None, after: int | None = None
 ) -> MessageRange:
