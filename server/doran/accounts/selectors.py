@@ -1,15 +1,13 @@
 """Reads of members, and the one visibility filter that every list of members' content uses."""
 
-from typing import TypeVar
 from uuid import UUID
 
-from django.db.models import Model, QuerySet
+from django.db.models import QuerySet
 from django.db.models.expressions import RawSQL
 
 from doran.accounts.models import Block, User, UserStatus
-from doran.core.errors import NotFoundError
-
-Row = TypeVar("Row", bound=Model)
+from doran.core.models import Row
+from doran.core.selectors import get_first_or_404
 
 # Some reads apply this four times, and the ORM takes longer to build it than PostgreSQL to run it.
 BLOCKED_USER_IDS_SQL = (
@@ -40,7 +38,10 @@ def exclude_undiscoverable(
 def get_visible_user(viewer: User, user_id: UUID) -> User:
     """Returns an active member with no block between them and `viewer`."""
     users = User.objects.filter(id=user_id, status=UserStatus.ACTIVE).select_related("photo")
-    user = exclude_blocked(users, viewer, user_field="id").first()
-    if user is None:
-        raise NotFoundError("User")
-    return user
+    return get_first_or_404(exclude_blocked(users, viewer, user_field="id"), "User")
+
+
+def get_named_member(user_id: UUID) -> User:
+    """Returns a member whom others can have met. New and deleted accounts have no nickname."""
+    users = User.objects.filter(id=user_id).exclude(nickname="")
+    return get_first_or_404(users.select_related("photo"), "User")

@@ -6,7 +6,7 @@ from doran.accounts.models import User
 from doran.accounts.selectors import exclude_blocked
 from doran.albums.models import AlbumPhoto
 from doran.clubs.selectors import get_membership
-from doran.core.errors import NotFoundError
+from doran.core.selectors import get_first_or_404
 
 
 def select_visible_photos(viewer: User) -> QuerySet[AlbumPhoto]:
@@ -23,7 +23,4 @@ def select_album_photos(viewer: User, club_id: UUID) -> QuerySet[AlbumPhoto]:
 def get_album_photo(viewer: User, photo_id: UUID) -> AlbumPhoto:
     """Returns a photo of one of `viewer`'s clubs, unless a block hides it."""
     photos = select_visible_photos(viewer).filter(id=photo_id, club__memberships__user=viewer)
-    photo = photos.first()
-    if photo is None:
-        raise NotFoundError("Photo")
-    return photo
+    return get_first_or_404(photos, "Photo")

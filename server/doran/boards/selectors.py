@@ -10,7 +10,7 @@ from doran.accounts.selectors import exclude_blocked
 from doran.boards.models import BoardVisit, Comment, Post, PostHeart, PostPhoto
 from doran.clubs.models import ClubMember
 from doran.clubs.selectors import get_membership
-from doran.core.errors import NotFoundError
+from doran.core.selectors import get_first_or_404
 from doran.core.text import build_search_key
 
 THREAD_ORDER = ("thread_started_at", "created_at", "id")
@@ -70,25 +70,19 @@ def select_accessible_posts(viewer: User) -> QuerySet[Post]:
     return exclude_invisible_posts(Post.objects.filter(club__memberships__user=viewer), viewer)
 
 
-def find_post(posts: QuerySet[Post], post_id: UUID) -> Post:
-    post = posts.filter(id=post_id).first()
-    if post is None:
-        raise NotFoundError("Post")
-    return post
-
-
 def get_post(viewer: User, post_id: UUID) -> Post:
-    return find_post(select_accessible_posts(viewer), post_id)
+    return get_first_or_404(select_accessible_posts(viewer).filter(id=post_id), "Post")
 
 
 def lock_post(viewer: User, post_id: UUID) -> Post:
     """`get_post` with a row lock, which serializes the writes to a post and its comments."""
-    return find_post(select_accessible_posts(viewer).select_for_update(of=["self"]), post_id)
+    posts = select_accessible_posts(viewer).filter(id=post_id)
+    return get_first_or_404(posts.select_for_update(of=["self"]), "Post")
 
 
 def get_post_details(viewer: User, post_id: UUID) -> Post:
-    posts = select_accessible_posts(viewer).select_related("club")
-    return find_post(add_post_details(posts, viewer), post_id)
+    posts = select_accessible_posts(viewer).filter(id=post_id).select_related("club")
+    return get_first_or_404(add_post_details(posts, viewer), "Post")
 
 
 def select_post_comments(viewer: User, post_id: UUID) -> QuerySet[Comment]:
@@ -106,10 +100,7 @@ def get_comment(viewer: User, comment_id: UUID) -> Comment:
     comments = select_visible_comments(viewer).filter(
         id=comment_id, is_deleted=False, post__in=select_accessible_posts(viewer)
     )
-    comment = comments.first()
-    if comment is None:
-        raise NotFoundError("Comment")
-    return comment
+    return get_first_or_404(comments, "Comment")
 
 
 def get_board(viewer: User, club_id: UUID) -> Board:

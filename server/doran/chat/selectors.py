@@ -22,6 +22,7 @@ from doran.accounts.selectors import exclude_blocked, select_blocked_user_ids
 from doran.chat.models import Channel, ChannelKind, ChannelMember, Message
 from doran.core.errors import NotFoundError
 from doran.core.pagination import build_keyset_filter, get_page
+from doran.core.selectors import get_first_or_404
 
 CHAT_PAGE_SIZE = 50
 CHAT_ORDERING = ("-last_activity_at", "-id")
@@ -69,10 +70,7 @@ def select_memberships(viewer: User) -> QuerySet[ChannelMember]:
 
 def get_channel_membership(viewer: User, channel_id: UUID) -> ChannelMember:
     memberships = select_memberships(viewer).filter(channel_id=channel_id)
-    membership = memberships.select_related("channel").first()
-    if membership is None:
-        raise NotFoundError("Chat")
-    return membership
+    return get_first_or_404(memberships.select_related("channel"), "Chat")
 
 
 def list_open_channel_ids(user_id: UUID) -> list[UUID]:

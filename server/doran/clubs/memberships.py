@@ -14,8 +14,9 @@ from doran.chat.services import add_channel_member, remove_channel_member
 from doran.clubs import selectors
 from doran.clubs.models import Club, ClubMember, ClubRole
 from doran.clubs.serializers import ClubEventSerializer
-from doran.core.errors import ConflictError, ForbiddenError, NotFoundError
+from doran.core.errors import ConflictError, ForbiddenError
 from doran.core.limits import LIMITS
+from doran.core.selectors import get_first_or_404
 from doran.notifications.events import publish_event
 from doran.notifications.models import NoticeKind
 from doran.notifications.services import send_notice
@@ -73,10 +74,9 @@ def delete_membership(*, club: Club, user: User) -> None:
 
 def get_other_member(club: Club, user_id: UUID) -> ClubMember:
     """Returns the membership of `user_id`, who must not be the host."""
-    membership = club.memberships.filter(user_id=user_id, role=ClubRole.MEMBER).first()
-    if membership is None:
-        raise NotFoundError("Member")
-    return membership
+    return get_first_or_404(
+        club.memberships.filter(user_id=user_id, role=ClubRole.MEMBER), "Member"
+    )
 
 
 @transaction.atomic

@@ -5,7 +5,8 @@ from django.db.models import QuerySet
 from doran.accounts.models import User
 from doran.accounts.selectors import exclude_blocked
 from doran.clubs.models import Club, ClubMember, ClubRemoval
-from doran.core.errors import ForbiddenError, NotFoundError
+from doran.core.errors import ForbiddenError
+from doran.core.selectors import get_first_or_404
 
 # The host first ("host" sorts before "member"), then by seniority.
 MEMBER_ORDERING = ("role", "joined_at", "id")
@@ -14,12 +15,8 @@ MEMBER_ORDERING = ("role", "joined_at", "id")
 def get_membership(viewer: User, club_id: UUID) -> ClubMember:
     """Returns `viewer`'s membership with its club. It authorizes all that only members see."""
     memberships = ClubMember.objects.filter(user=viewer, club_id=club_id)
-    membership = (
-        memberships.select_related("club").defer("club__search_key", "club__search_bigrams").first()
-    )
-    if membership is None:
-        raise NotFoundError("Club")
-    return membership
+    memberships = memberships.select_related("club")
+    return get_first_or_404(memberships.defer("club__search_key", "club__search_bigrams"), "Club")
 
 
 def require_host(membership: ClubMember) -> Club:
@@ -41,13 +38,10 @@ def select_discoverable_clubs(viewer: User) -> QuerySet[Club]:
 
 def get_visible_club(viewer: User, club_id: UUID) -> Club:
     """Returns a club whose Info `viewer` may see: one they belong to or may discover."""
-    club = (
-        select_clubs().filter(id=club_id, memberships__user=viewer).first()
-        or select_discoverable_clubs(viewer).filter(id=club_id).first()
+    joined_club = select_clubs().filter(id=club_id, memberships__user=viewer).first()
+    return joined_club or get_first_or_404(
+        select_discoverable_clubs(viewer).filter(id=club_id), "Club"
     )
-    if club is None:
-        raise NotFoundError("Club")
-    return club
 
 
 def list_joined_clubs(viewer: User) -> list[Club]:

@@ -1,10 +1,13 @@
 import uuid
+from typing import TypeVar
 
 from django.db import models
 from django.utils import timezone
 
 from doran.core.distance import Position
 from doran.core.neighborhoods import Neighborhood
+
+Row = TypeVar("Row", bound=models.Model)
 
 
 class Entity(models.Model):

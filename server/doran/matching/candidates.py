@@ -6,7 +6,8 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from doran.accounts.models import MeetPreference, User
-from doran.accounts.selectors import Row, exclude_undiscoverable
+from doran.accounts.selectors import exclude_undiscoverable
+from doran.core.models import Row
 from doran.matching.models import Candidate, Like, Match, Recommendation
 
 SHOWN_EXCLUSION_PERIOD = timedelta(days=30)

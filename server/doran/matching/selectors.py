@@ -21,9 +21,9 @@ from doran.accounts.models import User
 from doran.accounts.selectors import exclude_undiscoverable, get_visible_user
 from doran.chat.models import Message
 from doran.chat.selectors import get_chats
-from doran.core.errors import NotFoundError
 from doran.core.limits import LIMITS
 from doran.core.pagination import get_page
+from doran.core.selectors import get_first_or_404
 from doran.matching.candidates import exclude_unsuitable
 from doran.matching.models import Like, LikeUsage, Match, MatchState, Recommendation
 from doran.matching.profiles import Profile, build_profile
@@ -82,10 +82,7 @@ def list_recommendations(viewer: User) -> list[Recommendation]:
 def get_recommendation(viewer: User, candidate_id: UUID) -> Recommendation:
     """Returns the latest card of `candidate_id`, since a screen can stay open past midnight."""
     recommendations = Recommendation.objects.filter(user=viewer, candidate_id=candidate_id)
-    recommendation = recommendations.order_by("date").last()
-    if recommendation is None:
-        raise NotFoundError("Recommendation")
-    return recommendation
+    return get_first_or_404(recommendations.order_by("-date"), "Recommendation")
 
 
 def count_remaining_likes(user: User) -> int:
@@ -126,10 +123,7 @@ def find_match(user: User, other_user: User) -> Match | None:
 
 
 def get_match(viewer: User, match_id: UUID) -> Match:
-    match = select_matches(viewer).filter(id=match_id).first()
-    if match is None:
-        raise NotFoundError("Match")
-    return match
+    return get_first_or_404(select_matches(viewer).filter(id=match_id), "Match")
 
 
 def get_match_page(

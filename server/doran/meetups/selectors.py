@@ -6,8 +6,8 @@ from django.utils import timezone
 from doran.accounts.models import User
 from doran.accounts.selectors import exclude_blocked
 from doran.clubs.models import Club
-from doran.core.errors import NotFoundError
 from doran.core.pagination import Page, get_page
+from doran.core.selectors import get_first_or_404
 from doran.meetups.models import Attendance, Meetup, SeatRequest
 
 ATTENDEE_ORDERING = ("created_at", "id")
@@ -45,10 +45,7 @@ def select_meetups_for_display(viewer: User) -> QuerySet[Meetup]:
 
 
 def get_meetup(meetups: QuerySet[Meetup], meetup_id: UUID) -> Meetup:
-    meetup = meetups.filter(id=meetup_id).first()
-    if meetup is None:
-        raise NotFoundError("Meetup")
-    return meetup
+    return get_first_or_404(meetups.filter(id=meetup_id), "Meetup")
 
 
 def get_club_meetup_page(

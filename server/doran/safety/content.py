@@ -7,25 +7,25 @@ refusal would tell a blocked member about the block.
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TypeVar
 from uuid import UUID
 
-from django.db.models import Model, QuerySet
+from django.db.models import QuerySet
 
 from doran.accounts.models import User
+from doran.accounts.selectors import get_named_member
 from doran.albums.models import AlbumPhoto
 from doran.boards.models import Comment, Post
 from doran.chat.models import ChannelMember, Message
 from doran.clubs.models import Club
 from doran.core.errors import NotFoundError
+from doran.core.models import Row
+from doran.core.selectors import get_first_or_404
 from doran.matching.selectors import select_matches
 from doran.safety.models import ReportContext
 from doran.voice.models import VoiceProfile
 
 PRECEDING_MESSAGE_COUNT = 10
 FOLLOWING_MESSAGE_COUNT = 5
-
-Row = TypeVar("Row", bound=Model)
 
 
 @dataclass(frozen=True)
@@ -49,15 +49,7 @@ def get_reported_content(reporter: User, context: str, target_ref: UUID) -> Repo
 
 
 def get_row(rows: QuerySet[Row], row_id: UUID) -> Row:
-    row = rows.filter(id=row_id).first()
-    if row is None:
-        raise NotFoundError(rows.model.__name__)
-    return row
-
-
-def get_named_member(user_id: UUID) -> User:
-    """Returns a member whom others can have met. New and deleted accounts have no nickname."""
-    return get_row(User.objects.exclude(nickname="").select_related("photo"), user_id)
+    return get_first_or_404(rows.filter(id=row_id), rows.model.__name__)
 
 
 def read_profile(reporter: User, user_id: UUID) -> ReportedContent:

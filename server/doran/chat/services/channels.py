@@ -9,7 +9,8 @@ from doran.accounts.models import User
 from doran.chat.events import publish_chat_change
 from doran.chat.models import Channel, ChannelKind, ChannelMember
 from doran.chat.selectors import get_channel_membership
-from doran.core.errors import ConflictError, NotFoundError
+from doran.core.errors import ConflictError
+from doran.core.selectors import get_first_or_404
 from doran.uploads.models import Media
 from doran.uploads.services import release_media
 
@@ -102,10 +103,9 @@ def dismiss_chat(*, user: User, channel_id: UUID) -> None:
 
 def lock_channel(channel_id: UUID) -> Channel:
     """Serializes a channel's messages and membership changes until the transaction ends."""
-    channel = Channel.objects.select_for_update(no_key=True).filter(id=channel_id).first()
-    if channel is None:
-        raise NotFoundError("Chat")
-    return channel
+    return get_first_or_404(
+        Channel.objects.select_for_update(no_key=True).filter(id=channel_id), "Chat"
+    )
 
 
 def publish_to_members(channel: Channel) -> None:

@@ -6,7 +6,8 @@ from django.utils import timezone
 from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.accounts.selectors import exclude_undiscoverable
-from doran.core.errors import ConflictError, LimitReachedError, NotFoundError
+from doran.core.errors import ConflictError, LimitReachedError
+from doran.core.selectors import get_first_or_404
 from doran.matching import selectors
 from doran.matching.models import Like, LikeUsage, Match, MatchState, RecommendationAction
 from doran.matching.serializers import MemberEventSerializer
@@ -48,10 +49,7 @@ def mark_likes_seen(*, user: User) -> None:
 
 def get_recipient(sender: User, recipient_id: UUID) -> User:
     users = User.objects.filter(id=recipient_id).exclude(id=sender.id)
-    recipient = exclude_undiscoverable(users, sender, user_field="id").first()
-    if recipient is None:
-        raise NotFoundError("User")
-    return recipient
+    return get_first_or_404(exclude_undiscoverable(users, sender, user_field="id"), "User")
 
 
 def use_daily_like(user: User) -> None:

@@ -4,10 +4,10 @@ from django.db import transaction
 
 from doran.accounts.locks import lock_caller
 from doran.accounts.models import Block, User
+from doran.accounts.selectors import get_named_member
 from doran.chat.services import refresh_shared_chats
 from doran.core.errors import InvalidInputError
 from doran.matching.services import disconnect_members
-from doran.safety.content import get_named_member
 
 
 @transaction.atomic
