@@ -6,8 +6,13 @@ from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
 from doran.albums import selectors, serializers, services
-from doran.core.pagination import CursorQuerySerializer, create_page_serializer, get_page
-from doran.core.validation import parse_body, parse_query
+from doran.core.pagination import (
+    CursorQuerySerializer,
+    create_page_serializer,
+    get_page,
+    parse_cursor,
+)
+from doran.core.validation import parse_body
 
 PHOTO_PAGE_SIZE = 30
 
@@ -21,9 +26,8 @@ class AlbumPhotoListView(ApiView):
         responses=AlbumPhotoPageSerializer,
     )
     def get(self, request: Request, club_id: UUID) -> Response:
-        cursor = parse_query(request, CursorQuerySerializer).get("cursor")
         photos = selectors.select_album_photos(self.viewer, club_id)
-        page = get_page(photos, cursor=cursor, page_size=PHOTO_PAGE_SIZE)
+        page = get_page(photos, cursor=parse_cursor(request), page_size=PHOTO_PAGE_SIZE)
         return Response(AlbumPhotoPageSerializer(page).data)
 
     @extend_schema(

@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from doran.accounts.api_view import ApiView
 from doran.chat import selectors, serializers, services
 from doran.chat.tickets import issue_ticket
-from doran.core.pagination import CursorQuerySerializer
+from doran.core.pagination import CursorQuerySerializer, parse_cursor
 from doran.core.validation import parse_body, parse_query
 
 
@@ -18,7 +18,7 @@ class ChatsView(ApiView):
         responses=serializers.ChatPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        page = selectors.get_chat_page(self.viewer, **parse_query(request, CursorQuerySerializer))
+        page = selectors.get_chat_page(self.viewer, cursor=parse_cursor(request))
         return Response(serializers.ChatPageSerializer(page).data)
 
 

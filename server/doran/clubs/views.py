@@ -9,7 +9,12 @@ from doran.accounts.api_view import ApiView
 from doran.clubs import memberships, selectors, serializers, services
 from doran.clubs.models import Club, ClubMember
 from doran.clubs.search import search_clubs
-from doran.core.pagination import CursorQuerySerializer, create_page_serializer, get_page
+from doran.core.pagination import (
+    CursorQuerySerializer,
+    create_page_serializer,
+    get_page,
+    parse_cursor,
+)
 from doran.core.validation import parse_body, parse_query
 
 ClubPageSerializer = create_page_serializer(serializers.ClubSummarySerializer)
@@ -23,8 +28,9 @@ class BaseClubView(ApiView):
         return Response(serializers.ClubSerializer(club, context=context).data, status=status)
 
     def respond_with_members(self, members: QuerySet[ClubMember]) -> Response:
-        cursor = parse_query(self.request, CursorQuerySerializer).get("cursor")
-        page = get_page(members, cursor=cursor, ordering=selectors.MEMBER_ORDERING)
+        page = get_page(
+            members, cursor=parse_cursor(self.request), ordering=selectors.MEMBER_ORDERING
+        )
         return Response(MemberPageSerializer(page).data)
 
 
@@ -129,8 +135,7 @@ class RemovalsView(ApiView):
     )
     def get(self, request: Request, club_id: UUID) -> Response:
         club = selectors.require_host(selectors.get_membership(self.viewer, club_id))
-        cursor = parse_query(request, CursorQuerySerializer).get("cursor")
-        page = get_page(selectors.select_removals(club), cursor=cursor)
+        page = get_page(selectors.select_removals(club), cursor=parse_cursor(request))
         return Response(RemovalPageSerializer(page).data)
 
 

@@ -10,26 +10,33 @@ from functools import cache
 from typing import Any, Generic, TypeVar
 
 from django.core import signing
-from django.db.models import Model, Q, QuerySet
+from django.db.models import Q, QuerySet
 from rest_framework import serializers
+from rest_framework.request import Request
 
 from doran.core.errors import InvalidInputError
+from doran.core.models import Row
 from doran.core.serializers import ApiSerializer
+from doran.core.validation import parse_query
 
 DEFAULT_PAGE_SIZE = 20
 NEWEST_FIRST = ("-created_at", "-id")
 
-Row = TypeVar("Row", bound=Model)
+Item = TypeVar("Item")
 
 
 @dataclass
-class Page(Generic[Row]):
-    results: list[Row]
+class Page(Generic[Item]):
+    results: list[Item]
     next_cursor: str | None
 
 
 class CursorQuerySerializer(ApiSerializer):
     cursor = serializers.CharField(required=False, help_text="`nextCursor` of the previous page.")
+
+
+def parse_cursor(request: Request) -> str | None:
+    return parse_query(request, CursorQuerySerializer).get("cursor")
 
 
 @cache

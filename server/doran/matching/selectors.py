@@ -22,7 +22,7 @@ from doran.accounts.selectors import exclude_undiscoverable, get_visible_user
 from doran.chat.models import Message
 from doran.chat.selectors import get_chats
 from doran.core.limits import LIMITS
-from doran.core.pagination import get_page
+from doran.core.pagination import Page, get_page
 from doran.core.selectors import get_first_or_404
 from doran.matching.candidates import exclude_unsuitable
 from doran.matching.models import Like, LikeUsage, Match, MatchState, Recommendation
@@ -92,8 +92,8 @@ def count_remaining_likes(user: User) -> int:
 
 def get_like_page(
     viewer: User, *, direction: Literal["received", "sent"], cursor: str | None = None
-) -> tuple[list[LikeSummary], str | None]:
-    """Returns unanswered Likes, newest first, and the cursor of the next page."""
+) -> Page[LikeSummary]:
+    """Returns unanswered Likes, newest first."""
     viewer_field, member_field = (
         ("recipient", "sender") if direction == "received" else ("sender", "recipient")
     )
@@ -110,7 +110,7 @@ def get_like_page(
         )
         for like in page.results
     ]
-    return summaries, page.next_cursor
+    return Page(summaries, page.next_cursor)
 
 
 def select_matches(user: User) -> QuerySet[Match]:
@@ -126,10 +126,8 @@ def get_match(viewer: User, match_id: UUID) -> Match:
     return get_first_or_404(select_matches(viewer).filter(id=match_id), "Match")
 
 
-def get_match_page(
-    viewer: User, *, cursor: str | None = None
-) -> tuple[list[MatchSummary], str | None]:
-    """Returns active matches, newest first, and the cursor of the next page."""
+def get_match_page(viewer: User, *, cursor: str | None = None) -> Page[MatchSummary]:
+    """Returns active matches, newest first."""
     partners = exclude_undiscoverable(User.objects.all(), viewer, user_field="id")
     partner_id = Case(When(user_a=viewer, then="user_b_id"), default="user_a_id")
     matches = (
@@ -152,7 +150,7 @@ def get_match_page(
         # The chat or its partner is missing when the match ended after the first query.
         if (chat := chats.get(match.channel_id)) and chat.partner
     ]
-    return summaries, page.next_cursor
+    return Page(summaries, page.next_cursor)
 
 
 def get_profile_detail(viewer: User, user_id: UUID) -> ProfileDetail:

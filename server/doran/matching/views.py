@@ -7,8 +7,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
-from doran.core.pagination import CursorQuerySerializer, create_page_serializer
-from doran.core.validation import parse_body, parse_query
+from doran.core.pagination import CursorQuerySerializer, create_page_serializer, parse_cursor
+from doran.core.validation import parse_body
 from doran.matching import selectors, serializers, services
 from doran.matching.profiles import build_profile
 from doran.matching.services.matches import summarize_new_match
@@ -88,9 +88,10 @@ class LikeListView(ApiView):
 
     @extend_schema(parameters=[CursorQuerySerializer], responses=LikePageSerializer)
     def get(self, request: Request) -> Response:
-        query = parse_query(request, CursorQuerySerializer)
-        likes, next_cursor = selectors.get_like_page(self.viewer, direction=self.direction, **query)
-        return Response(LikePageSerializer({"results": likes, "next_cursor": next_cursor}).data)
+        page = selectors.get_like_page(
+            self.viewer, direction=self.direction, cursor=parse_cursor(request)
+        )
+        return Response(LikePageSerializer(page).data)
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_received_likes"))
@@ -117,9 +118,8 @@ class MatchesView(ApiView):
         responses=MatchPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, CursorQuerySerializer)
-        matches, next_cursor = selectors.get_match_page(self.viewer, **query)
-        return Response(MatchPageSerializer({"results": matches, "next_cursor": next_cursor}).data)
+        page = selectors.get_match_page(self.viewer, cursor=parse_cursor(request))
+        return Response(MatchPageSerializer(page).data)
 
 
 class MatchView(ApiView):

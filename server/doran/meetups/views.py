@@ -6,7 +6,12 @@ from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
 from doran.clubs.selectors import get_membership
-from doran.core.pagination import CursorQuerySerializer, create_page_serializer, get_page
+from doran.core.pagination import (
+    CursorQuerySerializer,
+    create_page_serializer,
+    get_page,
+    parse_cursor,
+)
 from doran.core.validation import parse_body, parse_query
 from doran.meetups import attendance, departures, selectors, serializers, services
 from doran.meetups.serializers import MeetupSerializer
@@ -56,8 +61,7 @@ class AttendingMeetupsView(ApiView):
     )
     def get(self, request: Request) -> Response:
         """The open and full meetups that the caller attends, soonest first."""
-        query = parse_query(request, CursorQuerySerializer)
-        page = selectors.get_attending_meetup_page(self.viewer, **query)
+        page = selectors.get_attending_meetup_page(self.viewer, cursor=parse_cursor(request))
         return Response(MeetupPageSerializer(page, context={"viewer": self.viewer}).data)
 
 
@@ -120,8 +124,9 @@ class AttendeesView(ApiView):
     def get(self, request: Request, meetup_id: UUID) -> Response:
         meetup = selectors.get_meetup(selectors.select_accessible_meetups(self.viewer), meetup_id)
         attendances = selectors.select_visible_attendances(self.viewer).filter(meetup=meetup)
-        cursor = parse_query(request, CursorQuerySerializer).get("cursor")
-        page = get_page(attendances, cursor=cursor, ordering=selectors.ATTENDEE_ORDERING)
+        page = get_page(
+            attendances, cursor=parse_cursor(request), ordering=selectors.ATTENDEE_ORDERING
+        )
         return Response(AttendeePageSerializer(page).data)
 
 

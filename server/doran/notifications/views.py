@@ -5,8 +5,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
-from doran.core.pagination import CursorQuerySerializer, get_page
-from doran.core.validation import parse_body, parse_query
+from doran.core.pagination import CursorQuerySerializer, get_page, parse_cursor
+from doran.core.validation import parse_body
 from doran.notifications import selectors, serializers, services
 
 
@@ -18,8 +18,7 @@ class NoticesView(ApiView):
     )
     def get(self, request: Request) -> Response:
         notices = selectors.select_notices(self.viewer)
-        cursor = parse_query(request, CursorQuerySerializer).get("cursor")
-        page = get_page(notices.select_related("actor"), cursor=cursor)
+        page = get_page(notices.select_related("actor"), cursor=parse_cursor(request))
         unread_count = notices.filter(is_read=False).count()
         body = {**vars(page), "unread_count": unread_count}
         return Response(serializers.NoticePageSerializer(body).data)

@@ -10,8 +10,13 @@ from rest_framework.response import Response
 from doran.accounts.api_view import ApiView
 from doran.accounts.models import Block, User
 from doran.core.errors import UnauthorizedError
-from doran.core.pagination import CursorQuerySerializer, create_page_serializer, get_page
-from doran.core.validation import parse_body, parse_query, validate_input
+from doran.core.pagination import (
+    CursorQuerySerializer,
+    create_page_serializer,
+    get_page,
+    parse_cursor,
+)
+from doran.core.validation import parse_body, validate_input
 from doran.core.views import PublicView
 from doran.profiles.views import MeView
 from doran.safety import serializers
@@ -31,7 +36,7 @@ class BlocksView(ApiView):
     )
     def get(self, request: Request) -> Response:
         blocks = Block.objects.filter(blocker=self.viewer).select_related("blocked__photo")
-        page = get_page(blocks, cursor=parse_query(request, CursorQuerySerializer).get("cursor"))
+        page = get_page(blocks, cursor=parse_cursor(request))
         return Response(BlockPageSerializer(page).data)
 
     @extend_schema(

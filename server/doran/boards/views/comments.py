@@ -6,8 +6,13 @@ from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
 from doran.boards import selectors, serializers, services
-from doran.core.pagination import CursorQuerySerializer, create_page_serializer, get_page
-from doran.core.validation import parse_body, parse_query
+from doran.core.pagination import (
+    CursorQuerySerializer,
+    create_page_serializer,
+    get_page,
+    parse_cursor,
+)
+from doran.core.validation import parse_body
 
 COMMENT_PAGE_SIZE = 30
 
@@ -26,7 +31,7 @@ class CommentListView(ApiView):
         """Lists comments from the oldest, each followed by its replies."""
         page = get_page(
             selectors.select_post_comments(self.viewer, post_id),
-            cursor=parse_query(request, CursorQuerySerializer).get("cursor"),
+            cursor=parse_cursor(request),
             ordering=selectors.THREAD_ORDER,
             page_size=COMMENT_PAGE_SIZE,
         )

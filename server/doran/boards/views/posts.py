@@ -7,7 +7,12 @@ from rest_framework.response import Response
 from doran.accounts.api_view import ApiView
 from doran.accounts.models import User
 from doran.boards import selectors, serializers, services
-from doran.core.pagination import CursorQuerySerializer, create_page_serializer, get_page
+from doran.core.pagination import (
+    CursorQuerySerializer,
+    create_page_serializer,
+    get_page,
+    parse_cursor,
+)
 from doran.core.validation import parse_body, parse_query
 
 POST_PAGE_SIZE = 10
@@ -127,6 +132,7 @@ class HeartListView(ApiView):
         responses=PostHeartPageSerializer,
     )
     def get(self, request: Request, post_id: UUID) -> Response:
-        cursor = parse_query(request, CursorQuerySerializer).get("cursor")
-        page = get_page(selectors.select_post_hearts(self.viewer, post_id), cursor=cursor)
+        page = get_page(
+            selectors.select_post_hearts(self.viewer, post_id), cursor=parse_cursor(request)
+        )
         return Response(PostHeartPageSerializer(page).data)
