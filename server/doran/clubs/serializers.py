@@ -9,7 +9,7 @@ from doran.clubs.models import Club, ClubCategory, ClubRole
 from doran.core.distance import compute_distance_km
 from doran.core.limits import LIMITS
 from doran.core.pagination import CursorQuerySerializer
-from doran.core.serializers import ApiSerializer, NeighborhoodCodeField, TextField
+from doran.core.serializers import ApiSerializer, ClientIdField, NeighborhoodCodeField, TextField
 from doran.notifications.event_schemas import register_event
 from doran.profiles.serializers import MemberSerializer
 from doran.uploads.serializers import PhotoSerializer
@@ -127,7 +127,7 @@ class ClubUpdateSerializer(ApiSerializer):
 
 
 class ClubCreateSerializer(ClubUpdateSerializer):
-    id = serializers.UUIDField(source="club_id", help_text="Client-generated; a retry reuses it.")
+    id = ClientIdField(source="club_id")
 
 
 class HostTransferSerializer(ApiSerializer):

@@ -13,7 +13,7 @@ from doran.chat.services import close_channel, create_channel, update_channel
 from doran.clubs import memberships
 from doran.clubs.models import Club, ClubRole
 from doran.clubs.selectors import require_host
-from doran.core.errors import ConflictError
+from doran.core.errors import ConflictError, IdConflictError
 from doran.uploads.models import MediaKind
 from doran.uploads.selectors import get_own_media
 from doran.uploads.services import release_media
@@ -27,7 +27,7 @@ def create_club(*, host: User, club_id: UUID, **fields: Any) -> Club:
         return existing_club
     # Every club has a channel, and a channel's subject id is unique among clubs and matches.
     if Channel.objects.filter(subject_id=club_id).exists():
-        raise ConflictError("id_in_use", f"Club id {club_id} is in use")
+        raise IdConflictError("Club", club_id)
     club = Club(id=club_id, host=host)
     assign_fields(club, fields, editor=host)
     club.chat_channel = create_channel(

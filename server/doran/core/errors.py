@@ -1,5 +1,7 @@
 """Refusals that a client can act on. Each has a stable `code` that the app maps to text."""
 
+from uuid import UUID
+
 
 class ApiError(Exception):
     status_code = 400
@@ -34,6 +36,13 @@ class NotFoundError(ApiError):
 
 class ConflictError(ApiError):
     status_code = 409
+
+
+class IdConflictError(ConflictError):
+    """A client-generated id that is not that of the caller's own earlier attempt."""
+
+    def __init__(self, resource_name: str, row_id: UUID) -> None:
+        super().__init__("id_conflict", f"{resource_name} id {row_id} is already in use")
 
 
 class TooLargeError(ApiError):

@@ -67,6 +67,13 @@ class TextField(serializers.CharField):
         return text
 
 
+class ClientIdField(serializers.UUIDField):
+    """The id of a row to create. It makes a retry or a double tap store one row."""
+
+    def __init__(self, *, source: str) -> None:
+        super().__init__(source=source, help_text="Client-generated; a retry reuses it.")
+
+
 @extend_schema_field({"type": "string", "pattern": r"^\d{10}$", "example": "1138052000"})
 class NeighborhoodCodeField(serializers.Field):
     """Reads an official neighborhood code as a `Neighborhood`."""

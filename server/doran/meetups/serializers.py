@@ -4,7 +4,13 @@ from rest_framework import serializers
 
 from doran.core.limits import LIMITS
 from doran.core.pagination import CursorQuerySerializer
-from doran.core.serializers import ApiSerializer, LatitudeField, LongitudeField, TextField
+from doran.core.serializers import (
+    ApiSerializer,
+    ClientIdField,
+    LatitudeField,
+    LongitudeField,
+    TextField,
+)
 from doran.meetups.models import Meetup, MeetupKind, MeetupState
 from doran.meetups.selectors import can_edit
 from doran.notifications.event_schemas import register_event
@@ -72,4 +78,4 @@ class MeetupUpdateSerializer(ApiSerializer):
 
 
 class MeetupCreateSerializer(MeetupUpdateSerializer):
-    id = serializers.UUIDField(source="meetup_id", help_text="Client-generated; a retry reuses it.")
+    id = ClientIdField(source="meetup_id")

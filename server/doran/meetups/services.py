@@ -10,7 +10,7 @@ from django.utils import timezone
 from doran.accounts.models import User
 from doran.clubs.memberships import lock_membership
 from doran.clubs.models import Club
-from doran.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from doran.core.errors import ConflictError, ForbiddenError, IdConflictError, InvalidInputError
 from doran.core.limits import LIMITS
 from doran.meetups.attendance import announce_open_seat, lock_meetup, require_scheduled
 from doran.meetups.models import Meetup, MeetupKind, MeetupState
@@ -30,7 +30,7 @@ def create_meetup(*, creator: User, club_id: UUID, meetup_id: UUID, **fields: An
     club = lock_membership(creator, club_id).club
     if existing_meetup := Meetup.objects.filter(id=meetup_id).first():
         if (existing_meetup.club_id, existing_meetup.creator_id) != (club.id, creator.id):
-            raise ConflictError("id_in_use", f"Meetup id {meetup_id} is in use")
+            raise IdConflictError("Meetup", meetup_id)
         return existing_meetup
     validate_kind(fields["kind"], user=creator, club=club)
     validate_start(fields["starts_at"])

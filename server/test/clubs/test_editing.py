@@ -53,7 +53,7 @@ def test_retry_creates_one_club(client):
 def test_id_of_another_club_is_refused(client, club):
     response = client.post("/clubs", build_club_body(id=str(club.id)))
 
-    assert get_error(response) == (409, "id_in_use")
+    assert get_error(response) == (409, "id_conflict")
 
 
 @pytest.mark.parametrize(

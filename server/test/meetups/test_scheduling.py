@@ -63,7 +63,7 @@ def test_retry_creates_one_meetup(client, club):
 def test_id_of_another_meetup_is_refused(client, club):
     response = create_meetup(client, club, id=str(MeetupFactory().id))
 
-    assert get_error(response) == (409, "id_in_use")
+    assert get_error(response) == (409, "id_conflict")
 
 
 @pytest.mark.parametrize(("days", "code"), [(-0.001, "start_in_past"), (366, "start_too_far")])

@@ -9,7 +9,7 @@ from doran.boards.models import Comment, Post
 from doran.boards.selectors import get_comment, lock_post
 from doran.boards.services.access import require_author, require_author_or_host
 from doran.boards.services.removal import remove_comment
-from doran.core.errors import ConflictError, NotFoundError
+from doran.core.errors import IdConflictError, NotFoundError
 from doran.notifications.models import NoticeKind
 from doran.notifications.services import send_notice
 
@@ -45,7 +45,7 @@ def create_comment(
         comment.body = body
         comment.save(update_fields=["body"])
     else:
-        raise ConflictError("id_conflict", f"id {comment_id} belongs to another comment")
+        raise IdConflictError("Comment", comment_id)
     return comment
 
 

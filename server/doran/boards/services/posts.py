@@ -14,7 +14,7 @@ from doran.boards.services.access import require_author, require_author_or_host
 from doran.boards.services.removal import detach_photos, remove_post
 from doran.clubs.models import Club
 from doran.clubs.selectors import get_membership
-from doran.core.errors import ConflictError, ForbiddenError
+from doran.core.errors import ConflictError, ForbiddenError, IdConflictError
 from doran.core.limits import LIMITS
 from doran.core.text import build_search_key
 from doran.uploads.models import MediaKind
@@ -39,7 +39,7 @@ def create_post(*, author: User, club_id: UUID, post_id: UUID, content: PostCont
         id=post_id, defaults={"club": club, "author": author}
     )
     if (post.author_id, post.club_id) != (author.id, club.id) or post.is_deleted or post.is_hidden:
-        raise ConflictError("id_conflict", f"id {post_id} belongs to another or a removed post")
+        raise IdConflictError("Post", post_id)
     save_content(post, author, content)
     return post
 

@@ -44,10 +44,7 @@ class CommentListView(ApiView):
     )
     def post(self, request: Request, post_id: UUID) -> Response:
         body = parse_body(request, serializers.CommentCreateSerializer)
-        comment_id = body.pop("id")
-        comment = services.create_comment(
-            author=self.viewer, post_id=post_id, comment_id=comment_id, **body
-        )
+        comment = services.create_comment(author=self.viewer, post_id=post_id, **body)
         return Response(serializers.CommentSerializer(comment).data, status=201)
 
 

@@ -74,7 +74,7 @@ class PostListView(ApiView):
     )
     def post(self, request: Request, club_id: UUID) -> Response:
         body = parse_body(request, serializers.PostCreateSerializer)
-        post_id = body.pop("id")
+        post_id = body.pop("post_id")
         content = services.PostContent(**body)
         services.create_post(author=self.viewer, club_id=club_id, post_id=post_id, content=content)
         return respond_with_post(self.viewer, post_id, status=201)

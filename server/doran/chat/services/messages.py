@@ -8,7 +8,7 @@ from doran.chat.models import ChannelKind, ChannelMember, Message, MessageKind
 from doran.chat.scam_warnings import detect_scam_warning
 from doran.chat.selectors import get_channel_membership
 from doran.chat.services.channels import lock_channel
-from doran.core.errors import ConflictError
+from doran.core.errors import ConflictError, IdConflictError
 from doran.uploads.models import MediaKind
 from doran.uploads.selectors import get_own_media
 
@@ -31,7 +31,7 @@ def send_message(
     get_channel_membership(sender, channel_id)
     if stored_message := Message.objects.filter(id=message_id).first():
         if (stored_message.sender_id, stored_message.channel_id) != (sender.id, channel_id):
-            raise ConflictError("id_conflict", f"clientId {message_id} belongs to another message")
+            raise IdConflictError("Message", message_id)
         return stored_message
     if channel.is_closed:
         raise ConflictError("chat_closed", f"Chat {channel_id} has ended")
