@@ -10,10 +10,9 @@ from dev.seed.members import ASSET_DIRECTORY
 from doran.accounts.models import User
 from doran.albums.models import AlbumPhoto
 from doran.clubs.models import Club
-from doran.uploads import variants
-from doran.uploads.models import Media, MediaKind
+from doran.uploads.models import Media
 from doran.uploads.photos import EncodedPhoto, encode_photo
-from doran.uploads.services import save_media_file
+from doran.uploads.services import store_photo
 
 CAPTIONS_BY_ILLUSTRATION = {
     "autumn-maple-bridge": "단풍이 한창일 때 찍어 둔 사진이에요.",
@@ -70,14 +69,4 @@ def encode_illustration(name: str) -> EncodedPhoto:
 
 def create_illustration_media(owner: User, name: str) -> Media:
     """Stores the illustration `name` as an upload. Each illustration is encoded only once."""
-    photo = encode_illustration(name)
-    media = Media.objects.create(
-        owner=owner,
-        kind=MediaKind.PHOTO,
-        width=photo.width,
-        height=photo.height,
-        blurhash=photo.blurhash,
-    )
-    save_media_file(media, variants.PHOTO_VARIANT, photo.photo_bytes)
-    save_media_file(media, variants.THUMBNAIL_VARIANT, photo.thumbnail_bytes)
-    return media
+    return store_photo(owner=owner, photo=encode_illustration(name))

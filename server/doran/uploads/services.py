@@ -11,12 +11,15 @@ from doran.core.outages import convert_storage_errors
 from doran.uploads import variants
 from doran.uploads.audio import encode_audio
 from doran.uploads.models import Media, MediaKind
-from doran.uploads.photos import encode_photo
+from doran.uploads.photos import EncodedPhoto, encode_photo
 from doran.uploads.selectors import select_unattached_media
 
 
 def create_photo(*, owner: User, file: IO[bytes]) -> Media:
-    photo = encode_photo(file)
+    return store_photo(owner=owner, photo=encode_photo(file))
+
+
+def store_photo(*, owner: User, photo: EncodedPhoto) -> Media:
     media = Media.objects.create(
         owner=owner,
         kind=MediaKind.PHOTO,
