@@ -12,11 +12,11 @@ from dev.seed import meetups as meetup_seed
 from dev.seed import members as member_seed
 from doran.accounts.models import User, UserStatus
 from doran.clubs import services
-from doran.clubs.memberships import join_club
 from doran.clubs.models import Club, ClubCategory
+from doran.clubs.services import join_club
 from doran.core.neighborhoods import load_neighborhoods
-from doran.meetups.attendance import attend_meetup
 from doran.meetups.models import Meetup, MeetupKind
+from doran.meetups.services import attend_meetup
 
 
 def create_club(

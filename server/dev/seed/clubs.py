@@ -9,9 +9,8 @@ import yaml
 from django.utils import timezone
 
 from dev.seed.members import ASSET_DIRECTORY, get_member
-from doran.clubs.memberships import join_club
 from doran.clubs.models import Club
-from doran.clubs.services import create_club
+from doran.clubs.services import create_club, join_club
 from doran.core.neighborhoods import load_neighborhoods
 from doran.uploads.services import create_photo
 

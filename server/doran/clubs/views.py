@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
-from doran.clubs import memberships, selectors, serializers, services
+from doran.clubs import selectors, serializers, services
 from doran.clubs.models import Club, ClubMember
 from doran.clubs.search import search_clubs
 from doran.core.pagination import (
@@ -89,7 +89,7 @@ class JoinView(BaseClubView):
     @extend_schema(operation_id="join_club", request=None, responses=serializers.ClubSerializer)
     def post(self, request: Request, club_id: UUID) -> Response:
         """Refuses with 409 `club_full`, 409 `club_limit_reached` or 403 `removed_from_club`."""
-        return self.respond_with_club(memberships.join_club(user=self.viewer, club_id=club_id))
+        return self.respond_with_club(services.join_club(user=self.viewer, club_id=club_id))
 
 
 class HostView(BaseClubView):
@@ -100,7 +100,7 @@ class HostView(BaseClubView):
     )
     def post(self, request: Request, club_id: UUID) -> Response:
         fields = parse_body(request, serializers.HostTransferSerializer)
-        club = memberships.transfer_host_role(host=self.viewer, club_id=club_id, **fields)
+        club = services.transfer_host_role(host=self.viewer, club_id=club_id, **fields)
         return self.respond_with_club(club)
 
 
@@ -142,5 +142,5 @@ class RemovalsView(ApiView):
 class RemovalView(ApiView):
     @extend_schema(operation_id="allow_club_rejoin", responses={204: None})
     def delete(self, request: Request, club_id: UUID, user_id: UUID) -> Response:
-        memberships.allow_rejoin(host=self.viewer, club_id=club_id, user_id=user_id)
+        services.allow_rejoin(host=self.viewer, club_id=club_id, user_id=user_id)
         return Response(status=204)

@@ -13,7 +13,7 @@ from doran.core.pagination import (
     parse_cursor,
 )
 from doran.core.validation import parse_body, parse_query
-from doran.meetups import attendance, departures, selectors, serializers, services
+from doran.meetups import selectors, serializers, services
 from doran.meetups.serializers import MeetupSerializer
 
 MeetupPageSerializer = create_page_serializer(MeetupSerializer)
@@ -94,24 +94,24 @@ class AttendView(BaseMeetupView):
     @extend_schema(operation_id="attend_meetup", request=None, responses=MeetupSerializer)
     def post(self, request: Request, meetup_id: UUID) -> Response:
         """Refuses with 409 `meetup_full`, `meetup_past` or `meetup_cancelled`."""
-        attendance.attend_meetup(user=self.viewer, meetup_id=meetup_id)
+        services.attend_meetup(user=self.viewer, meetup_id=meetup_id)
         return self.respond_with_meetup(meetup_id)
 
     @extend_schema(operation_id="cancel_attendance", responses={200: MeetupSerializer})
     def delete(self, request: Request, meetup_id: UUID) -> Response:
-        attendance.cancel_attendance(user=self.viewer, meetup_id=meetup_id)
+        services.cancel_attendance(user=self.viewer, meetup_id=meetup_id)
         return self.respond_with_meetup(meetup_id)
 
 
 class SeatRequestView(BaseMeetupView):
     @extend_schema(operation_id="request_seat", request=None, responses=MeetupSerializer)
     def post(self, request: Request, meetup_id: UUID) -> Response:
-        attendance.request_seat(user=self.viewer, meetup_id=meetup_id)
+        services.request_seat(user=self.viewer, meetup_id=meetup_id)
         return self.respond_with_meetup(meetup_id)
 
     @extend_schema(operation_id="withdraw_seat_request", responses={200: MeetupSerializer})
     def delete(self, request: Request, meetup_id: UUID) -> Response:
-        attendance.withdraw_seat_request(user=self.viewer, meetup_id=meetup_id)
+        services.withdraw_seat_request(user=self.viewer, meetup_id=meetup_id)
         return self.respond_with_meetup(meetup_id)
 
 
@@ -133,19 +133,19 @@ class AttendeesView(ApiView):
 class LeaveClubView(ApiView):
     @extend_schema(operation_id="leave_club", request=None, responses={204: None})
     def post(self, request: Request, club_id: UUID) -> Response:
-        departures.leave_club(user=self.viewer, club_id=club_id)
+        services.leave_club(user=self.viewer, club_id=club_id)
         return Response(status=204)
 
 
 class CloseClubView(ApiView):
     @extend_schema(operation_id="close_club", request=None, responses={204: None})
     def post(self, request: Request, club_id: UUID) -> Response:
-        departures.close_club(host=self.viewer, club_id=club_id)
+        services.close_club(host=self.viewer, club_id=club_id)
         return Response(status=204)
 
 
 class ClubMemberView(ApiView):
     @extend_schema(operation_id="remove_club_member", responses={204: None})
     def delete(self, request: Request, club_id: UUID, user_id: UUID) -> Response:
-        departures.remove_member(host=self.viewer, club_id=club_id, user_id=user_id)
+        services.remove_member(host=self.viewer, club_id=club_id, user_id=user_id)
         return Response(status=204)

@@ -6,7 +6,7 @@ from enum import StrEnum, auto
 from doran.accounts.models import Session, User, UserStatus
 from doran.accounts.sessions import TokenPair, issue_tokens
 from doran.matching.services import prepare_recommendations
-from doran.meetups.departures import remove_member
+from doran.meetups.services import remove_member
 from doran.notifications.models import Notice
 from doran.safety.services.blocks import block_member
 from doran.safety.services.deletion import delete_account

@@ -2,8 +2,8 @@ from functools import partial
 
 from doran.accounts.models import UserStatus
 from doran.clubs.models import Club, ClubMember
-from doran.meetups.departures import delete_club_data, dissolve_club
 from doran.meetups.models import Attendance, Meetup, SeatRequest
+from doran.meetups.services import delete_club_data, dissolve_club
 from doran.notifications.models import Notice
 from test.factories.clubs import ClubFactory, ClubMemberFactory
 from test.factories.meetups import AttendanceFactory, MeetupFactory

@@ -10,13 +10,11 @@ from doran.albums.services import create_album_photo
 from doran.boards.services import PostContent, create_comment, create_post, set_heart
 from doran.chat.models import Message, MessageKind
 from doran.chat.services import send_message
-from doran.clubs.memberships import join_club
 from doran.clubs.models import ClubCategory
-from doran.clubs.services import create_club
+from doran.clubs.services import create_club, join_club
 from doran.core.errors import NotFoundError
 from doran.matching.services import create_like, prepare_recommendations
-from doran.meetups.attendance import attend_meetup
-from doran.meetups.services import cancel_meetup
+from doran.meetups.services import attend_meetup, cancel_meetup
 from doran.safety.services.blocks import block_member
 from doran.safety.services.deletion import delete_account
 from test.factories.accounts import find_neighborhood

@@ -18,7 +18,7 @@ from doran.chat.services import delete_chat_data
 from doran.matching.models import Match
 from doran.matching.selectors import select_matches
 from doran.matching.services import delete_matching_data
-from doran.meetups.departures import delete_club_data
+from doran.meetups.services import delete_club_data
 from doran.notifications.events import close_sockets
 from doran.notifications.services import delete_notice_data
 from doran.safety.models import AccountDeletion

@@ -11,7 +11,7 @@ from doran.boards.services import remove_comment, remove_post
 from doran.chat.models import Message
 from doran.chat.services import remove_message
 from doran.clubs.models import Club
-from doran.meetups.departures import dissolve_club
+from doran.meetups.services import dissolve_club
 from doran.notifications.events import close_sockets
 from doran.safety.models import ReportContext
 from doran.uploads.services import release_media

@@ -7,15 +7,14 @@ from django.db.models import F
 
 from doran.accounts.locks import lock_members
 from doran.accounts.models import User, UserStatus
-from doran.clubs import memberships
 from doran.clubs.models import Club, ClubMember, ClubRemoval
 from doran.clubs.selectors import require_host
-from doran.clubs.services import archive_club, remove_cover
+from doran.clubs.services import archive_club, memberships, remove_cover
 from doran.core.errors import ConflictError
-from doran.meetups.attendance import release_seat
 from doran.meetups.models import Attendance, Meetup, SeatRequest
 from doran.meetups.selectors import filter_scheduled
-from doran.meetups.services import mark_cancelled
+from doran.meetups.services.attendance import release_seat
+from doran.meetups.services.scheduling import mark_cancelled
 
 
 @transaction.atomic

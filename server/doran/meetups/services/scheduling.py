@@ -8,14 +8,14 @@ from django.db import transaction
 from django.utils import timezone
 
 from doran.accounts.models import User
-from doran.clubs.memberships import lock_membership
 from doran.clubs.models import Club
+from doran.clubs.services.memberships import lock_membership
 from doran.core.errors import ConflictError, ForbiddenError, IdConflictError, InvalidInputError
 from doran.core.limits import LIMITS
-from doran.meetups.attendance import announce_open_seat, lock_meetup, require_scheduled
 from doran.meetups.models import Meetup, MeetupKind, MeetupState
 from doran.meetups.selectors import can_edit, list_attendee_ids
 from doran.meetups.serializers import MeetupEventSerializer
+from doran.meetups.services.attendance import announce_open_seat, lock_meetup, require_scheduled
 from doran.notifications.events import publish_event
 from doran.notifications.models import NoticeKind
 from doran.notifications.services import send_notice

@@ -10,9 +10,9 @@ from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.chat.models import Channel, ChannelKind
 from doran.chat.services import close_channel, create_channel, update_channel
-from doran.clubs import memberships
 from doran.clubs.models import Club, ClubRole
 from doran.clubs.selectors import require_host
+from doran.clubs.services import memberships
 from doran.core.errors import ConflictError, IdConflictError
 from doran.uploads.models import MediaKind
 from doran.uploads.selectors import get_own_media

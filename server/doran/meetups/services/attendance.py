@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from doran.accounts.models import User
-from doran.clubs.memberships import lock_membership
+from doran.clubs.services.memberships import lock_membership
 from doran.core.errors import ConflictError
 from doran.meetups import selectors
 from doran.meetups.models import Attendance, Meetup, MeetupState, SeatRequest
