@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-from celery import signature
 from django.conf import settings
 from django.core import signing
 from django.utils import timezone
@@ -13,6 +12,7 @@ from doran.accounts.models import AgeRejection, SuspendedIdentity, User
 from doran.accounts.sessions import AccountSuspendedError, TokenPair, start_session
 from doran.core.errors import ForbiddenError, InvalidInputError
 from doran.core.limits import LIMITS
+from doran.core.task_queue import queue_on_commit
 
 SIGNUP_TOKEN_SALT = "signup"
 SIGNUP_TOKEN_TIMEOUT_SECONDS = 30 * 60
@@ -78,7 +78,7 @@ def check_age(*, kakao_id: str, birth_year: int) -> None:
     AgeRejection.objects.update_or_create(kakao_id=kakao_id, defaults={"is_rejected": True})
     # Kakao's year overrides one typed earlier. Deletion spans apps, so the safety app runs it.
     if User.objects.filter(kakao_id=kakao_id).exists():
-        signature("doran.safety.tasks.delete_under_age_accounts").delay()
+        queue_on_commit("doran.safety.tasks.delete_under_age_accounts")
     raise UnderAgeError(kakao_id)
 
 

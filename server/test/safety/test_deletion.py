@@ -93,8 +93,8 @@ def test_two_partners_can_leave_at_the_same_instant(transactional_db, member, au
     assert [response.status_code for response in responses] == [204, 204]
 
 
-def test_an_under_age_year_from_kakao_deletes_the_account(member):
-    with pytest.raises(UnderAgeError):
+def test_an_under_age_year_from_kakao_deletes_the_account(member, commit):
+    with commit(), pytest.raises(UnderAgeError):
         sign_in(identity=KakaoIdentity(kakao_id=member.kakao_id, birth_year=1990))
 
     assert reload_row(member).status == UserStatus.DELETED

@@ -3,7 +3,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from celery import signature
 from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
@@ -15,6 +14,7 @@ from doran.albums.services import delete_album_data
 from doran.boards.services import delete_board_data
 from doran.chat.models import Channel, ChannelKind, Message
 from doran.chat.services import delete_chat_data
+from doran.core.task_queue import queue_on_commit
 from doran.matching.models import Match
 from doran.matching.selectors import select_matches
 from doran.matching.services import delete_matching_data
@@ -58,8 +58,7 @@ def delete_account(*, user: User, is_unlinked: bool = False) -> None:
     # deadlock with such a commit that holds the lock of one of the member's clubs or chats.
     User.objects.filter(id=user.id).update(kakao_id=None)
     if not is_unlinked:
-        task = signature("doran.safety.tasks.unlink_kakao_account")
-        transaction.on_commit(lambda: task.delay(str(user.id)), robust=True)
+        queue_on_commit("doran.safety.tasks.unlink_kakao_account", str(user.id))
 
 
 def suspend_identity(deletion: AccountDeletion, *, reason: str) -> None:

@@ -1,13 +1,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from celery import signature
 from django.db import transaction
 from django.utils import timezone
 
 from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.core.errors import InvalidInputError
+from doran.core.task_queue import queue_on_commit
 from doran.safety.content import ReportedContent, get_reported_content
 from doran.safety.models import Evidence, EvidenceMedia, Report, ReportState
 from doran.safety.services.hiding import hide_if_reported
@@ -38,8 +38,7 @@ def create_report(
     if is_new:
         store_evidence(report, content)
         if hide_if_reported(report):
-            task = signature("doran.safety.tasks.mail_moderators")
-            transaction.on_commit(lambda: task.delay(str(report.id)), robust=True)
+            queue_on_commit("doran.safety.tasks.mail_moderators", str(report.id))
     return report
 
 
