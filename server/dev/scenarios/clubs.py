@@ -1,15 +1,16 @@
 import uuid
 from collections.abc import Sequence
 from datetime import timedelta
-from pathlib import Path
 from typing import Any
 
-import yaml
 from django.utils import timezone
 
 from dev.seed import clubs as club_seed
 from dev.seed import meetups as meetup_seed
 from dev.seed import members as member_seed
+from dev.seed.files import (
+    load_seed_data,
+)
 from doran.accounts.models import User, UserStatus
 from doran.clubs import services
 from doran.clubs.models import Club, ClubCategory
@@ -66,8 +67,7 @@ def create_demo_clubs() -> dict[str, str]:
 
     An existing member with a demo nickname takes that demo member's place.
     """
-    members_path = Path(member_seed.__file__).with_suffix(".yaml")
-    for row in yaml.safe_load(members_path.read_text(encoding="utf-8")):
+    for row in load_seed_data("members"):
         if not User.objects.filter(nickname=row["nickname"]).exists():
             member_seed.create_member(row)
     User.objects.update(status=UserStatus.ACTIVE)

@@ -1,17 +1,20 @@
 from collections.abc import Sequence
 from typing import Any
 
-from dev.seed.members import ASSET_DIRECTORY, create_recording
+from dev.seed.files import (
+    create_portrait_media,
+    create_voice_media,
+)
+from dev.seed.members import create_recording
 from doran.accounts.consents import record_consents
 from doran.accounts.models import ConsentKind, Gender, User, UserStatus
 from doran.accounts.sessions import start_session
 from doran.core.neighborhoods import load_neighborhoods
-from doran.uploads.models import Media
-from doran.uploads.services import create_audio, create_photo
 from doran.voice.models import FailureReason, RecordingState, VoiceRecording
 from doran.voice.services import save_voice_profile
 
 PORTRAIT_COUNT = 12
+CLIP_NAME = "introduction-ko"
 FIRST_KAKAO_ID = 5001
 NICKNAMES = ("은하수", "솔바람", "수선화", "푸른산", "봄날", "느티나무", "들국화", "새벽별")
 INTRODUCTION = (
@@ -67,13 +70,13 @@ def create_member(
     if stage == "active":
         save_voice_profile(
             user=user,
-            audio=_create_voice(user),
+            audio=create_voice_media(user, CLIP_NAME),
             transcript=INTRODUCTION,
             self_keywords=list(self_keywords),
             ideal_keywords=list(ideal_keywords),
         )
     elif stage == "keyword_review":
-        create_recording(user, INTRODUCTION, clip_name="introduction-ko")
+        create_recording(user, INTRODUCTION, clip_name=CLIP_NAME)
     elif stage in ("analyzing", "failed"):
         _create_unanalyzed_recording(user, has_failed=stage == "failed")
 
@@ -103,21 +106,14 @@ def _set_neighborhood(user: User, name_or_code: str) -> None:
 
 def _add_portrait(user: User, member_index: int) -> None:
     prefix = "woman" if user.gender == Gender.FEMALE else "man"
-    file_name = f"{prefix}-{member_index % PORTRAIT_COUNT + 1:02}.jpg"
-    with (ASSET_DIRECTORY / "portraits" / file_name).open("rb") as file:
-        user.photo = create_photo(owner=user, file=file)
-
-
-def _create_voice(user: User) -> Media:
-    with (ASSET_DIRECTORY / "voices" / "introduction-ko.ogg").open("rb") as file:
-        return create_audio(owner=user, file=file)
+    user.photo = create_portrait_media(user, f"{prefix}-{member_index % PORTRAIT_COUNT + 1:02}")
 
 
 def _create_unanalyzed_recording(user: User, *, has_failed: bool) -> None:
     """No task is queued, so the recording keeps its state."""
     VoiceRecording.objects.create(
         user=user,
-        audio=_create_voice(user),
+        audio=create_voice_media(user, CLIP_NAME),
         language=user.language,
         state=RecordingState.FAILED if has_failed else RecordingState.ANALYZING,
         failure_reason=FailureReason.NOT_UNDERSTOOD if has_failed else "",

@@ -2,17 +2,15 @@
 
 import random
 from datetime import datetime, timedelta
-from functools import cache
 
 from django.utils import timezone
 
-from dev.seed.members import ASSET_DIRECTORY
+from dev.seed.files import (
+    create_illustration_media,
+)
 from doran.accounts.models import User
 from doran.albums.models import AlbumPhoto
 from doran.clubs.models import Club
-from doran.uploads.models import Media
-from doran.uploads.photos import EncodedPhoto, encode_photo
-from doran.uploads.services import store_photo
 
 CAPTIONS_BY_ILLUSTRATION = {
     "autumn-maple-bridge": "단풍이 한창일 때 찍어 둔 사진이에요.",
@@ -59,14 +57,3 @@ def add_illustration(club: Club, uploader: User, *, name: str, created_at: datet
         caption=CAPTIONS_BY_ILLUSTRATION[name],
         created_at=created_at,
     )
-
-
-@cache
-def encode_illustration(name: str) -> EncodedPhoto:
-    with (ASSET_DIRECTORY / "illustrations" / f"{name}.jpg").open("rb") as file:
-        return encode_photo(file)
-
-
-def create_illustration_media(owner: User, name: str) -> Media:
-    """Stores the illustration `name` as an upload. Each illustration is encoded only once."""
-    return store_photo(owner=owner, photo=encode_illustration(name))

@@ -1,14 +1,16 @@
 """Posts, comments and hearts on every club's board."""
 
 from datetime import datetime, timedelta
-from pathlib import Path
 from typing import Any
 
-import yaml
 from django.utils import timezone
 
-from dev.seed.albums import create_illustration_media, list_club_users
+from dev.seed.albums import list_club_users
 from dev.seed.clubs import get_club
+from dev.seed.files import (
+    create_illustration_media,
+    load_seed_data,
+)
 from dev.seed.members import get_member
 from doran.boards.models import BoardVisit, Comment, Post, PostHeart, PostPhoto
 from doran.clubs.models import Club, ClubMember
@@ -19,7 +21,7 @@ COMMENT_INTERVAL = timedelta(minutes=11)
 
 
 def seed() -> None:
-    boards = yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8"))
+    boards = load_seed_data("boards")
     for club_name, rows in boards.items():
         club = get_club(club_name)
         for row in rows:

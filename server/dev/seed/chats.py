@@ -2,23 +2,25 @@
 
 import uuid
 from datetime import timedelta
-from pathlib import Path
 from typing import Any
 
-import yaml
 from django.utils import timezone
 
-from dev.seed.members import ASSET_DIRECTORY, get_member
+from dev.seed.files import (
+    create_illustration_media,
+    create_voice_media,
+    load_seed_data,
+)
+from dev.seed.members import get_member
 from doran.accounts.models import User
 from doran.chat.models import Channel, Message, MessageKind
 from doran.chat.services import send_message
-from doran.uploads.services import create_audio, create_photo
 
 LINE_INTERVAL = timedelta(minutes=2)
 
 
 def seed() -> None:
-    for row in yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8")):
+    for row in load_seed_data("chats"):
         channel = find_channel(row)
         lines = [(get_member(nickname), content) for nickname, content in row["lines"]]
         send_lines(channel, lines, hours_ago=row["hours_ago"])
@@ -53,7 +55,6 @@ def build_message_fields(sender: User, content: str | dict[str, str]) -> dict[st
     if isinstance(content, str):
         return {"kind": MessageKind.TEXT, "body": content}
     if "photo" in content:
-        with (ASSET_DIRECTORY / "illustrations" / f"{content['photo']}.jpg").open("rb") as file:
-            return {"kind": MessageKind.PHOTO, "media_id": create_photo(owner=sender, file=file).id}
-    with (ASSET_DIRECTORY / "voices" / f"{content['voice']}.ogg").open("rb") as file:
-        return {"kind": MessageKind.VOICE, "media_id": create_audio(owner=sender, file=file).id}
+        photo = create_illustration_media(sender, content["photo"])
+        return {"kind": MessageKind.PHOTO, "media_id": photo.id}
+    return {"kind": MessageKind.VOICE, "media_id": create_voice_media(sender, content["voice"]).id}

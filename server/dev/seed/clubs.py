@@ -2,24 +2,25 @@
 
 import uuid
 from datetime import timedelta
-from pathlib import Path
 from typing import Any
 
-import yaml
 from django.utils import timezone
 
-from dev.seed.members import ASSET_DIRECTORY, get_member
+from dev.seed.files import (
+    create_illustration_media,
+    load_seed_data,
+)
+from dev.seed.members import get_member
 from doran.clubs.models import Club
 from doran.clubs.services import create_club, join_club
 from doran.core.neighborhoods import load_neighborhoods
-from doran.uploads.services import create_photo
 
 CLUB_AGE = timedelta(days=400)
 JOIN_INTERVAL = timedelta(days=12)
 
 
 def seed() -> None:
-    for row in yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8")):
+    for row in load_seed_data("clubs"):
         seed_club(row)
 
 
@@ -30,10 +31,7 @@ def get_club(name: str) -> Club:
 
 def seed_club(row: dict[str, Any]) -> None:
     users = [get_member(nickname) for nickname in row["members"]]
-    cover_id = None
-    if "cover" in row:
-        with (ASSET_DIRECTORY / "illustrations" / f"{row['cover']}.jpg").open("rb") as file:
-            cover_id = create_photo(owner=users[0], file=file).id
+    cover_id = create_illustration_media(users[0], row["cover"]).id if "cover" in row else None
     club = create_club(
         host=users[0],
         club_id=uuid.uuid4(),

@@ -1,20 +1,21 @@
 """Meetups in every state: open, full, past and cancelled."""
 
 from datetime import datetime, time, timedelta
-from pathlib import Path
 from typing import Any
 
-import yaml
 from django.utils import timezone
 
 from dev.seed.clubs import get_club
+from dev.seed.files import (
+    load_seed_data,
+)
 from dev.seed.members import get_member
 from doran.clubs.models import Club
 from doran.meetups.models import Attendance, Meetup
 
 
 def seed() -> None:
-    rows_by_club = yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8"))
+    rows_by_club = load_seed_data("meetups")
     for club_name, rows in rows_by_club.items():
         for row in rows:
             seed_meetup(get_club(club_name), row)

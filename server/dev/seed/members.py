@@ -1,24 +1,24 @@
 """24 active members around 은평구, and one who waits at Keyword review."""
 
-from pathlib import Path
 from typing import Any
 
-import yaml
-
+from dev.seed.files import (
+    create_portrait_media,
+    create_voice_media,
+    load_seed_data,
+)
 from doran.accounts.consents import record_consents
 from doran.accounts.models import ConsentKind, Gender, Language, User, UserStatus
 from doran.core.neighborhoods import load_neighborhoods
-from doran.uploads.services import create_audio, create_photo
 from doran.voice.analysis import extract_from_transcript
 from doran.voice.models import AnalysisStage, RecordingState, VoiceRecording
 from doran.voice.services import confirm_recording
 
-ASSET_DIRECTORY = Path(__file__).parents[1] / "assets"
 DISTRICT = "은평구"
 
 
 def seed() -> None:
-    rows = yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8"))
+    rows = load_seed_data("members")
     for index, row in enumerate(rows):
         user = create_member(row)
         if row.get("is_in_review"):
@@ -56,20 +56,17 @@ def create_member(row: dict[str, Any]) -> User:
             if (neighborhood.district, neighborhood.name) == (DISTRICT, row["neighborhood"])
         )
     )
-    with (ASSET_DIRECTORY / "portraits" / f"{row['portrait']}.jpg").open("rb") as file:
-        user.photo = create_photo(owner=user, file=file)
+    user.photo = create_portrait_media(user, row["portrait"])
     user.save()
     return user
 
 
 def create_recording(user: User, introduction: str, *, clip_name: str) -> VoiceRecording:
     """Creates an analyzed recording. `introduction` takes the place of the recognizer's output."""
-    with (ASSET_DIRECTORY / "voices" / f"{clip_name}.ogg").open("rb") as file:
-        audio = create_audio(owner=user, file=file)
     transcript, keywords = extract_from_transcript(introduction, Language.KOREAN)
     return VoiceRecording.objects.create(
         user=user,
-        audio=audio,
+        audio=create_voice_media(user, clip_name),
         language=Language.KOREAN,
         state=RecordingState.READY,
         stage=AnalysisStage.EXTRACTING_KEYWORDS,

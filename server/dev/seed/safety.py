@@ -6,10 +6,13 @@ from uuid import UUID, uuid4
 from django.db.models import F
 
 from dev.moderator import get_or_create_moderator
-from dev.seed.albums import create_illustration_media
 from dev.seed.boards import seed_post
 from dev.seed.clubs import get_club
-from dev.seed.members import ASSET_DIRECTORY, get_member
+from dev.seed.files import (
+    create_illustration_media,
+    create_voice_media,
+)
+from dev.seed.members import get_member
 from doran.accounts.models import AgeRejection, User
 from doran.chat.models import Message, MessageKind
 from doran.chat.services import send_message
@@ -18,7 +21,6 @@ from doran.matching.selectors import find_match
 from doran.matching.services import create_like
 from doran.safety.models import Evidence, Report, ReportContext, ReportReason
 from doran.safety.services.reports import create_report
-from doran.uploads.services import create_audio
 
 MONEY_REQUEST = "급하게 병원비가 필요해서요. 300만 원만 보내 주시면 다음 주에 꼭 갚을게요."
 ADVERTISEMENT = "무릎에 좋은 건강식품을 반값에 드려요. 이번 주까지만 주문받으니 연락 주세요."
@@ -55,8 +57,7 @@ def report_money_request(*, reporter: User, target: User) -> None:
             media_id=content if isinstance(content, UUID) else None,
         )
 
-    with (ASSET_DIRECTORY / "voices" / "man-1.ogg").open("rb") as file:
-        audio = create_audio(owner=target, file=file)
+    audio = create_voice_media(target, "man-1")
     photo = create_illustration_media(target, "lighthouse-at-sunset")
     send_as(target, MessageKind.TEXT, "지금은 일 때문에 외국에 나와 있어요.")
     send_as(target, MessageKind.PHOTO, photo.id)
