@@ -1,7 +1,7 @@
 """Reads of recommendations, Likes and matches."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
@@ -85,9 +85,12 @@ def get_recommendation(viewer: User, candidate_id: UUID) -> Recommendation:
     return get_first_or_404(recommendations.order_by("-date"), "Recommendation")
 
 
+def count_sent_likes(user: User, day: date) -> int:
+    return sum(LikeUsage.objects.filter(user=user, date=day).values_list("like_count", flat=True))
+
+
 def count_remaining_likes(user: User) -> int:
-    usages = LikeUsage.objects.filter(user=user, date=timezone.localdate())
-    return DAILY_LIKE_COUNT - sum(usages.values_list("like_count", flat=True))
+    return DAILY_LIKE_COUNT - count_sent_likes(user, timezone.localdate())
 
 
 def get_like_page(

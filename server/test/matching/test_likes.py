@@ -1,4 +1,5 @@
 from datetime import timedelta
+from itertools import chain, repeat
 from uuid import uuid4
 
 import pytest
@@ -6,7 +7,8 @@ from django.utils import timezone
 
 from doran.accounts.models import User
 from doran.matching.models import Like, LikeUsage
-from doran.matching.services import disconnect_members
+from doran.matching.selectors import count_remaining_likes
+from doran.matching.services import create_like, disconnect_members
 from test.factories.accounts import BlockFactory
 from test.factories.matching import LikeFactory, create_match, create_member
 from test.matching.support import get_ids, list_member_ids, send_like
@@ -157,3 +159,14 @@ class TestLikeLists:
         LikeFactory.create_batch(3, recipient=member)
 
         assert count_queries(lambda: client.get("/likes/received")) == expected_count
+
+
+def test_a_like_at_midnight_does_not_carry_the_count_into_the_next_day(member, monkeypatch):
+    today = timezone.localdate()
+    LikeUsage.objects.create(user=member, date=today, like_count=29)
+    dates = chain([today], repeat(today + timedelta(days=1)))
+    monkeypatch.setattr(timezone, "localdate", lambda: next(dates))
+
+    create_like(sender=member, recipient_id=create_member().id)
+
+    assert count_remaining_likes(member) == 30

@@ -53,13 +53,14 @@ def get_recipient(sender: User, recipient_id: UUID) -> User:
 
 
 def use_daily_like(user: User) -> None:
-    remaining_count = selectors.count_remaining_likes(user)
-    if remaining_count <= 0:
+    # Read once, so that a Like at midnight cannot carry yesterday's count into today.
+    today = timezone.localdate()
+    like_count = selectors.count_sent_likes(user, today)
+    if like_count >= selectors.DAILY_LIKE_COUNT:
         raise LimitReachedError(
             "like_limit_reached", f"At most {selectors.DAILY_LIKE_COUNT} Likes a day"
         )
-    like_count = selectors.DAILY_LIKE_COUNT - remaining_count + 1
-    LikeUsage(user=user, date=timezone.localdate(), like_count=like_count).save()
+    LikeUsage(user=user, date=today, like_count=like_count + 1).save()
 
 
 def announce_like(sender: User, recipient: User) -> None:
