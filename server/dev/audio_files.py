@@ -23,7 +23,7 @@ def encode_samples(
     rate: int = SAMPLE_RATE,
     layout: str = "mono",
 ) -> bytes:
-    """Return 16 kHz mono `samples` as the content of a file in the given format."""
+    """Returns 16 kHz mono `samples` as the content of a file in the given format."""
     frame = av.AudioFrame.from_ndarray(samples[np.newaxis], format="flt", layout="mono")
     frame.sample_rate = SAMPLE_RATE
     output = BytesIO()

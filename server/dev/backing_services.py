@@ -15,7 +15,7 @@ CONNECT_TIMEOUT_SECONDS = 5
 
 
 def build_conninfo(database_name: str) -> str:
-    """Return the libpq connection string of a database on the configured server."""
+    """Returns the libpq connection string of a database on the configured server."""
     database = settings.DATABASES["default"]
     parameters = {
         key.lower(): str(database[key])
@@ -26,7 +26,7 @@ def build_conninfo(database_name: str) -> str:
 
 
 def connect_to_postgres() -> psycopg.Connection:
-    """Connect to the maintenance database, or exit with one line that names the address."""
+    """Connects to the maintenance database, or exits with one line that names the address."""
     conninfo = build_conninfo("postgres")
     try:
         return psycopg.connect(conninfo, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS)
@@ -40,7 +40,7 @@ def connect_to_postgres() -> psycopg.Connection:
 
 
 def connect_to_redis() -> redis.Redis:
-    """Connect to Redis, or exit with one line that names the address."""
+    """Connects to Redis, or exits with one line that names the address."""
     client = redis.Redis.from_url(
         settings.REDIS_URL, socket_connect_timeout=CONNECT_TIMEOUT_SECONDS
     )

@@ -9,7 +9,7 @@ PRESERVED_APP_LABELS = {"auth", "contenttypes"}
 
 
 def reset_state() -> None:
-    """Empty the database and the cache. On small tables DELETE is much faster than TRUNCATE."""
+    """Empties the database and the cache. On small tables DELETE is much faster than TRUNCATE."""
     table_names = {
         model._meta.db_table
         for model in apps.get_models(include_auto_created=True)

@@ -12,7 +12,7 @@ from doran.uploads.models import Media, MediaKind
 
 
 def create_post(*, club_id: str, photo_count: int = 0, **row: Any) -> dict[str, str]:
-    """Create a post from the keys of an entry in dev/seed/boards.yaml; by default the host's."""
+    """Creates a post from the keys of an entry in dev/seed/boards.yaml; by default the host's."""
     club = Club.objects.get(id=club_id)
     names = list(CAPTIONS_BY_ILLUSTRATION)
     defaults = {
@@ -27,7 +27,7 @@ def create_post(*, club_id: str, photo_count: int = 0, **row: Any) -> dict[str, 
 
 
 def create_album_photos(*, club_id: str, count: int, days_apart: float = 0.01) -> None:
-    """Fill the album from now backwards. The members take turns, starting with the host."""
+    """Fills the album from now backwards. The members take turns, starting with the host."""
     club = Club.objects.get(id=club_id)
     sources = zip(range(count), cycle(list_club_users(club)), cycle(CAPTIONS_BY_ILLUSTRATION))
     for index, user, name in sources:
@@ -36,7 +36,7 @@ def create_album_photos(*, club_id: str, count: int, days_apart: float = 0.01) -
 
 
 def create_album_rows(*, club_id: str, count: int) -> None:
-    """Fill the album quickly with the host's photos, one an hour, that have no files."""
+    """Fills the album quickly with the host's photos, one an hour, that have no files."""
     club = Club.objects.get(id=club_id)
     media_list = Media.objects.bulk_create(
         Media(owner=club.host, kind=MediaKind.PHOTO, width=1600, height=1200) for _ in range(count)

@@ -11,13 +11,13 @@ from doran.notifications.services import send_notice
 
 
 def send_messages(*, channel_id: str, lines: Sequence[Sequence[Any]], hours_ago: float = 0) -> None:
-    """Send each `[sender id, content]` of lines; see dev/seed/chats.yaml for the content."""
+    """Sends each `[sender id, content]` of lines; see dev/seed/chats.yaml for the content."""
     senders_and_contents = [(User.objects.get(id=user_id), content) for user_id, content in lines]
     send_lines(Channel.objects.get(id=channel_id), senders_and_contents, hours_ago=hours_ago)
 
 
 def fill_history(*, channel_id: str, sender_id: str, count: int) -> None:
-    """Store the texts "Message 1" to "Message <count>" in an empty chat, without publishing."""
+    """Stores the texts "Message 1" to "Message <count>" in an empty chat, without publishing."""
     Message.objects.bulk_create(
         Message(
             channel_id=channel_id,
@@ -36,7 +36,7 @@ def remove_message(*, channel_id: str, sequence: int) -> None:
 
 
 def send_notices(*, recipient_id: str, actor_id: str, kinds: Sequence[str], title: str) -> None:
-    """Send one notice of each of kinds, about subjects that do not exist."""
+    """Sends one notice of each of kinds, about subjects that do not exist."""
     for kind in kinds:
         send_notice(
             recipient_ids=[uuid.UUID(recipient_id)],

@@ -23,7 +23,7 @@ from doran.meetups.services import attend_meetup
 def create_club(
     *, host_id: str, member_ids: Sequence[str] = (), neighborhood_code: str = "", **fields: Any
 ) -> dict[str, str]:
-    """Create a club, by default in the host's neighborhood. fields are Club fields."""
+    """Creates a club, by default in the host's neighborhood. fields are Club fields."""
     host = User.objects.get(id=host_id)
     defaults = {"name": "북한산 느린 걸음", "category": ClubCategory.HIKING, "member_limit": 30}
     club = services.create_club(
@@ -40,7 +40,7 @@ def create_club(
 def create_meetup(
     *, club_id: str, attendee_ids: Sequence[str] = (), days_ahead: float = 3, **fields: Any
 ) -> dict[str, str]:
-    """Create a meetup of the host's. A negative days_ahead gives a past one."""
+    """Creates a meetup of the host's. A negative days_ahead gives a past one."""
     club = Club.objects.get(id=club_id)
     defaults = {
         "kind": MeetupKind.REGULAR,
@@ -63,7 +63,7 @@ def create_meetup(
 
 
 def create_demo_clubs() -> dict[str, str]:
-    """Seed the demo clubs and meetups, and return their ids by name or title.
+    """Seeds the demo clubs and meetups, and returns their ids by name or title.
 
     An existing member with a demo nickname takes that demo member's place.
     """

@@ -5,5 +5,5 @@ from doran.matching.selectors import DAILY_LIKE_COUNT
 
 
 def use_all_likes(*, user_id: str) -> None:
-    """Put the member at today's limit of Likes."""
+    """Puts the member at today's limit of Likes."""
     LikeUsage(user_id=user_id, date=timezone.localdate(), like_count=DAILY_LIKE_COUNT).save()

@@ -43,7 +43,7 @@ def create_member(
     ideal_keywords: Sequence[str] = ("kind", "humorous"),
     **user_fields: Any,
 ) -> dict[str, str]:
-    """Create a signed-in member. neighborhood is a name or code; user_fields are User fields."""
+    """Creates a signed-in member. neighborhood is a name or code; user_fields are User fields."""
     if stage not in STAGES:
         raise ValueError(f"stage is {stage!r}; expected one of {STAGES}")
     stage_index = STAGES.index(stage)
@@ -58,10 +58,10 @@ def create_member(
     if stage_index > STAGES.index("consent"):
         record_consents(user=user, kinds=[ConsentKind.TERMS, ConsentKind.PRIVACY])
     if stage_index > STAGES.index("basic_info"):
-        user.nickname = nickname or _choose_nickname(member_index)
+        user.nickname = nickname or choose_nickname(member_index)
         user.gender = gender
-        _set_neighborhood(user, neighborhood)
-        _add_portrait(user, member_index)
+        set_neighborhood(user, neighborhood)
+        add_portrait(user, member_index)
     if stage_index > STAGES.index("voice_record"):
         record_consents(user=user, kinds=[ConsentKind.VOICE])
         user.status = UserStatus.ACTIVE if stage == "active" else UserStatus.ANALYZING
@@ -78,7 +78,7 @@ def create_member(
     elif stage == "keyword_review":
         create_recording(user, INTRODUCTION, clip_name=CLIP_NAME)
     elif stage in ("analyzing", "failed"):
-        _create_unanalyzed_recording(user, has_failed=stage == "failed")
+        create_unanalyzed_recording(user, has_failed=stage == "failed")
 
     tokens = start_session(user=user)
     return {
@@ -91,12 +91,12 @@ def create_member(
     }
 
 
-def _choose_nickname(member_index: int) -> str:
+def choose_nickname(member_index: int) -> str:
     round_index, name_index = divmod(member_index, len(NICKNAMES))
     return f"{NICKNAMES[name_index]}{round_index or ''}"
 
 
-def _set_neighborhood(user: User, name_or_code: str) -> None:
+def set_neighborhood(user: User, name_or_code: str) -> None:
     for row in load_neighborhoods().values():
         if name_or_code in (row.name, row.code):
             user.set_neighborhood(row)
@@ -104,12 +104,12 @@ def _set_neighborhood(user: User, name_or_code: str) -> None:
     raise ValueError(f"neighborhood {name_or_code!r} is not in data/neighborhoods.json")
 
 
-def _add_portrait(user: User, member_index: int) -> None:
+def add_portrait(user: User, member_index: int) -> None:
     prefix = "woman" if user.gender == Gender.FEMALE else "man"
     user.photo = create_portrait_media(user, f"{prefix}-{member_index % PORTRAIT_COUNT + 1:02}")
 
 
-def _create_unanalyzed_recording(user: User, *, has_failed: bool) -> None:
+def create_unanalyzed_recording(user: User, *, has_failed: bool) -> None:
     """No task is queued, so the recording keeps its state."""
     VoiceRecording.objects.create(
         user=user,

@@ -32,10 +32,10 @@ def get_moderator_login() -> dict[str, str]:
 
 
 def fill_report_queue() -> dict[str, str]:
-    """Create the cases of dev/seed/safety.py and one age rejection. Return the reported ids."""
-    reporters = [_create_user(nickname) for nickname in ("목련", "가을편지", "새벽별")]
+    """Creates the cases of dev/seed/safety.py and one age rejection. Returns the reported ids."""
+    reporters = [create_user(nickname) for nickname in ("목련", "가을편지", "새벽별")]
     scammer, advertiser, impostor = (
-        _create_user(nickname, Gender.MALE) for nickname in ("황소걸음", "커피한잔", "나무향")
+        create_user(nickname, Gender.MALE) for nickname in ("황소걸음", "커피한잔", "나무향")
     )
     club = create_club(host_id=str(advertiser.id), member_ids=[str(user.id) for user in reporters])
     safety.report_money_request(reporter=reporters[0], target=scammer)
@@ -48,6 +48,6 @@ def fill_report_queue() -> dict[str, str]:
     return {"scammerId": str(scammer.id), "advertiserId": str(advertiser.id)}
 
 
-def _create_user(nickname: str, gender: str = Gender.FEMALE) -> User:
+def create_user(nickname: str, gender: str = Gender.FEMALE) -> User:
     member = create_member(nickname=nickname, gender=gender, language="ko")
     return User.objects.get(id=member["id"])

@@ -15,7 +15,7 @@ from config import urls as release_urls
 @csrf_exempt
 @require_POST
 def run_scenario(request: HttpRequest, area: str, function_name: str) -> HttpResponse:
-    """Call dev.scenarios.<area>.<function_name> with the JSON body as snake_case arguments."""
+    """Calls dev.scenarios.<area>.<function_name> with the JSON body as snake_case arguments."""
     arguments = {
         re.sub("[A-Z]", r"_\g<0>", key).lower(): value
         for key, value in json.loads(request.body).items()

@@ -5,11 +5,11 @@ from doran.voice.models import VoiceRecording
 
 
 def update_recording(*, user_id: str, **field_values: Any) -> None:
-    """Set fields of the member's unconfirmed recording, as the worker would."""
+    """Sets fields of the member's unconfirmed recording, as the worker would."""
     VoiceRecording.objects.filter(user_id=user_id).update(**field_values)
 
 
 def set_transcript(*, user_id: str, transcript: str, language: str = "ko") -> None:
-    """Complete the analysis with `transcript` and the keywords that the extractor finds in it."""
+    """Completes the analysis with `transcript` and the keywords that the extractor finds in it."""
     transcript, keywords = extract_from_transcript(transcript, language)
     update_recording(user_id=user_id, state="ready", transcript=transcript, keywords=keywords)

@@ -54,7 +54,10 @@ class Profile:
     @property
     def reasons(self) -> list[Reason]:
         """Groups the shared keywords by why they matter, in the order of `ReasonKind`."""
-        kinds = {id: self.classify_shared_keyword(id) for id in self.shared_keyword_ids}
+        kinds = {
+            keyword_id: self.classify_shared_keyword(keyword_id)
+            for keyword_id in self.shared_keyword_ids
+        }
         return [
             Reason(kind, keywords)
             for kind in ReasonKind

@@ -48,7 +48,7 @@ def run_analysis(*, recording_id: UUID) -> None:
     if recording is None or not is_claimed:
         return
     try:
-        failure_reason = _run_stages(recording)
+        failure_reason = run_stages(recording)
     except UnsupportedLanguageError as error:
         logger.warning("Recording %s was not transcribed: %s", recording_id, error)
         failure_reason = FailureReason.NOT_UNDERSTOOD
@@ -60,22 +60,22 @@ def run_analysis(*, recording_id: UUID) -> None:
         fail_recording(recording=recording, reason=failure_reason)
 
 
-def _run_stages(recording: VoiceRecording) -> FailureReason | None:
+def run_stages(recording: VoiceRecording) -> FailureReason | None:
     with open_media_file(recording.audio_id, AUDIO_VARIANT) as file:
         samples = decode_audio(file, sample_rate=SAMPLE_RATE)
     segments = extract_speech_segments(samples)
     if not segments:
         return FailureReason.NO_SPEECH
 
-    if not _update_unfinished(recording, stage=AnalysisStage.TRANSCRIBING, has_speech=True):
+    if not update_unfinished(recording, stage=AnalysisStage.TRANSCRIBING, has_speech=True):
         return None
     transcript = transcribe_segments(segments, get_transcriber(), recording.language)
 
-    _update_unfinished(recording, stage=AnalysisStage.EXTRACTING_KEYWORDS)
+    update_unfinished(recording, stage=AnalysisStage.EXTRACTING_KEYWORDS)
     transcript, keywords = extract_from_transcript(transcript, recording.language)
     if not keywords:
         return FailureReason.NOT_UNDERSTOOD
-    _update_unfinished(
+    update_unfinished(
         recording, state=RecordingState.READY, transcript=transcript, keywords=keywords
     )
     return None
@@ -95,7 +95,7 @@ def extract_from_transcript(transcript: str, language: str) -> tuple[str, list[d
 def fail_recording(*, recording: VoiceRecording, reason: FailureReason) -> None:
     # The member's row is locked before the recording's, in the same order as in `services`.
     member = lock_members(recording.user_id).get(recording.user_id)
-    is_failed = _update_unfinished(
+    is_failed = update_unfinished(
         recording,
         state=RecordingState.FAILED,
         failure_reason=reason,
@@ -108,13 +108,13 @@ def fail_recording(*, recording: VoiceRecording, reason: FailureReason) -> None:
 
 def reset_recording(*, recording: VoiceRecording) -> bool:
     """Lets another task claim `recording`. Returns False if it is finished or replaced."""
-    return _update_unfinished(recording, state=RecordingState.UPLOADED, stage=AnalysisStage.QUEUED)
+    return update_unfinished(recording, state=RecordingState.UPLOADED, stage=AnalysisStage.QUEUED)
 
 
 def select_unfinished_recordings() -> QuerySet[VoiceRecording]:
     return VoiceRecording.objects.filter(state__in=UNFINISHED_STATES)
 
 
-def _update_unfinished(recording: VoiceRecording, **field_values: Any) -> bool:
+def update_unfinished(recording: VoiceRecording, **field_values: Any) -> bool:
     recordings = select_unfinished_recordings().filter(id=recording.id)
     return bool(recordings.update(updated_at=timezone.now(), **field_values))

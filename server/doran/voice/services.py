@@ -43,7 +43,7 @@ def submit_recording(*, user: User, audio_id: UUID, language: str) -> None:
     is_repeated = previous and (previous.audio_id, previous.language) == (audio_id, language)
     if previous and is_repeated and previous.failure_reason != FailureReason.UNAVAILABLE:
         return
-    _delete_recording(user)
+    delete_recording(user)
     recording = VoiceRecording.objects.create(
         user=user,
         audio=audio,
@@ -51,16 +51,16 @@ def submit_recording(*, user: User, audio_id: UUID, language: str) -> None:
         failure_count=previous.failure_count if previous else 0,
     )
     if user.status == UserStatus.ONBOARDING:
-        _set_status(user, UserStatus.ANALYZING)
+        set_status(user, UserStatus.ANALYZING)
     queue_analysis(recording.id)
 
 
 @transaction.atomic
 def discard_recording(*, user: User) -> None:
     user = lock_caller(user)
-    _delete_recording(user)
+    delete_recording(user)
     if user.status == UserStatus.ANALYZING:
-        _set_status(user, UserStatus.ONBOARDING)
+        set_status(user, UserStatus.ONBOARDING)
 
 
 @transaction.atomic
@@ -78,10 +78,10 @@ def confirm_recording(
     if recording.state != RecordingState.READY and not recording.can_pick_keywords:
         raise ConflictError("recording_not_ready", f"The recording's state is {recording.state}")
     extracted_ids = {keyword["id"] for keyword in recording.keywords}
-    _check_keywords(self_keywords, ideal_keywords, own_ids=extracted_ids)
+    check_keywords(self_keywords, ideal_keywords, own_ids=extracted_ids)
 
     if user.status in (UserStatus.ONBOARDING, UserStatus.ANALYZING):
-        _set_status(user, UserStatus.ACTIVE)
+        set_status(user, UserStatus.ACTIVE)
     if state.profile:
         release_media(media_ids=[state.profile.audio_id])
     save_voice_profile(
@@ -101,7 +101,7 @@ def update_keywords(*, user: User, self_keywords: list[str], ideal_keywords: lis
     if profile is None:
         raise NotFoundError("Voice profile")
     current_ids = {*profile.self_keywords, *profile.ideal_keywords}
-    _check_keywords(self_keywords, ideal_keywords, own_ids=current_ids)
+    check_keywords(self_keywords, ideal_keywords, own_ids=current_ids)
     save_voice_profile(
         user=user,
         audio=profile.audio,
@@ -135,24 +135,24 @@ def save_voice_profile(
 @transaction.atomic
 def delete_voice_data(*, user: User) -> None:
     """Deletes `user`'s profile and recording, with their transcripts and audio files."""
-    _delete_recording(user)
+    delete_recording(user)
     profiles = VoiceProfile.objects.filter(user=user)
     release_media(media_ids=profiles.values_list("audio_id", flat=True))
     profiles.delete()
 
 
-def _set_status(user: User, status: UserStatus) -> None:
+def set_status(user: User, status: UserStatus) -> None:
     user.status = status
     user.save(update_fields=["status"])
 
 
-def _delete_recording(user: User) -> None:
+def delete_recording(user: User) -> None:
     recordings = VoiceRecording.objects.filter(user=user)
     release_media(media_ids=recordings.values_list("audio_id", flat=True))
     recordings.delete()
 
 
-def _check_keywords(
+def check_keywords(
     self_keywords: list[str], ideal_keywords: list[str], *, own_ids: Collection[str]
 ) -> None:
     """A free keyword is shown to others, so it must be in `own_ids`, which the extractor made."""

@@ -44,23 +44,23 @@ class SenseVoiceTranscriber:
 
 
 def get_transcriber() -> Transcriber:
-    """Return this process's instance of TRANSCRIBER_CLASS."""
-    return _create_transcriber(settings.TRANSCRIBER_CLASS)
+    """Returns this process's instance of TRANSCRIBER_CLASS."""
+    return create_transcriber(settings.TRANSCRIBER_CLASS)
 
 
 def is_model_missing() -> bool:
-    """Return whether TRANSCRIBER_CLASS is SenseVoice and its files are absent."""
+    """Returns whether TRANSCRIBER_CLASS is SenseVoice and its files are absent."""
     is_sense_voice = import_string(settings.TRANSCRIBER_CLASS) is SenseVoiceTranscriber
     return is_sense_voice and not has_model_files(settings.SPEECH_MODEL_DIRECTORY)
 
 
 def describe_transcriber() -> str:
-    """Return the optional `description` of TRANSCRIBER_CLASS, without loading its model."""
+    """Returns the optional `description` of TRANSCRIBER_CLASS, without loading its model."""
     class_path: str = settings.TRANSCRIBER_CLASS
     return getattr(import_string(class_path), "description", class_path)
 
 
 @cache
-def _create_transcriber(class_path: str) -> Transcriber:
+def create_transcriber(class_path: str) -> Transcriber:
     transcriber: Transcriber = import_string(class_path)()
     return transcriber

@@ -21,7 +21,7 @@ def has_model_files(model_directory: Path) -> bool:
 
 
 def download_model(url: str, model_directory: Path, sha256: str = ARCHIVE_SHA256) -> None:
-    """Download the archive at `url`, verify `sha256` and unpack it into `model_directory`.
+    """Downloads the archive at `url`, verifies `sha256` and unpacks it into `model_directory`.
 
     Raises OSError when the download fails and ValueError when the checksum differs. The files
     are moved into place last, so an interrupted download leaves no partial model.

@@ -17,7 +17,7 @@ class Transcriber(Protocol):
     """The replaceable step. An implementation is constructed without arguments."""
 
     def transcribe_segment(self, samples: Samples, language: str) -> str:
-        """Return the words in `samples`: 16 kHz mono, at most 30 s, spoken in `language`."""
+        """Returns the words in `samples`: 16 kHz mono, at most 30 s, spoken in `language`."""
 
 
 class UnsupportedLanguageError(Exception):
@@ -25,7 +25,7 @@ class UnsupportedLanguageError(Exception):
 
 
 def extract_speech_segments(samples: Samples) -> list[Samples]:
-    """Return the level-normalized speech in `samples`; empty for silence, noise or music."""
+    """Returns the level-normalized speech in `samples`; empty for silence, noise or music."""
     normalized_samples = normalize_level(samples)
     probabilities = compute_speech_probabilities(normalized_samples)
     regions = find_speech_regions(probabilities)
@@ -38,6 +38,6 @@ def extract_speech_segments(samples: Samples) -> list[Samples]:
 
 
 def transcribe_segments(segments: list[Samples], transcriber: Transcriber, language: str) -> str:
-    """Return the text of all `segments`, joined by single spaces."""
+    """Returns the text of all `segments`, joined by single spaces."""
     texts = [transcriber.transcribe_segment(segment, language) for segment in segments]
     return " ".join(" ".join(texts).split())

@@ -17,12 +17,12 @@ LEVEL_PERCENTILE = 95
 
 
 def split_into_frames(samples: Samples) -> Samples:
-    """Return `samples` as rows of FRAME_SIZE, with the last row padded by zeros."""
+    """Returns `samples` as rows of FRAME_SIZE, with the last row padded by zeros."""
     return np.pad(samples, (0, -len(samples) % FRAME_SIZE)).reshape(-1, FRAME_SIZE)
 
 
 def normalize_level(samples: Samples) -> Samples:
-    """Scale `samples` so that their loud frames reach TARGET_RMS, by at most MAX_GAIN."""
+    """Scales `samples` so that their loud frames reach TARGET_RMS, by at most MAX_GAIN."""
     if len(samples) == 0:
         return samples
     frame_levels = np.sqrt(np.square(split_into_frames(samples)).mean(axis=1))

@@ -52,7 +52,7 @@ def load_detector() -> "SileroVoiceActivityDetector":
 
 
 def compute_speech_probabilities(samples: Samples) -> Probabilities:
-    """Return the probability of speech in each frame of `samples`."""
+    """Returns the probability of speech in each frame of `samples`."""
     detector = load_detector()
     detector.reset()
     frames = split_into_frames(samples)
@@ -60,7 +60,7 @@ def compute_speech_probabilities(samples: Samples) -> Probabilities:
 
 
 def find_speech_regions(probabilities: Probabilities) -> list[FrameRange]:
-    """Return the uninterrupted runs of speech, in order."""
+    """Returns the uninterrupted runs of speech, in order."""
     is_active = np.pad(probabilities >= OFFSET_PROBABILITY, 1)
     edges = np.flatnonzero(np.diff(is_active)).reshape(-1, 2).tolist()
     return [
@@ -71,18 +71,18 @@ def find_speech_regions(probabilities: Probabilities) -> list[FrameRange]:
 
 
 def plan_segments(regions: list[FrameRange], probabilities: Probabilities) -> list[FrameRange]:
-    """Cover `regions` with disjoint, padded segments of at most MAX_SEGMENT_FRAMES."""
+    """Covers `regions` with disjoint, padded segments of at most MAX_SEGMENT_FRAMES."""
     segments = []
-    for start, end in _pad_passages(_merge_regions(regions), len(probabilities)):
+    for start, end in pad_passages(merge_regions(regions), len(probabilities)):
         boundaries = [start]
         while end - boundaries[-1] > MAX_SEGMENT_FRAMES:
-            boundaries.append(_find_pause(FrameRange(boundaries[-1], end), probabilities))
+            boundaries.append(find_pause(FrameRange(boundaries[-1], end), probabilities))
         segments += [FrameRange(*pair) for pair in pairwise([*boundaries, end])]
     return segments
 
 
-def _merge_regions(regions: list[FrameRange]) -> list[FrameRange]:
-    """Join `regions` into passages of about one sentence each."""
+def merge_regions(regions: list[FrameRange]) -> list[FrameRange]:
+    """Joins `regions` into passages of about one sentence each."""
     passages = regions[:1]
     for region in regions[1:]:
         passage = passages[-1]
@@ -95,8 +95,8 @@ def _merge_regions(regions: list[FrameRange]) -> list[FrameRange]:
     return passages
 
 
-def _pad_passages(passages: list[FrameRange], frame_count: int) -> list[FrameRange]:
-    """Extend each passage by PADDING_FRAMES, at most to the middle of the adjacent pauses."""
+def pad_passages(passages: list[FrameRange], frame_count: int) -> list[FrameRange]:
+    """Extends each passage by PADDING_FRAMES, at most to the middle of the adjacent pauses."""
     midpoints = [(first.end + second.start) // 2 for first, second in pairwise(passages)]
     bounds = pairwise([0, *midpoints, frame_count])
     return [
@@ -105,8 +105,8 @@ def _pad_passages(passages: list[FrameRange], frame_count: int) -> list[FrameRan
     ]
 
 
-def _find_pause(passage: FrameRange, probabilities: Probabilities) -> int:
-    """Return the frame in the clearest pause at which the first segment of `passage` can end.
+def find_pause(passage: FrameRange, probabilities: Probabilities) -> int:
+    """Returns the frame in the clearest pause at which the first segment of `passage` can end.
 
     The search leaves at least MIN_PASSAGE_FRAMES on both sides of the cut.
     """
