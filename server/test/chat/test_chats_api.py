@@ -99,16 +99,25 @@ def test_catch_up_returns_a_page_and_one_missed_messages(client, partner, match_
     assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
 
 
-def test_a_new_club_member_sees_chat_from_the_moment_of_joining(member, club_channel):
+@pytest.fixture
+def newcomer_client(member, club_channel):
+    """A member who joined `club_channel` after its first message."""
     newcomer = UserFactory()
     send_text(member, club_channel, "가입 전")
     services.add_channel_member(channel=club_channel, user=newcomer)
-    client = create_client(newcomer)
-    assert list_values(client.get("/chats").json(), "lastMessage") == [None]
+    return create_client(newcomer)
 
+
+def test_a_new_club_member_gets_no_preview_of_an_earlier_message(newcomer_client):
+    assert list_values(newcomer_client.get("/chats").json(), "lastMessage") == [None]
+
+
+def test_a_new_club_member_sees_chat_from_the_moment_of_joining(
+    newcomer_client, member, club_channel
+):
     send_text(member, club_channel, "가입 후")
 
-    assert list_values(get_history(client, club_channel, after=0), "body") == ["가입 후"]
+    assert list_values(get_history(newcomer_client, club_channel, after=0), "body") == ["가입 후"]
 
 
 @pytest.mark.parametrize(

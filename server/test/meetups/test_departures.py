@@ -43,9 +43,11 @@ def test_member_who_left_can_rejoin(client, club):
     assert client.post(f"/clubs/{club.id}/join").json()["memberCount"] == 2
 
 
-def test_host_leaves_only_after_handing_over(host_client, member, club):
+def test_host_cannot_leave(host_client, member, club):
     assert get_error(host_client.post(f"/clubs/{club.id}/leave")) == (409, "host_cannot_leave")
 
+
+def test_host_leaves_after_handing_over(host_client, member, club):
     host_client.post(f"/clubs/{club.id}/host", {"userId": str(member.id)})
 
     assert host_client.post(f"/clubs/{club.id}/leave").status_code == 204

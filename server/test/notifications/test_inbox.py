@@ -46,10 +46,15 @@ def test_marking_read_spares_a_notice_that_arrived_later(client, member):
     assert list_notices(client, "isRead") == [False, True]
 
 
-def test_only_the_recipient_marks_one_notice_read(client, member):
+def test_another_member_cannot_mark_a_notice_read(member):
+    path = f"/notices/{create_notice(member).id}/read"
+
+    assert create_client(UserFactory()).put(path).status_code == 404
+
+
+def test_the_recipient_marks_one_notice_read(client, member):
     create_notice(member)
     path = f"/notices/{create_notice(member).id}/read"
-    assert create_client(UserFactory()).put(path).status_code == 404
 
     client.put(path)
 
