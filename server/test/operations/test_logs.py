@@ -18,6 +18,7 @@ from doran.core.views import HealthView
 from test.factories.chat import MessageFactory
 
 SECRET = "SECRET-0123"
+TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -103,9 +104,8 @@ def test_a_connection_error_keeps_its_message(read_log):
     assert read_log()[0]["exception"][0]["message"] == "Cannot connect to 127.0.0.1:6379"
 
 
-@pytest.fixture
-def run_failing_task(read_log):
-    """Returns a function that queues a failing task and waits until a worker has run it."""
+def run_failing_task():
+    """Queues a failing task, and returns after a worker has run it and stopped."""
     app = Celery(set_as_current=False, broker="memory://", backend="cache+memory://")
     app.conf.broker_transport_options = {"polling_interval": 0.01}
     app.steps["worker"].add(DjangoStructLogInitStep)
@@ -114,14 +114,16 @@ def run_failing_task(read_log):
     def look_up_word():
         raise KeyError(SECRET)
 
-    with start_worker(app, perform_ping_check=False):
-        yield lambda: look_up_word.delay().get(timeout=30, interval=0.01, propagate=False)
-    # `start_worker` made its own app the one that `shared_task` resolves.
-    celery_app.set_current()
-    celery_app.set_default()
+    try:
+        with start_worker(app, perform_ping_check=False, shutdown_timeout=TIMEOUT_SECONDS):
+            look_up_word.delay().get(timeout=TIMEOUT_SECONDS, interval=0.01, propagate=False)
+    finally:
+        # `start_worker` made its own app the one that `shared_task` resolves.
+        celery_app.set_current()
+        celery_app.set_default()
 
 
-def test_a_failed_task_has_the_request_id_and_no_exception_message(read_log, run_failing_task):
+def test_a_failed_task_has_the_request_id_and_no_exception_message(read_log):
     with structlog.contextvars.bound_contextvars(request_id="request-1"):
         run_failing_task()
 
