@@ -6,6 +6,7 @@ import {
   listPhotoFiles,
   pressButton,
 } from './support/boards';
+import { submitReport } from './support/safety';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -86,6 +87,47 @@ test('a failed upload succeeds on retry', async ({ club }) => {
   await expect(getTiles(page)).toHaveCount(1);
 });
 
+test('"Try all again" retries every failed upload', async ({ club }) => {
+  const page = await club.openTab('album', { viewport: { width: 390, height: 1400 } });
+  const restoreUploads = await failRequests(page, '/media');
+  await choosePhotos(page, 'Add photos', listPhotoFiles(2));
+  await page.getByRole('button', { name: 'Try all again' }).waitFor();
+  await restoreUploads();
+
+  await pressButton(page, 'Try all again');
+
+  await expect(getTiles(page)).toHaveCount(2);
+});
+
+test('"Cancel all" ends every upload', async ({ club }) => {
+  const page = await club.openTab('album');
+  await holdRequests(page, '/media');
+  await choosePhotos(page, 'Add photos', listPhotoFiles(4));
+  await pressButton(page, 'Show each');
+
+  await pressButton(page, 'Cancel all');
+
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+});
+
+test('an upload that a restart interrupted reaches the album', async ({ club }) => {
+  const page = await club.openTab('album');
+  await page.getByText('No photos yet').waitFor();
+  const isAlbumWrite = (request) => request.method() === 'POST' && /\/photos$/.test(request.url());
+  let isRestarted = false;
+  await page.route(/\/photos$/, (route) =>
+    isRestarted || !isAlbumWrite(route.request()) ? route.fallback() : undefined,
+  );
+  const heldRequest = page.waitForRequest(isAlbumWrite);
+  await choosePhotos(page, 'Add photos', listPhotoFiles(1));
+  await heldRequest;
+  isRestarted = true;
+
+  await page.reload();
+
+  await expect(page.getByText('1 photo was added to the album.')).toBeVisible();
+});
+
 test('the viewer pages past the loaded grid', async ({ club, runScenario }) => {
   await runScenario('boards.create_album_photos', { clubId: club.clubId, count: 33 });
   const page = await club.openTab('album', { viewport: { width: 430, height: 600 } });
@@ -159,9 +201,7 @@ test('reporting a photo and blocking its uploader empties the grid', async ({
   await getTiles(page).click();
   await pressButton(page, 'More');
   await pressButton(page, 'Report');
-  await page.getByRole('radio', { name: 'Advertising or selling' }).click();
-  await pressButton(page, 'Submit');
-  await page.getByText('Report received').waitFor();
+  await submitReport(page, 'Advertising or selling');
 
   await pressButton(page, 'Block');
 

@@ -1,3 +1,4 @@
+import { AlbumUploadResumer } from '../components/album/AlbumUploadResumer';
 import { MatchAnnouncer } from '../components/likes/MatchAnnouncer';
 import { MeetupServices } from '../components/meetups/MeetupServices';
 import { RealtimeConnection } from '../components/chat/RealtimeConnection';
@@ -8,6 +9,7 @@ import { ReportSheetHost } from '../components/safety/ReportSheetHost';
 export function MemberServices() {
   return (
     <>
+      <AlbumUploadResumer />
       <MatchAnnouncer />
       <MeetupServices />
       <RealtimeConnection />

@@ -1,4 +1,3 @@
-import { albumRoutes } from '../components/album/routes';
 import { boardRoutes } from '../components/board/routes';
 import { chatRoutes } from '../components/chat/routes';
 import { clubRoutes } from '../components/clubs/routes';
@@ -26,7 +25,6 @@ export const ROUTES_BY_STAGE = {
   ],
   member: [
     { name: 'Tabs', component: Tabs },
-    ...albumRoutes,
     ...boardRoutes,
     ...chatRoutes,
     ...clubRoutes,

@@ -1,4 +1,5 @@
 export * from './adapters';
 export * from './api';
 export * from './builders';
+export * from './interactions';
 export * from './render';

@@ -55,8 +55,8 @@ export default {
     releaseUploads();
     await page.getByText('6 photos were added to the album.').waitFor();
     await failRequests(page, '/media');
-    await choosePhotos(page, 'Add photos', [...listPhotoFiles(1), CORRUPT_PHOTO]);
-    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await choosePhotos(page, 'Add photos', [...listPhotoFiles(2), CORRUPT_PHOTO]);
+    await page.getByRole('button', { name: 'Try all again' }).waitFor();
     await page.getByTestId('toast').waitFor({ state: 'hidden' });
     await capture(page, 'failed');
   },

@@ -5,9 +5,7 @@ import { radii, spacing } from '../../theme';
 import { formatDate, formatMonth } from '../../utils/dates';
 import { getMemberName } from '../../utils/labels';
 import { Photo, Text, Touchable } from '../ui';
-import { COLUMN_COUNT } from './albumRows';
-
-const COLUMN_INDEXES = [...Array(COLUMN_COUNT).keys()];
+import { COLUMN_INDEXES } from './albumRows';
 
 function getCornerStyle({ albumPhotos, isFirstRow, followingCount }, columnIndex) {
   const isLeft = columnIndex === 0;

@@ -5,17 +5,10 @@ import { useAlbumPhotos } from '../../api/albumPhotos';
 import { getItems } from '../../api/paging';
 import { limits } from '../../utils/limits';
 import { pickPhotos } from '../../utils/photos';
-import {
-  Button,
-  EmptyState,
-  Footer,
-  QueryList,
-  showErrorToast,
-  showToast,
-  SkeletonList,
-} from '../ui';
+import { Button, EmptyState, Footer, QueryList, showErrorToast, showToast } from '../ui';
 import { AlbumRow } from './AlbumRow';
 import { buildAlbumRows } from './albumRows';
+import { AlbumSkeleton } from './AlbumSkeleton';
 import { albumQueue, useHasAlbumUploads } from './albumUploads';
 import { AlbumViewer } from './AlbumViewer';
 import { UploadPanel } from './UploadPanel';
@@ -38,7 +31,7 @@ export function AlbumTab({ club }) {
     if (photos.length === 0) return;
     albumQueue.addUploads(photos.map(({ uri }) => ({ uri, clubId: club.id })));
     listRef.current?.scrollToOffset({ offset: 0 });
-    // The picker drops further photos without a word.
+    // The picker ignores photos past the limit without a message.
     if (photos.length === maxUploadCount) {
       showToast(t('upload.limit', { maxUploadCount }), { tone: 'info' });
     }
@@ -54,7 +47,7 @@ export function AlbumTab({ club }) {
         getItemType={getRowType}
         ItemSeparatorComponent={null}
         header={hasUploads && <UploadPanel clubId={club.id} />}
-        skeleton={<SkeletonList variant="grid" />}
+        skeleton={<AlbumSkeleton />}
         empty={
           <EmptyState illustration="cosmos" title={t('empty.title')} message={t('empty.message')} />
         }

@@ -8,7 +8,7 @@ import { Button, ButtonRow, Icon, Inline, Photo, ProgressBar, Stack, Text } from
 
 const THUMBNAIL_SIZE = 84;
 
-function UploadStatus({ upload: { status, progress }, name }) {
+function UploadStatus({ upload: { status, progress }, name, doneLabel }) {
   const { t } = useTranslation('album');
   if (status === 'failed') return <Text color="danger">{t('upload.notSent')}</Text>;
   if (status === 'waiting') return <Text color="textMuted">{t('upload.waiting')}</Text>;
@@ -18,13 +18,16 @@ function UploadStatus({ upload: { status, progress }, name }) {
   return (
     <Inline gap="xs">
       <Icon name="checkmark-circle" color="success" />
-      <Text color="success">{t('upload.done')}</Text>
+      <Text color="success">{doneLabel}</Text>
     </Inline>
   );
 }
 
-/** One photo of an upload queue: its picture, `name`, state, and a row of `actions` (`Button` props). */
-export function UploadRow({ upload, name, onRetry, actions }) {
+/**
+ * One photo of an upload queue: its picture, `name`, state, and a row of `actions` (`Button` props).
+ * `doneLabel` is the state of a finished upload.
+ */
+export function UploadRow({ upload, name, doneLabel, onRetry, actions }) {
   const { t } = useTranslation();
   const retryAction = canRetryUpload(upload) && {
     label: t('actions.retry'),
@@ -39,7 +42,7 @@ export function UploadRow({ upload, name, onRetry, actions }) {
         <Photo photo={upload.media ?? upload} size="thumbnail" style={styles.thumbnail} />
         <Stack gap="xs" style={styles.details}>
           <Text variant="label">{name}</Text>
-          <UploadStatus upload={upload} name={name} />
+          <UploadStatus upload={upload} name={name} doneLabel={doneLabel} />
         </Stack>
       </Inline>
       {upload.status === 'failed' && <Text color="danger">{getErrorMessage(upload.error)}</Text>}

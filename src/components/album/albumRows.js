@@ -2,7 +2,8 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { toSeoulDate } from '../../utils/dates';
 
-export const COLUMN_COUNT = 3;
+const COLUMN_COUNT = 3;
+export const COLUMN_INDEXES = [...Array(COLUMN_COUNT).keys()];
 
 function groupByMonth(albumPhotos) {
   const months = [];

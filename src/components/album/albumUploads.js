@@ -1,14 +1,18 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { addAlbumPhoto, invalidateAlbum } from '../../api/albumPhotos';
 import { queryClient } from '../../api/queryClient';
-import { createUploadQueue } from '../../api/uploadQueue';
+import { canRetryUpload, createUploadQueue } from '../../api/uploadQueue';
 import { i18n } from '../../i18n';
 import { navigate } from '../../navigation/navigationRef';
+import { getDraft, saveDraft } from '../../stores/drafts';
 import { onSignOut } from '../../stores/session';
 import { showToast } from '../ui';
+import { restoreUpload, toStoredUpload } from './storedUploads';
+
+const DRAFT_KEY = 'albumUploads';
 
 /** The uploads of every album, each with its `clubId`. They outlive the screen that added them. */
 export const albumQueue = createUploadQueue({
@@ -58,8 +62,38 @@ albumQueue.store.subscribe((state, previousState) => {
   }
 });
 
-onlineManager.subscribe((isOnline) => {
-  if (isOnline) albumQueue.retryUploads(({ error }) => error.status === undefined);
+// A 404 means that the member is no longer in the club.
+const isResumable = (upload) =>
+  isActiveUpload(upload) || (canRetryUpload(upload) && upload.error.status !== 404);
+
+const listStoredUploads = ({ uploads }) => uploads.filter(isResumable).map(toStoredUpload);
+
+albumQueue.store.subscribe((state, previousState) => {
+  const storedUploads = listStoredUploads(state);
+  // Upload progress changes the queue, but not what is stored.
+  const isUnchanged =
+    JSON.stringify(storedUploads) === JSON.stringify(listStoredUploads(previousState));
+  if (!isUnchanged) saveDraft(DRAFT_KEY, storedUploads);
 });
+
+/** Queues the uploads that the last run of the app left unfinished, and tells the member. */
+export function resumeStoredUploads() {
+  const storedUploads = getDraft(DRAFT_KEY) ?? [];
+  if (storedUploads.length === 0 || albumQueue.getUploads().length > 0) return;
+  showToast(i18n.t('album:upload.resumed', { count: storedUploads.length }), { tone: 'info' });
+  // An upload with `media` still has to be added to its album.
+  albumQueue.setUploads(() =>
+    storedUploads.map((upload) => ({ ...restoreUpload(upload), status: 'waiting' })),
+  );
+}
+
+function retryInterruptedUploads() {
+  if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
+  albumQueue.retryUploads(({ error }) => error.status === undefined);
+}
+
+onlineManager.subscribe(retryInterruptedUploads);
+// The system may cut the requests of an app in the background.
+focusManager.subscribe(retryInterruptedUploads);
 
 onSignOut(() => albumQueue.removeUploads(() => true));

@@ -1,12 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { addAlbumPhoto, removeMemberFromAlbums } from '../../../src/api/albumPhotos';
 import { AlbumTab } from '../../../src/components/album/AlbumTab';
 import { AppError } from '../../../src/utils/AppError';
-import { renderScreen, stubApi } from '../../support';
+import { pressButton, renderScreen, stubApi } from '../../support';
 import { buildAlbumPhoto, buildPage } from '../../support/boardBuilders';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openViewer({ albumPhoto = buildAlbumPhoto(), role = 'member', adapters } = {}) {
   stubApi({ 'GET /clubs/club-1/photos': buildPage([albumPhoto]) });

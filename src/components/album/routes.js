@@ -1,2 +1,0 @@
-/** Stack screens as `{name, component, options}`. */
-export const albumRoutes = [];
