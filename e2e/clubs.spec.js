@@ -1,5 +1,6 @@
 import { expect, navigateTo, test } from './support';
 import { pressButton } from './support/clubs';
+import { chooseMenuAction, submitReport } from './support/safety';
 
 const JAMSIL_CODE = '1171065000';
 const COVER_PATH = 'server/dev/assets/illustrations/bamboo-grove.jpg';
@@ -141,4 +142,33 @@ test('the host hands over the role and then leaves', async ({
 
   await page.getByRole('radio', { name: 'My clubs' }).click();
   await expect(page.getByText("You haven't joined a club yet")).toBeVisible();
+});
+
+test.describe('a non-member reports a club', () => {
+  async function reportClub({ createMember, runScenario, openApp }) {
+    const host = await createMember();
+    const club = await runScenario('clubs.create_club', { hostId: host.id });
+    const page = await openClub(openApp, await createMember(), club.name);
+    await chooseMenuAction(page, 'Report club');
+    await submitReport(page, 'Advertising or selling');
+    return { page, host };
+  }
+
+  test('the report is filed against its host', async ({ createMember, runScenario, openApp }) => {
+    const { host } = await reportClub({ createMember, runScenario, openApp });
+
+    expect(await runScenario('safety.count_open_reports', { userId: host.id })).toBe(1);
+  });
+
+  test('blocking the host returns to a list without the club', async ({
+    createMember,
+    runScenario,
+    openApp,
+  }) => {
+    const { page } = await reportClub({ createMember, runScenario, openApp });
+
+    await pressButton(page, 'Block');
+
+    await expect(page.getByText('No clubs nearby yet')).toBeVisible();
+  });
 });

@@ -65,3 +65,5 @@ export async function captureTabStates({ capture, ...fixtures }, { tab, apiPath,
   await failingPage.getByRole('button', { name: 'Try again' }).waitFor();
   await capture(failingPage, 'error');
 }
+
+export const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());

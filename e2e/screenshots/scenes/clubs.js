@@ -164,7 +164,7 @@ export default {
     await captureInKorean('menu', ['더보기'], '닫기');
     await captureInKorean('remove', ['회원 관리', '청산', '내보내기'], '취소');
     await navigateTo(page, 'MeetupDetail', { meetupId: meetup.id });
-    await captureInKorean('repeat', ['다음 모임 잡기'], '닫기');
+    await captureInKorean('repeat', ['다음 일정 잡기'], '닫기');
     await captureInKorean('cancel-meetup', ['일정 취소하기'], '그대로 두기');
   },
 

@@ -1,4 +1,5 @@
 import { failRequests, goOffline, holdRequests, navigateTo } from '../../support';
+import { scrollToTop } from '../../support/boards';
 import { chooseStart, getFutureDate, pressButton, withPreviewFlags } from '../../support/clubs';
 
 async function openDemo({ createMember, runScenario, openApp }, { nickname, beforeLoad }) {
@@ -21,8 +22,6 @@ async function openEmptyClub({ createMember, runScenario, openApp }) {
   const { id: clubId } = await runScenario('clubs.create_club', { hostId: member.id });
   return { clubId, page: await openApp({ member, route: 'ClubDetail', params: { clubId } }) };
 }
-
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 async function scrollList(page, distance) {
   await page.mouse.move(200, 400);
@@ -94,6 +93,17 @@ export default {
     await capture(page, 'attending');
     await pressButton(page, 'Cancel attendance');
     await capture(page, 'withdraw');
+  },
+
+  unavailable: async ({ createMember, openApp, capture }) => {
+    const meetupId = crypto.randomUUID();
+    const page = await openApp({ member: await createMember(), route: 'Clubs' });
+    const releaseRequests = await holdRequests(page, `/meetups/${meetupId}`);
+    await navigateTo(page, 'MeetupDetail', { meetupId });
+    await capture(page, 'loading');
+    await releaseRequests();
+    await page.getByText('This is no longer available.').waitFor();
+    await capture(page);
   },
 
   organizer: async ({ capture, ...fixtures }) => {

@@ -25,7 +25,8 @@ function StatusBadge({ club }) {
 }
 
 /** A club in the nearby list. */
-export function ClubCard({ club }) {
+export function ClubCard({ club, hasNewPosts }) {
+  const { t } = useTranslation('clubs');
   return (
     <PressableClubCard club={club} isFlush>
       <View style={styles.coverArea}>
@@ -38,6 +39,7 @@ export function ClubCard({ club }) {
             {club.name}
           </Text>
           <StatusBadge club={club} />
+          {hasNewPosts && <Badge label={t('list.newPosts')} />}
         </Inline>
         <Text color="textMuted">{formatClubSummary(club)}</Text>
       </Stack>

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { useClub, useClubMembers } from '../../api/clubs';
 import { spacing } from '../../theme';
-import { Button, Card, EmptyState, Header, QueryList, QueryView, Screen, Segments } from '../ui';
+import { Button, EmptyState, Header, QueryList, QueryView, Screen, Segments, Text } from '../ui';
 import { useMemberActions } from './hooks/useMemberActions';
-import { MemberRow } from './MemberRow';
+import { MemberCard } from './MemberRow';
 
 const getMemberId = ({ member }) => member.id;
 
@@ -20,12 +20,11 @@ function MemberList({ club }) {
 
   function renderMember({ item: { member, role } }) {
     return (
-      <Card style={styles.card}>
-        <MemberRow
-          member={member}
-          isHost={role === 'host'}
-          onPress={listName === 'roster' ? () => openMemberMenu(member) : undefined}
-        />
+      <MemberCard
+        member={member}
+        isHost={role === 'host'}
+        onPress={listName === 'roster' ? () => openMemberMenu(member) : undefined}
+      >
         {listName === 'removals' && (
           <Button
             label={t('allow.label')}
@@ -36,7 +35,7 @@ function MemberList({ club }) {
             style={styles.allow}
           />
         )}
-      </Card>
+      </MemberCard>
     );
   }
 
@@ -45,13 +44,21 @@ function MemberList({ club }) {
     { value: 'removals', label: t('members.removed') },
   ];
   const showRoster = { label: t('members.showAll'), onPress: () => setHostListName('roster') };
+  const hostHeader = (
+    <>
+      <Segments options={options} value={listName} onChange={setHostListName} />
+      {listName === 'roster' && club.memberCount > 1 && (
+        <Text color="textMuted">{t('members.manageHint')}</Text>
+      )}
+    </>
+  );
 
   return (
     <QueryList
       query={query}
       keyExtractor={getMemberId}
       renderItem={renderMember}
-      header={isHost && <Segments options={options} value={listName} onChange={setHostListName} />}
+      header={isHost && hostHeader}
       empty={
         <EmptyState
           illustration="cosmos"
@@ -77,6 +84,5 @@ export function ClubMembersScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 2 },
   allow: { marginBottom: spacing.lg },
 });

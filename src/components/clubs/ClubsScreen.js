@@ -29,8 +29,8 @@ export function ClubsScreen({ navigation }) {
   const openEditor = () => navigation.navigate('ClubEditor', { category });
 
   function renderClub({ item }) {
-    if (!isJoinedScope) return <ClubCard club={item} />;
-    return <JoinedClubCard club={item} hasNewPosts={unreadClubIds.includes(item.id)} />;
+    const ListCard = isJoinedScope ? JoinedClubCard : ClubCard;
+    return <ListCard club={item} hasNewPosts={unreadClubIds.includes(item.id)} />;
   }
 
   const createButton = (

@@ -11,7 +11,7 @@ import { AvatarStack } from './AvatarStack';
 import { ClubCover } from './ClubCover';
 import { InterestChip } from './InterestChip';
 import { JoinFooter } from './JoinFooter';
-import { formatDistance, getCategoryLabel, ICONS_BY_CATEGORY, isClubFull } from './labels';
+import { formatDistance, getCategoryLabel, getHost, ICONS_BY_CATEGORY, isClubFull } from './labels';
 import { MemberRow } from './MemberRow';
 import { PlaceCard } from './PlaceCard';
 
@@ -47,7 +47,7 @@ function IntroductionCard({ club }) {
 function MembersCard({ club }) {
   const { t } = useTranslation('clubs');
   const navigation = useNavigation();
-  const host = club.memberPreviews.find(({ role }) => role === 'host')?.member;
+  const host = getHost(club);
   return (
     <Card style={styles.members}>
       {host && <MemberRow member={host} isHost />}

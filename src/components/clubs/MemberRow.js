@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useMe } from '../../api/me';
 import { formatMemberSummary, joinLabels } from '../../utils/labels';
-import { Avatar, Row } from '../ui';
+import { Avatar, Card, Row } from '../ui';
 
 /** Opens the member's profile, unless `onPress` differs. The viewer's own row opens nothing. */
 export function MemberRow({ member, isHost = false, onPress, ...props }) {
@@ -21,3 +22,17 @@ export function MemberRow({ member, isHost = false, onPress, ...props }) {
     />
   );
 }
+
+/** A `MemberRow` as a list item, above optional `children`. */
+export function MemberCard({ children, ...rowProps }) {
+  return (
+    <Card style={styles.card}>
+      <MemberRow {...rowProps} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 2 },
+});

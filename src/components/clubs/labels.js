@@ -17,6 +17,11 @@ export function getCategoryLabel(category) {
   return i18n.t(`clubs:categories.${category}`);
 }
 
+/** Returns undefined when a block hides the host from the viewer. */
+export function getHost({ memberPreviews }) {
+  return memberPreviews.find(({ role }) => role === 'host')?.member;
+}
+
 export function isClubFull({ memberCount, memberLimit }) {
   return memberCount >= memberLimit;
 }

@@ -5,6 +5,7 @@ import { useExitClub } from '../../../api/clubs';
 import { navigate } from '../../../navigation/navigationRef';
 import { useSafetyActions } from '../../safety/hooks/useSafetyActions';
 import { confirm, showActionMenu, showToast } from '../../ui';
+import { getHost } from '../labels';
 
 /** Returns `openMenu(club)`, which lists what the member's role allows. */
 export function useClubMenu(clubId) {
@@ -40,10 +41,15 @@ export function useClubMenu(clubId) {
     if (shouldChoose) openMembers();
   }
 
+  function reportClub(club) {
+    // Blocking the host hides the club from a non-member.
+    const onBlocked = club.role ? undefined : () => navigate('Clubs');
+    openReport({ context: 'club', targetRef: clubId, member: getHost(club), onBlocked });
+  }
+
   return function openMenu(club) {
     const isHost = club.role === 'host';
     const exitAction = isHost && club.memberCount === 1 ? 'close' : 'leave';
-    const host = club.memberPreviews.find(({ role }) => role === 'host')?.member;
     return showActionMenu({
       title: club.name,
       actions: [
@@ -62,7 +68,7 @@ export function useClubMenu(clubId) {
           label: t('menu.report'),
           icon: 'flag-outline',
           requiresConnection: true,
-          onPress: () => openReport({ context: 'club', targetRef: clubId, member: host }),
+          onPress: () => reportClub(club),
         },
         club.role && {
           label: t(`${exitAction}.label`),
