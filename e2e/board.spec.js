@@ -1,5 +1,6 @@
 import { expect, failRequests, goOffline, navigateTo, test as base } from './support';
 import { choosePhotos, createClubWithMember, listPhotoFiles, pressButton } from './support/boards';
+import { submitReport } from './support/safety';
 
 const test = base.extend({
   club: async ({ createMember, runScenario, openApp }, provide) =>
@@ -23,7 +24,7 @@ test('a post with reordered photos appears on the board and in the album', async
   await pressButton(page, 'Write a post');
   await getPostField(page).fill('정상에서 찍었어요');
   await choosePhotos(page, 'Choose photos', listPhotoFiles(3));
-  await expect(page.getByText('Done')).toHaveCount(3);
+  await expect(page.getByText('Ready')).toHaveCount(3);
   const getMediaId = async (name) => {
     const image = page.getByRole('group', { name }).locator('img[src*="/media/"]');
     return (await image.getAttribute('src')).match(/media\/([^/]+)/)[1];
@@ -65,7 +66,7 @@ test('a draft with a photo survives a restart, and is gone once posted', async (
   await pressButton(page, 'Write a post');
   await getPostField(page).fill('쓰다 만 글');
   await choosePhotos(page, 'Choose photos', listPhotoFiles(1));
-  await page.getByText('Done').waitFor();
+  await page.getByText('Ready').waitFor();
 
   await restartAt(page, 'ClubDetail', { clubId: club.clubId, tab: 'board' });
   await pressButton(page, 'Write a post');
@@ -157,6 +158,51 @@ test('the host pins a post to the top of the board', async ({ club }) => {
   await pressButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: /Pinned\s*아이젠 꼭!/ })).toBeVisible();
+});
+
+test('the host deletes a post from the feed', async ({ club }) => {
+  await club.createPost({ body: '남는 글', hoursAgo: 1 });
+  await club.createPost({ author: '은하수', body: '지울 글', hoursAgo: 2 });
+  const page = await club.openTab('board', { member: club.host });
+
+  await pressButton(page, 'More for the post by 은하수');
+  await pressButton(page, 'Delete');
+  await page.getByText('Delete this post?').waitFor();
+  await pressButton(page, 'Delete');
+
+  await expect(page.getByRole('article')).toHaveText([/남는 글/]);
+});
+
+test('reporting a post from the feed and blocking its author empties the board', async ({
+  club,
+}) => {
+  await club.createPost();
+  const page = await club.openTab('board');
+  await pressButton(page, 'More for the post by 수선화');
+  await pressButton(page, 'Report');
+  await submitReport(page, 'Advertising or selling');
+
+  await pressButton(page, 'Block');
+
+  await expect(page.getByText('No posts yet')).toBeVisible();
+});
+
+test('Comments opens a long post at its first comment', async ({ club }) => {
+  await club.createPost({ body: '긴 글\n'.repeat(60), threads: [[{ 수선화: '첫 댓글' }]] });
+  const page = await club.openTab('board');
+
+  await pressButton(page, 'Comments 1');
+
+  await expect(page.getByText('첫 댓글')).toBeInViewport();
+});
+
+test('Comments opens a post without comments in the comment box', async ({ club }) => {
+  await club.createPost();
+  const page = await club.openTab('board');
+
+  await pressButton(page, 'Comments');
+
+  await expect(getCommentField(page)).toBeFocused();
 });
 
 test('search ignores spacing', async ({ club }) => {

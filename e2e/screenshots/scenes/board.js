@@ -6,6 +6,7 @@ import {
   createClubWithMember,
   listPhotoFiles,
   pressButton,
+  scrollToTop,
 } from '../../support/boards';
 
 const LONGEST_NICKNAME = '가나다라마바사아자차카산';
@@ -15,8 +16,6 @@ const THREADS = [
   [{ 은하수: '덕분에 잘 걸었습니다. 사진이 참 곱네요.' }, { 수선화: '다음에도 꼭 오세요.' }],
   [{ [LONGEST_NICKNAME]: '김밥 싸 오신 분 누구세요? 정말 맛있었어요.' }],
 ];
-
-const scrollToTop = (locator) => locator.evaluate((node) => node.scrollIntoView());
 
 export default {
   list: async ({ capture, ...fixtures }) => {
@@ -37,6 +36,15 @@ export default {
     await pressButton(page, 'Back');
     await goOffline(page);
     await capture(page, 'offline');
+  },
+  'longest-name': async ({ capture, ...fixtures }) => {
+    const club = await createClubWithMember(fixtures);
+    const author = await fixtures.createMember({ nickname: LONGEST_NICKNAME, gender: 'male' });
+    await fixtures.createApiClient(author).post(`/clubs/${club.clubId}/join`);
+    await club.createPost({ author: LONGEST_NICKNAME, body: '좋아요' });
+    const page = await club.openTab('board');
+    await page.getByText('New', { exact: true }).waitFor();
+    await capture(page);
   },
   states: (fixtures) =>
     captureTabStates(fixtures, { tab: 'board', apiPath: /\/posts$/, emptyTitle: 'No posts yet' }),
@@ -80,7 +88,7 @@ export default {
     await page.getByText('Edit comment').waitFor();
     await capture(page, 'comment-edit');
   },
-  unavailablePost: async ({ capture, ...fixtures }) => {
+  'unavailable-post': async ({ capture, ...fixtures }) => {
     const club = await createClubWithMember(fixtures);
     let releaseRequests;
     const beforeLoad = async (page) => (releaseRequests = await holdRequests(page, /^\/posts\//));
@@ -97,7 +105,7 @@ export default {
     await capture(page, 'empty');
     await page.getByRole('textbox').fill('오늘 둘레길에서 찍은 사진이에요.');
     await choosePhotos(page, 'Choose photos', [...listPhotoFiles(1), CORRUPT_PHOTO]);
-    await page.getByText('Done').waitFor();
+    await page.getByText('Ready').waitFor();
     await pressButton(page, 'Post');
     await page.getByRole('alert').waitFor();
     await capture(page, 'error');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -9,6 +9,7 @@ import { limits } from '../../utils/limits';
 import { countCharacters, normalizeText } from '../../utils/text';
 import { EmptyState, Header, QueryList, Screen, SearchField } from '../ui';
 import { PostCard } from './PostCard';
+import { PostSkeleton } from './PostSkeleton';
 
 const { searchMaxLength } = limits.board;
 const SEARCH_DELAY_MS = 400;
@@ -20,6 +21,7 @@ function SearchResults({ clubId, search, onClear }) {
     <QueryList
       query={query}
       renderItem={({ item }) => <PostCard post={item} search={search} />}
+      skeleton={<PostSkeleton />}
       empty={
         <EmptyState
           isCompact
@@ -38,9 +40,17 @@ export function BoardSearchScreen({ route }) {
   const [text, setText] = useState('');
   const [search] = useDebounce(normalizeText(text), SEARCH_DELAY_MS);
   const isTooLong = countCharacters(search) > searchMaxLength;
+  const inputRef = useRef(null);
+
+  function restartSearch() {
+    setText('');
+    inputRef.current.focus();
+  }
+
   return (
     <Screen header={<Header title={t('search.title')} />}>
       <SearchField
+        ref={inputRef}
         label={t('search.label')}
         value={text}
         onChangeText={setText}
@@ -48,7 +58,7 @@ export function BoardSearchScreen({ route }) {
         style={styles.field}
       />
       {search && !isTooLong ? (
-        <SearchResults clubId={route.params.clubId} search={search} onClear={() => setText('')} />
+        <SearchResults clubId={route.params.clubId} search={search} onClear={restartSearch} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.hint}>
           <EmptyState

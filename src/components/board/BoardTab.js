@@ -7,10 +7,11 @@ import { useMe } from '../../api/me';
 import { getItems } from '../../api/paging';
 import { useBoard, usePosts } from '../../api/posts';
 import { spacing } from '../../theme';
-import { Button, EmptyState, Footer, QueryList, SkeletonList } from '../ui';
+import { Button, EmptyState, Footer, QueryList } from '../ui';
 import { useNewPostMarker } from './hooks/useNewPostMarker';
 import { PinnedPosts } from './PinnedPosts';
 import { PostCard } from './PostCard';
+import { PostSkeleton } from './PostSkeleton';
 
 const getPostType = (post) => post.photos.length;
 
@@ -54,7 +55,7 @@ export function BoardTab({ club }) {
         renderItem={({ item }) => <PostCard post={item} isNew={isNewPost(item)} />}
         getItemType={getPostType}
         header={header}
-        skeleton={<SkeletonList variant="card" count={2} />}
+        skeleton={<PostSkeleton hasSearchButton />}
         empty={
           <EmptyState illustration="coffee" title={t('empty.title')} message={t('empty.message')} />
         }

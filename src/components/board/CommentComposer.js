@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 
 import { useCreateComment } from '../../api/comments';
 import { colors, radii, spacing } from '../../theme';
@@ -14,7 +14,7 @@ const { commentMaxLength } = limits.board;
 const COUNTER_MIN_LENGTH = commentMaxLength * 0.8;
 
 /** The comment box. `ref.startComment(target)` focuses it, as a reply if `target` is a comment. */
-export function CommentComposer({ ref, postId, onSent }) {
+export function CommentComposer({ ref, postId, autoFocus, onSent }) {
   const { t } = useTranslation('board');
   const { draft, updateDraft, clearDraft } = useCommentDraft(postId);
   const createComment = useCreateComment(postId);
@@ -44,6 +44,7 @@ export function CommentComposer({ ref, postId, onSent }) {
     const isSent = await createComment.mutateAsync(comment).catch(() => false);
     if (!isSent) return;
     clearDraft();
+    AccessibilityInfo.announceForAccessibility(t('comments.sent'));
     onSent(comment.id);
   }
 
@@ -77,6 +78,7 @@ export function CommentComposer({ ref, postId, onSent }) {
           aria-label={t('comments.inputLabel')}
           placeholder={t(draft.target ? 'comments.replyPlaceholder' : 'comments.placeholder')}
           multiline
+          autoFocus={autoFocus}
           readOnly={createComment.isPending}
           value={draft.text}
           onChangeText={(text) => updateDraft({ text })}

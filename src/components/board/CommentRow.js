@@ -5,6 +5,7 @@ import { colors, radii, spacing } from '../../theme';
 import { getMemberName } from '../../utils/labels';
 import { Button, Icon, Inline, Text } from '../ui';
 import { Byline } from './Byline';
+import { MoreButton } from './MoreButton';
 
 function CommentContent({ comment, hostId, onReply, onMore }) {
   const { t } = useTranslation('board');
@@ -21,13 +22,7 @@ function CommentContent({ comment, hostId, onReply, onMore }) {
           size="medium"
           onPress={() => onReply(comment)}
         />
-        <Button
-          label={t('common:actions.more')}
-          aria-label={t('comments.more', { name })}
-          variant="plain"
-          size="medium"
-          onPress={() => onMore(comment)}
-        />
+        <MoreButton label={t('comments.more', { name })} onPress={() => onMore(comment)} />
       </Inline>
     </>
   );
@@ -69,7 +64,7 @@ const styles = StyleSheet.create({
   actions: {
     justifyContent: 'space-between',
     gap: 0,
-    marginHorizontal: -spacing.md,
+    marginLeft: -spacing.md,
     marginVertical: -spacing.md,
   },
 });

@@ -23,20 +23,23 @@ export function EditorPhotos({ queue, uploads, disabled }) {
 
   function renderUpload(upload, index) {
     const isThisUpload = ({ id }) => id === upload.id;
-    const createMoveAction = (label, swapIndex) => ({
-      label,
-      disabled,
-      onPress: () => queue.setUploads((current) => swapWithNext(current, swapIndex)),
-    });
+    // An impossible move stays as a disabled button, so that Remove never shifts under the thumb.
+    const createMoveAction = (label, swapIndex) =>
+      uploads.length > 1 && {
+        label,
+        disabled: disabled || swapIndex < 0 || swapIndex === uploads.length - 1,
+        onPress: () => queue.setUploads((current) => swapWithNext(current, swapIndex)),
+      };
     return (
       <Card key={upload.id}>
         <UploadRow
           upload={upload}
           name={t('album:upload.photoName', { photoNumber: index + 1 })}
+          doneLabel={t('editor.photoReady')}
           onRetry={() => queue.retryUploads(isThisUpload)}
           actions={[
-            index > 0 && createMoveAction(t('editor.moveUp'), index - 1),
-            index < uploads.length - 1 && createMoveAction(t('editor.moveDown'), index),
+            createMoveAction(t('editor.moveUp'), index - 1),
+            createMoveAction(t('editor.moveDown'), index),
             {
               label: t('album:upload.remove'),
               disabled,

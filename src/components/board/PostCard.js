@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../theme';
-import { Card, Text, Touchable } from '../ui';
+import { getMemberName } from '../../utils/labels';
+import { Card, Inline, Text, Touchable } from '../ui';
 import { Byline } from './Byline';
 import { isLongBody, splitAtMatch } from './excerpts';
+import { usePostMenu } from './hooks/usePostMenu';
+import { MoreButton } from './MoreButton';
 import { PostPhotos } from './PostPhotos';
 import { PostReactions } from './PostReactions';
 
@@ -28,7 +31,7 @@ function Excerpt({ body, search }) {
         {parts?.after}
       </Text>
       {isLong && (
-        <Text variant="label" color="primaryText" style={styles.readMore}>
+        <Text variant="label" color="primaryText">
           {t('readMore')}
         </Text>
       )}
@@ -36,24 +39,40 @@ function Excerpt({ body, search }) {
   );
 }
 
+function PostMenuButton({ post }) {
+  const { t } = useTranslation('board');
+  const showPostMenu = usePostMenu(post.id);
+  const label = t('menu.post.open', { name: getMemberName(post.author) });
+  return <MoreButton label={label} onPress={() => showPostMenu(post)} />;
+}
+
 /** A post in a list; `search` is highlighted in its text. */
 export const PostCard = memo(function PostCard({ post, isNew, search = '' }) {
   const navigation = useNavigation();
-  const openPost = () => navigation.navigate('PostDetail', { postId: post.id });
+  const openPost = (params) => navigation.navigate('PostDetail', { postId: post.id, ...params });
   return (
-    <Card role="article">
-      <Touchable onPress={openPost} style={styles.summary}>
-        <Byline content={post} hostId={post.club.hostId} isNew={isNew} />
-        {Boolean(post.body) && <Excerpt body={post.body} search={search} />}
-      </Touchable>
+    <Card role="article" style={styles.card}>
+      <Inline gap="xs">
+        <Touchable onPress={() => openPost()} style={styles.byline}>
+          <Byline content={post} hostId={post.club.hostId} isNew={isNew} />
+        </Touchable>
+        {/* The key keeps an open menu from acting on the next post of a recycled cell. */}
+        <PostMenuButton key={post.id} post={post} />
+      </Inline>
+      {Boolean(post.body) && (
+        <Touchable onPress={() => openPost()} style={styles.excerpt}>
+          <Excerpt body={post.body} search={search} />
+        </Touchable>
+      )}
       {post.photos.length > 0 && <PostPhotos photos={post.photos} />}
-      <PostReactions post={post} onComment={openPost} />
+      <PostReactions post={post} onComment={() => openPost({ opensAtComments: true })} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md },
+  card: { gap: spacing.sm },
+  byline: { flex: 1, justifyContent: 'center' },
+  excerpt: { justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.xs },
   match: { backgroundColor: colors.warningSoft },
-  readMore: { marginTop: -spacing.sm },
 });

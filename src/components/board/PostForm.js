@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -38,13 +38,21 @@ export function PostForm({ clubId, post, onDiscard }) {
       showToast(t(post ? 'editor.saved' : 'editor.posted'));
       if (navigation.isFocused()) navigation.goBack();
     },
+    onFailed() {
+      // The member left while the post was being sent, so the error notice is not on screen.
+      if (!navigation.isFocused()) showToast(t('editor.failedDraftKept'), { tone: 'error' });
+    },
   });
   const { isSubmitting } = form.formState;
 
-  function leaveEditor() {
-    if (getDraft(draftKey) && !isSubmitting) showToast(t('editor.draftKept'));
-    navigation.goBack();
-  }
+  // The event also covers Android's back button and the iOS swipe.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (getDraft(draftKey) && !isSubmitting) showToast(t('editor.draftKept'));
+      }),
+    [navigation, draftKey, isSubmitting, t],
+  );
 
   const footer = (
     <>
@@ -60,7 +68,7 @@ export function PostForm({ clubId, post, onDiscard }) {
   return (
     <Screen
       scroll
-      header={<Header title={t(post ? 'editor.editTitle' : 'editor.title')} onBack={leaveEditor} />}
+      header={<Header title={t(post ? 'editor.editTitle' : 'editor.title')} />}
       footer={footer}
       isFooterRaised
     >

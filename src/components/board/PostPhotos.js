@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +10,8 @@ import { getPhotoLayout } from './photoLayouts';
 /** The one to five `photos` of a post; a tap opens the viewer. */
 export function PostPhotos({ photos }) {
   const { t } = useTranslation('board');
-  // An id instead of an index: a recycled list item receives the photos of another post.
-  const [openPhotoId, setOpenPhotoId] = useState(null);
+  // Resets when a recycled list item receives the photos of another post.
+  const [openPhotoId, setOpenPhotoId] = useRecyclingState(null, [photos[0].id]);
   const openIndex = photos.findIndex(({ id }) => id === openPhotoId);
   const { aspectRatio, direction, groups } = getPhotoLayout(photos);
   const groupDirection = direction === 'row' ? 'column' : 'row';

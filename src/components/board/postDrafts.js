@@ -1,8 +1,6 @@
 import { createUpload } from '../../api/uploadQueue';
 import { createId } from '../../utils/ids';
-
-// A signed URL lives for at least this long. An older upload is sent again from its local file.
-const UPLOAD_REUSE_MS = 60 * 60 * 1000;
+import { restoreUpload, toStoredUpload } from '../album/storedUploads';
 
 export const getDraftKey = (clubId, post) => `post:${clubId}:${post?.id ?? 'new'}`;
 
@@ -22,17 +20,14 @@ export function hasChanges(draft, post) {
 }
 
 /** Returns what a draft stores of `upload`. A photo that the post already has is only its id. */
-export function toDraftPhoto({ id, uri, media, uploadedAt }) {
-  return uri ? { id, uri, media, uploadedAt } : { id };
+export function toDraftPhoto(upload) {
+  return upload.uri ? toStoredUpload(upload) : { id: upload.id };
 }
 
 export function restoreUploads(draft, post) {
-  return draft.photos.flatMap(({ id, uri, media, uploadedAt }) => {
-    if (!uri) {
-      const postPhoto = post.photos.find((photo) => photo.id === id);
-      return postPhoto ? [createUpload({ id, media: postPhoto })] : [];
-    }
-    const isReusable = Date.now() - uploadedAt < UPLOAD_REUSE_MS;
-    return [createUpload(isReusable ? { id, uri, media, uploadedAt } : { id, uri })];
+  return draft.photos.flatMap((draftPhoto) => {
+    if (draftPhoto.uri) return [restoreUpload(draftPhoto)];
+    const media = post.photos.find(({ id }) => id === draftPhoto.id);
+    return media ? [createUpload({ id: media.id, media })] : [];
   });
 }

@@ -1,13 +1,11 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { removeMemberFromComments } from '../../../src/api/comments';
 import { PostDetailScreen } from '../../../src/components/board/PostDetailScreen';
-import { buildMe, buildMember, renderScreen, stubApi } from '../../support';
+import { buildMe, buildMember, pressButton, renderScreen, stubApi } from '../../support';
 import { buildComment, buildPage, buildPost } from '../../support/boardBuilders';
 
 const MENU_LABELS = /^(Edit|Pin to the top|Delete|Report|Block)$/;
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderPost({ post = buildPost(), comments = [], me } = {}) {
   const requests = stubApi({

@@ -1,11 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { uploadPhoto } from '../../../src/api/media';
 import { PostEditorScreen } from '../../../src/components/board/PostEditorScreen';
+import { navigationRef } from '../../../src/navigation/navigationRef';
 import { getDraft, saveDraft } from '../../../src/stores/drafts';
 import { clearSession } from '../../../src/stores/session';
 import { AppError } from '../../../src/utils/AppError';
-import { ApiRefusal, buildPhoto, renderScreen, stubApi } from '../../support';
+import { ApiRefusal, buildPhoto, pressButton, renderScreen, stubApi } from '../../support';
 import { buildPost } from '../../support/boardBuilders';
 
 jest.mock('../../../src/api/media');
@@ -13,7 +14,6 @@ jest.mock('../../../src/api/media');
 const DRAFT_KEY = 'post:club-1:new';
 const CREATE_ROUTE = 'POST /clubs/club-1/posts';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const typeBody = (text) => fireEvent.changeText(screen.getByLabelText('Your post'), text);
 
 async function renderEditor(draft) {
@@ -90,11 +90,22 @@ test('editing sends the existing photos in their new order', async () => {
   const requests = stubApi({ 'GET /posts/post-1': buildPost({ photos }) });
   await renderScreen(PostEditorScreen, { params: { clubId: 'club-1', postId: 'post-1' } });
 
-  await pressButton('Down');
+  await userEvent.press((await screen.findAllByRole('button', { name: 'Down' }))[0]);
   await pressButton('Save');
 
   expect(requests.at(-1)).toMatchObject({
     route: 'PUT /posts/post-1',
     body: { photoIds: ['b', 'a'] },
   });
+});
+
+test("leaving without the header's Back also says that the draft is kept", async () => {
+  const routes = [{ name: 'PostEditor', component: PostEditorScreen }];
+  await renderScreen(() => null, { routes });
+  act(() => navigationRef.navigate('PostEditor', { clubId: 'club-1' }));
+  typeBody('쓰다 만 글');
+
+  act(() => navigationRef.goBack());
+
+  expect(await screen.findByText('Your draft is kept for later.')).toBeOnTheScreen();
 });

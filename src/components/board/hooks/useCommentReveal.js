@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getItems } from '../../../api/paging';
 
@@ -6,6 +7,7 @@ import { getItems } from '../../../api/paging';
 export function useCommentReveal(query) {
   const listRef = useRef(null);
   const scrolledId = useRef(null);
+  const animated = !useReducedMotion();
   const [revealedId, revealComment] = useState(null);
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
   const index = getItems(query.data).findIndex(({ id }) => id === revealedId);
@@ -14,11 +16,11 @@ export function useCommentReveal(query) {
     if (revealedId === scrolledId.current) return;
     if (index >= 0) {
       scrolledId.current = revealedId;
-      listRef.current.scrollToIndex({ index, viewPosition: 1, animated: true });
+      listRef.current?.scrollToIndex({ index, viewPosition: 1, animated });
     } else if (hasNextPage && !isFetching && !isError) {
       fetchNextPage();
     }
-  }, [revealedId, index, hasNextPage, isFetching, isError, fetchNextPage]);
+  }, [revealedId, index, animated, hasNextPage, isFetching, isError, fetchNextPage]);
 
   return { listRef, revealedId, revealComment };
 }

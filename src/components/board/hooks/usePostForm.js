@@ -26,9 +26,9 @@ function waitForUploads(queue) {
 
 /**
  * The state of the post editor, starting from `initialDraft`. Every change is saved as a draft.
- * `submitPost` waits for the photos, saves the post and calls `onSaved`.
+ * `submitPost` waits for the photos, saves the post and calls `onSaved`, or else `onFailed`.
  */
-export function usePostForm({ clubId, post, initialDraft, onSaved }) {
+export function usePostForm({ clubId, post, initialDraft, onSaved, onFailed }) {
   const draftKey = getDraftKey(clubId, post);
   const { id, body, addToAlbum } = initialDraft;
   const form = useForm({ defaultValues: { id, body, addToAlbum } });
@@ -81,13 +81,14 @@ export function usePostForm({ clubId, post, initialDraft, onSaved }) {
     await savePost.mutateAsync({ ...values, body: normalizeText(values.body), photoIds });
   }
 
-  async function submitPost() {
+  async function submitValues() {
     setError(null);
     try {
       await sendPost();
     } catch (sendError) {
       prepareRetry(sendError);
       setError(sendError);
+      onFailed();
       return;
     }
     isSaved.current = true;
@@ -102,6 +103,6 @@ export function usePostForm({ clubId, post, initialDraft, onSaved }) {
     queue,
     uploads,
     error: isErrorResolved ? null : error,
-    submitPost: () => form.handleSubmit(submitPost)(),
+    submitPost: () => form.handleSubmit(submitValues)(),
   };
 }
