@@ -9,6 +9,8 @@ import {
 import { submitReport } from './support/safety';
 
 const MEGABYTE = 1024 * 1024;
+// The browser resizes in JavaScript, which is slow for 12 megapixels.
+const RESIZE_TIMEOUT_MS = 90_000;
 
 const test = base.extend({
   club: async ({ createMember, runScenario, openApp }, provide) =>
@@ -40,12 +42,14 @@ test('acceptance 11: a 12 MB photo is compressed and appears in the grid', async
   const page = await club.openTab('album');
   const buffer = await createLargeJpeg(page);
   expect(buffer.length).toBeGreaterThanOrEqual(12 * MEGABYTE);
-  const uploadRequest = page.waitForRequest((request) => request.url().endsWith('/media'));
+  const uploadRequest = page.waitForRequest((request) => request.url().endsWith('/media'), {
+    timeout: RESIZE_TIMEOUT_MS,
+  });
 
   await choosePhotos(page, 'Add photos', { name: 'large.jpg', mimeType: 'image/jpeg', buffer });
 
   const thumbnail = getTiles(page).locator('img[src*="/media/"]');
-  await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0, { timeout: 30_000 });
+  await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0, { timeout: RESIZE_TIMEOUT_MS });
   const sentBytes = Number(await (await uploadRequest).headerValue('content-length'));
   expect(sentBytes).toBeGreaterThan(0);
   expect(sentBytes).toBeLessThan(10 * MEGABYTE);

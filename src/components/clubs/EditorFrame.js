@@ -46,7 +46,13 @@ export function EditorFrame({ title, submitLabel, form, save, onSaved, children 
   );
 
   return (
-    <Screen scroll header={<Header title={title} />} footer={footer} contentStyle={styles.content}>
+    <Screen
+      scroll
+      header={<Header title={title} />}
+      footer={footer}
+      isFooterRaised
+      contentStyle={styles.content}
+    >
       {children}
     </Screen>
   );

@@ -11,7 +11,14 @@ import { AvatarStack } from './AvatarStack';
 import { ClubCover } from './ClubCover';
 import { InterestChip } from './InterestChip';
 import { JoinFooter } from './JoinFooter';
-import { formatDistance, getCategoryLabel, getHost, ICONS_BY_CATEGORY, isClubFull } from './labels';
+import {
+  formatClubSummary,
+  formatDistance,
+  getCategoryLabel,
+  getHost,
+  ICONS_BY_CATEGORY,
+  isClubFull,
+} from './labels';
 import { MemberRow } from './MemberRow';
 import { PlaceCard } from './PlaceCard';
 
@@ -36,6 +43,7 @@ function IntroductionCard({ club }) {
           <Text role="heading" variant="title">
             {club.name}
           </Text>
+          {!club.role && <Text color="textMuted">{formatClubSummary(club)}</Text>}
           <Text color="textMuted">{t('info.since', { month: formatMonth(club.createdAt) })}</Text>
         </Stack>
         {Boolean(club.description) && <Text selectable>{club.description}</Text>}

@@ -24,7 +24,7 @@ export function MeetupCard({ meetup }) {
         style={styles.summary}
       >
         <MeetupStatus meetup={meetup} />
-        <Inline gap="md">
+        <Inline gap="md" style={styles.heading}>
           <DateTile meetup={meetup} />
           <View style={styles.titles}>
             <Text color="textMuted">{joinLabels([t(`kind.${meetup.kind}`), time])}</Text>
@@ -50,6 +50,7 @@ export function MeetupCard({ meetup }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
+  heading: { alignItems: 'flex-start' },
   titles: { flex: 1 },
   line: { justifyContent: 'space-between' },
 });

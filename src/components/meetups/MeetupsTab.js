@@ -34,8 +34,9 @@ export function MeetupsTab({ club }) {
   const rows = useMemo(() => buildRows(getItems(query.data)), [query.data]);
 
   function renderRow({ item }) {
-    if (item === NO_UPCOMING_ROW)
+    if (item === NO_UPCOMING_ROW) {
       return <Notice icon="calendar-outline" message={t('list.noUpcoming')} />;
+    }
     if (item !== PAST_HEADING_ROW) return <MeetupCard meetup={item} />;
     return (
       <Text role="heading" variant="heading" style={styles.heading}>
@@ -61,14 +62,16 @@ export function MeetupsTab({ club }) {
           />
         }
       />
-      <Footer>
-        <Button
-          label={t('list.create')}
-          icon="calendar"
-          requiresConnection
-          onPress={() => navigation.navigate('MeetupEditor', { clubId: club.id })}
-        />
-      </Footer>
+      {!query.isLoadingError && (
+        <Footer>
+          <Button
+            label={t('list.create')}
+            icon="calendar"
+            requiresConnection
+            onPress={() => navigation.navigate('MeetupEditor', { clubId: club.id })}
+          />
+        </Footer>
+      )}
     </>
   );
 }

@@ -52,7 +52,7 @@ test.each([
 
   submitForm();
 
-  await screen.findByText('Your meetup is posted');
+  await screen.findByText('Your meetup is posted.');
   expect(listBodies()).toMatchObject([{ kind: 'impromptu', startsAt, costKrw, lat: null }]);
 });
 
