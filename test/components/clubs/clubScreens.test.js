@@ -71,7 +71,7 @@ describe('ClubDetailScreen', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'Join' }));
 
-    expect(await screen.findByText(/You can join when a place opens/)).toBeOnTheScreen();
+    expect(await screen.findByText(/You can join when a seat opens/)).toBeOnTheScreen();
     expect(screen.getAllByText('Club full')).not.toHaveLength(0);
   });
 
