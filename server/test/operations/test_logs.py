@@ -106,7 +106,8 @@ def test_a_connection_error_keeps_its_message(read_log):
 
 def run_failing_task():
     """Queues a failing task, and returns after a worker has run it and stopped."""
-    app = Celery(set_as_current=False, broker="memory://", backend="cache+memory://")
+    # The Django fixup would configure logging again, which removes the handler of `caplog`.
+    app = Celery(set_as_current=False, fixups=[], broker="memory://", backend="cache+memory://")
     app.conf.broker_transport_options = {"polling_interval": 0.01}
     app.steps["worker"].add(DjangoStructLogInitStep)
 
