@@ -1,13 +1,17 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.utils import timezone
 
 from doran.boards.models import Post
+from doran.boards.services import record_board_visit
+from doran.core.errors import NotFoundError
+from doran.meetups.services import leave_club
 from test.factories.accounts import BlockFactory
 from test.factories.boards import CommentFactory, PostFactory, PostHeartFactory, PostPhotoFactory
 from test.factories.clubs import ClubFactory, ClubMemberFactory
-from test.support import count_queries, create_client, get_error, run_concurrently
+from test.support import count_queries, create_client, get_error, run_concurrently, run_overlapping
 
 
 def get_post_page(client, club, **query):
@@ -192,3 +196,13 @@ class TestUnread:
         seen_until = client.get(f"/clubs/{club.id}/board").json()["seenUntil"]
 
         assert seen_until == client.get(f"/posts/{post.id}").json()["createdAt"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_a_first_visit_that_starts_while_the_member_leaves_is_refused(member, club):
+    future = run_overlapping(
+        partial(leave_club, user=member, club_id=club.id),
+        partial(record_board_visit, viewer=member, club_id=club.id, seen_until=timezone.now()),
+    )
+
+    assert isinstance(future.exception(), NotFoundError)

@@ -14,6 +14,7 @@ from doran.boards.services.access import require_author, require_author_or_host
 from doran.boards.services.removal import detach_photos, remove_post
 from doran.clubs.models import Club
 from doran.clubs.selectors import get_membership
+from doran.clubs.services.memberships import lock_membership
 from doran.core.errors import ConflictError, ForbiddenError, IdConflictError
 from doran.core.limits import LIMITS
 from doran.core.text import build_search_key
@@ -107,7 +108,7 @@ def set_heart(*, viewer: User, post_id: UUID, has_heart: bool) -> None:
 @transaction.atomic
 def record_board_visit(*, viewer: User, club_id: UUID, seen_until: datetime) -> None:
     """Moves the read position to `seen_until`, but never backwards or into the future."""
-    membership = get_membership(viewer, club_id)
+    membership = lock_membership(viewer, club_id)
     seen_until = min(seen_until, timezone.now())
     BoardVisit.objects.get_or_create(
         membership=membership, defaults={"seen_until": membership.joined_at}

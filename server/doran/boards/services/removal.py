@@ -3,7 +3,7 @@
 from django.db import transaction
 
 from doran.accounts.models import User
-from doran.boards.models import BoardVisit, Comment, Post, PostHeart
+from doran.boards.models import Comment, Post, PostHeart
 from doran.uploads.services import release_media
 
 
@@ -35,8 +35,7 @@ def remove_comment(*, comment: Comment) -> None:
 
 @transaction.atomic
 def delete_board_data(*, user: User) -> None:
-    """Keeps `user`'s posts and comments, without an author, and deletes the rest."""
+    """Keeps `user`'s posts and comments, without an author, and deletes their hearts."""
     Post.objects.filter(author=user).update(author=None)
     Comment.objects.filter(author=user).update(author=None)
     PostHeart.objects.filter(user=user).delete()
-    BoardVisit.objects.filter(membership__user=user).delete()
