@@ -1,4 +1,4 @@
-import { disconnectApi, expect, navigateTo, test } from './support';
+import { disconnectApi, expect, navigateTo, setPreferences, test } from './support';
 import { createClubWithMember, pressButton } from './support/boards';
 import { createMatchChat, sendText } from './support/chat';
 import { sendLike } from './support/matching';
@@ -132,4 +132,20 @@ test('an unblocked member is recommended again', async ({
   await expect(getVisibleText(page, "You haven't blocked anyone")).toBeVisible();
   await navigateTo(page, 'Meet');
   await expect(page.getByTestId('top-card')).toContainText('청산');
+});
+
+test('the report sheet uses the full height of a small phone', async ({
+  createMember,
+  openApp,
+}) => {
+  const params = { userId: (await createMember()).id };
+  const viewport = { width: 320, height: 568 };
+  const member = await createMember();
+  const page = await openApp({ member, route: 'ProfileDetail', params, viewport });
+  await setPreferences(page, { fontScale: 'extra_large' });
+
+  await chooseMenuAction(page, 'Report');
+
+  const title = page.getByRole('heading', { name: 'Report member' });
+  await expect.poll(async () => (await title.boundingBox()).y).toBeLessThan(viewport.height / 5);
 });

@@ -1,21 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useGiveConsents } from '../../api/me';
 import { spacing } from '../../theme';
-import {
-  Button,
-  Card,
-  CheckboxRow,
-  ErrorNotice,
-  IconTile,
-  Inline,
-  Notice,
-  RowGroup,
-  Screen,
-  Text,
-} from '../ui';
+import { TipList } from '../safety/TipList';
+import { Button, CheckboxRow, ErrorNotice, Inline, Notice, RowGroup, Screen, Text } from '../ui';
 import { ExitButton } from './ExitButton';
 
 const REQUIRED_KINDS = ['terms', 'privacy'];
@@ -28,19 +18,12 @@ const SUMMARY_ICONS = {
 
 function PrivacySummary() {
   const { t } = useTranslation('onboarding');
-  return (
-    <Card style={styles.summary}>
-      {Object.entries(SUMMARY_ICONS).map(([name, icon]) => (
-        <Inline key={name} gap="md" style={styles.summaryItem}>
-          <IconTile icon={icon} />
-          <View style={styles.fill}>
-            <Text variant="label">{t(`consent.summary.${name}.title`)}</Text>
-            <Text color="textMuted">{t(`consent.summary.${name}.body`)}</Text>
-          </View>
-        </Inline>
-      ))}
-    </Card>
-  );
+  const tips = Object.entries(SUMMARY_ICONS).map(([name, icon]) => ({
+    icon,
+    title: t(`consent.summary.${name}.title`),
+    message: t(`consent.summary.${name}.body`),
+  }));
+  return <TipList tips={tips} />;
 }
 
 export function ConsentScreen({ navigation }) {
@@ -112,7 +95,4 @@ const styles = StyleSheet.create({
   content: { paddingTop: spacing.xl },
   document: { justifyContent: 'flex-end' },
   checkbox: { flexGrow: 1, flexBasis: 190 },
-  summary: { gap: spacing.lg },
-  summaryItem: { alignItems: 'flex-start' },
-  fill: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Header, Row, RowGroup, Screen, Text } from '../ui';
 import { ContactCard } from './ContactCard';
 import { openLink } from './openLink';
+import { TipList } from './TipList';
 
 const TIP_ICONS = {
   money: 'cash-outline',
@@ -21,18 +22,13 @@ const HELPLINES = [
 
 export function SafetyGuideScreen() {
   const { t } = useTranslation('safety');
+  const tips = Object.entries(TIP_ICONS).map(([name, icon]) => ({
+    icon,
+    ...t(`guide.tips.${name}`, { returnObjects: true }),
+  }));
   return (
     <Screen scroll header={<Header title={t('guide.title')} />}>
-      <RowGroup>
-        {Object.entries(TIP_ICONS).map(([name, icon]) => (
-          <Row
-            key={name}
-            icon={icon}
-            label={t(`guide.tips.${name}.title`)}
-            description={t(`guide.tips.${name}.message`)}
-          />
-        ))}
-      </RowGroup>
+      <TipList tips={tips} />
       <Text role="heading" variant="heading">
         {t('guide.helpTitle')}
       </Text>
