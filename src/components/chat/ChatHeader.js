@@ -17,11 +17,16 @@ export function ChatHeader({ chat }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const showChatMenu = useChatMenu(chat);
-  const hasPicture = !useIsNarrow(PICTURE_MIN_WIDTH);
+  const isNarrow = useIsNarrow(PICTURE_MIN_WIDTH);
   const content = (
     <>
-      {hasPicture && <ChatPicture chat={chat} size={44} />}
-      <Text role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
+      {!isNarrow && <ChatPicture chat={chat} size={44} />}
+      <Text
+        role="heading"
+        variant={isNarrow ? 'label' : 'subheading'}
+        numberOfLines={chat.kind === 'club' ? 1 : undefined}
+        style={styles.title}
+      >
         {getChatTitle(chat)}
       </Text>
     </>

@@ -22,4 +22,6 @@ export function HeartsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ segments: { marginHorizontal: spacing.gutter } });
+const styles = StyleSheet.create({
+  segments: { marginTop: spacing.xs, marginHorizontal: spacing.gutter },
+});

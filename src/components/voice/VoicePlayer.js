@@ -3,10 +3,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
+import { useIsNarrow } from '../recommendations/hooks/useIsNarrow';
 import { Icon, Text, Touchable } from '../ui';
 import { usePlayer } from './hooks/usePlayer';
 import { Waveform } from './Waveform';
 
+const FULL_LABEL_MIN_WIDTH = 300;
 const APPEARANCES = {
   default: { text: 'primaryText', button: 'primary', icon: 'onPrimary', bars: 'accent' },
   inverse: { text: 'onPrimary', button: 'surface', icon: 'primary', bars: 'surface' },
@@ -22,7 +24,8 @@ export function VoicePlayer({ audio, label, variant = 'default', isInverse, styl
   const { isLoading, isActive, shownSeconds, progress, toggle } = usePlayer(audio);
   const appearance = APPEARANCES[isInverse ? 'inverse' : 'default'];
   const isCompact = variant === 'compact';
-  const playLabel = label ?? t(isCompact ? 'player.playShort' : 'player.play');
+  const hasShortLabel = useIsNarrow(FULL_LABEL_MIN_WIDTH) || isCompact;
+  const playLabel = label ?? t(hasShortLabel ? 'player.playShort' : 'player.play');
   const shownLabel = isActive ? t('player.pause') : playLabel;
 
   return (
