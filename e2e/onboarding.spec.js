@@ -234,7 +234,12 @@ for (const stage of ['basic_info', 'voice_record']) {
     const member = await createMember({ stage });
     const page = await openApp({ member });
 
-    for (const name of ['Stop for now', 'Delete account', 'Delete my account', 'Yes, delete it']) {
+    for (const name of [
+      'Sign out or quit',
+      'Delete account',
+      'Delete my account',
+      'Yes, delete it',
+    ]) {
       await getButton(page, name).click();
     }
 

@@ -78,7 +78,7 @@ export default {
   },
   exit: async ({ createMember, openApp, capture }) => {
     const page = await openApp({ member: await createMember({ stage: 'basic_info' }) });
-    await pressButton(page, 'Stop for now');
+    await pressButton(page, 'Sign out or quit');
     await capture(page);
     await pressButton(page, 'Delete account');
     await page.getByText('What will happen').waitFor();

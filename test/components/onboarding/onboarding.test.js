@@ -77,7 +77,7 @@ test('a typed nickname is kept as a draft', async () => {
 
 test('closing the exit menu keeps the session', async () => {
   await renderScreen(BasicInfoScreen, { me: NEWCOMER });
-  await pressButton('Stop for now');
+  await pressButton('Sign out or quit');
 
   await pressButton('Close');
 

@@ -18,7 +18,7 @@ afterEach(() => jest.restoreAllMocks());
 test('the record step offers a newcomer sign-out and account deletion', async () => {
   await renderFlow();
 
-  await pressButton('Stop for now');
+  await pressButton('Sign out or quit');
 
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
