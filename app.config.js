@@ -1,8 +1,21 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const { ios: permissionTexts } = require('./assets/locales/en.json');
 
 const APPLICATION_ID = 'kr.doran.app';
 const BACKGROUND_COLOR = '#fff5f7';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+/**
+ * expo-notifications adds the push entitlement, which a free Apple ID cannot sign and local
+ * reminders do not need.
+ */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
 
 /** Returns the Expo config for a project root that reaches assets/ through `assetDirectory`. */
 function createConfig(assetDirectory) {
@@ -40,6 +53,8 @@ function createConfig(assetDirectory) {
       ],
     },
     plugins: [
+      // Mods run in reverse order, so this one follows that of expo-notifications.
+      withoutPushEntitlement,
       [
         'expo-audio',
         {
