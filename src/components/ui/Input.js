@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { colors, getTextStyle, MAX_SYSTEM_FONT_SCALE, sizes, useFontScale } from '../../theme';
+import { colors, getMaxSystemScale, getTextStyle, sizes, useFontScale } from '../../theme';
 
 /** A `Sheet` provides the text input that cooperates with its keyboard handling. */
 export const InputContext = createContext({ Component: TextInput });
@@ -12,11 +12,12 @@ export const InputContext = createContext({ Component: TextInput });
  */
 export function Input({ style, multiline, ...props }) {
   const { Component } = use(InputContext);
-  const { lineHeight, ...textStyle } = getTextStyle('bodyLarge', useFontScale());
+  const fontScale = useFontScale();
+  const { lineHeight, ...textStyle } = getTextStyle('bodyLarge', fontScale);
   return (
     <Component
       multiline={multiline}
-      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxSystemScale('bodyLarge', fontScale)}
       lineBreakStrategyIOS="hangul-word"
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { colors, fonts, getTextStyle, MAX_SYSTEM_FONT_SCALE, useFontScale } from '../../theme';
+import { colors, fonts, getMaxSystemScale, getTextStyle, useFontScale } from '../../theme';
 
 const IsNestedContext = createContext(false);
 
@@ -26,7 +26,9 @@ export function Text({
   return (
     <NativeText
       allowFontScaling={isScalable}
-      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+      maxFontSizeMultiplier={
+        resolvedVariant ? getMaxSystemScale(resolvedVariant, fontScale) : undefined
+      }
       lineBreakStrategyIOS="hangul-word"
       style={[
         resolvedVariant && getTextStyle(resolvedVariant, isScalable ? fontScale : 1),
