@@ -2,7 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 
 export const navigationRef = createNavigationContainerRef();
 
-export const TAB_NAMES = ['Meet', 'Hearts', 'Clubs', 'Chats', 'My'];
+const TAB_NAMES = ['Meet', 'Hearts', 'Clubs', 'Chats', 'My'];
 
 /** Opens a stack screen or a tab from anywhere; opening a tab closes the screens above it. */
 export function navigate(name, params) {

@@ -67,16 +67,9 @@ const ITEMS = {
       </Inline>
     </Card>
   ),
-  grid: (
-    <Inline gap="xs">
-      <Skeleton width="32%" height={112} />
-      <Skeleton width="32%" height={112} />
-      <Skeleton width="32%" height={112} />
-    </Inline>
-  ),
 };
 
-/** A loading list; `variant` is row, card or grid. */
+/** A loading list; `variant` is row or card. */
 export function SkeletonList({ variant = 'row', count = 4 }) {
   return (
     <SkeletonGroup>
