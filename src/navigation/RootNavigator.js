@@ -1,9 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../api/connection';
 import { useMeQuery } from '../api/me';
 import { useRecordingCleanup } from '../components/voice/hooks/useLocalRecording';
+import { SheetUnderlay, useAnnouncement } from '../components/ui';
 import { useAdapters } from '../context/adapters';
 import { useSession } from '../stores/session';
 import { colors } from '../theme';
@@ -22,11 +25,14 @@ const NAVIGATION_THEME = {
 };
 
 export function RootNavigator() {
+  const { t } = useTranslation();
   const { linking } = useAdapters();
   const isSignedIn = useSession((session) => session.status === 'signedIn');
   const isSuspended = useSession((session) => session.isSuspended);
   const meQuery = useMeQuery();
   usePreferenceSync(meQuery);
+  // Every mounted screen has a banner, so the announcement is made here, once.
+  useAnnouncement(useIsOnline() ? null : t('status.noConnection'));
   useRecordingCleanup();
 
   const stage = getStage({ isSignedIn, isSuspended, me: meQuery.data });
@@ -35,13 +41,15 @@ export function RootNavigator() {
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={NAVIGATION_THEME}>
       <BottomSheetModalProvider>
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
-          <RootStack.Group navigationKey={stage}>
-            {ROUTES_BY_STAGE[stage].map((route) => (
-              <RootStack.Screen key={route.name} {...route} />
-            ))}
-          </RootStack.Group>
-        </RootStack.Navigator>
+        <SheetUnderlay>
+          <RootStack.Navigator screenOptions={{ headerShown: false }}>
+            <RootStack.Group navigationKey={stage}>
+              {ROUTES_BY_STAGE[stage].map((route) => (
+                <RootStack.Screen key={route.name} {...route} />
+              ))}
+            </RootStack.Group>
+          </RootStack.Navigator>
+        </SheetUnderlay>
         {stage === 'member' && <MemberServices />}
       </BottomSheetModalProvider>
     </NavigationContainer>

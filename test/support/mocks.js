@@ -20,4 +20,3 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' 
 // The real icon loads its font and then updates outside act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-audio', () => require('./expoAudio'));
-jest.mock('react-native/Libraries/Modal/Modal', () => require('./modalMock'));

@@ -1,18 +1,51 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { colors, radii, spacing } from '../../theme';
 import { Text } from './Text';
 
 /**
+ * iOS silently drops a Modal while another view controller, such as the photo picker or the
+ * viewer, is presented. A window overlay appears above any of them.
+ */
+function IosLayer({ children }) {
+  return (
+    <FullWindowOverlay>
+      <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
+        {children}
+      </Animated.View>
+    </FullWindowOverlay>
+  );
+}
+
+/** Android stacks each Modal, a window of its own, above the earlier ones. */
+function ModalLayer({ title, onClose, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+const Layer = Platform.OS === 'ios' ? IosLayer : ModalLayer;
+
+/**
  * A centered card over the app: `artwork`, `title`, `message`, and `children`, which scroll above
- * the buttons in `footer`.
- * `onClose` answers Android's back button; `onClosed` runs once the dialog has left the screen.
+ * the buttons in `footer`. `onClose` answers Android's back button and VoiceOver's escape gesture;
+ * `onClosed` runs once `isVisible` is false.
  */
 export function Dialog({
-  isVisible,
+  isVisible = true,
   artwork,
   title,
   message,
@@ -22,27 +55,15 @@ export function Dialog({
   children,
 }) {
   const { top, bottom } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const wasVisible = useRef(isVisible);
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
   useEffect(() => {
-    // Android's Modal never calls onDismiss.
-    if (Platform.OS === 'android' && wasVisible.current && !isVisible) notifyClosed();
-    wasVisible.current = isVisible;
+    if (!isVisible) notifyClosed();
   }, [isVisible]);
 
+  if (!isVisible) return null;
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
-      onDismiss={onClosed}
-    >
+    <Layer title={title} onClose={onClose}>
       <View
         style={[
           styles.backdrop,
@@ -70,7 +91,7 @@ export function Dialog({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

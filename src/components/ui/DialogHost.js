@@ -1,21 +1,20 @@
-import { useEffect, useId, useState } from 'react';
-
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { finishDialog, useDialogs } from './dialogs';
 import { Icon } from './Icon';
 import { Row, RowGroup } from './Row';
 
-function RequestedDialog({ request }) {
-  const [answer, setAnswer] = useState(null);
-  const close = (value) => setAnswer((current) => current ?? { value });
+/** Shows the first dialog of the queue. The app mounts one host. */
+export function DialogHost() {
+  const request = useDialogs(({ requests }) => requests[0]);
+  if (!request) return null;
+  const close = (value) => finishDialog(request, value);
   return (
     <Dialog
-      isVisible={!answer}
+      key={request.id}
       title={request.title}
       message={request.message}
       onClose={() => close()}
-      onClosed={() => finishDialog(request, answer?.value)}
       footer={request.buttons.map(({ label, variant, value }) => (
         <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
       ))}
@@ -38,19 +37,4 @@ function RequestedDialog({ request }) {
       )}
     </Dialog>
   );
-}
-
-export function DialogHost() {
-  const hostId = useId();
-  const request = useDialogs(({ requests, hostIds }) =>
-    hostIds.at(-1) === hostId ? requests[0] : undefined,
-  );
-
-  useEffect(() => {
-    useDialogs.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () =>
-      useDialogs.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-  }, [hostId]);
-
-  return request ? <RequestedDialog key={request.id} request={request} /> : null;
 }

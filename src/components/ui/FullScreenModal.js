@@ -1,13 +1,16 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Header } from './Header';
 import { Screen } from './Screen';
+import { ToastHost } from './ToastHost';
 
 /** A `Screen` over the current one; mount it to open it. Other props go to the `Screen`. */
-export function FullScreenModal({ title, onClose, ...screenProps }) {
+export function FullScreenModal({ title, closeLabel, onClose, ...screenProps }) {
   const { t } = useTranslation();
+  const backLabel = closeLabel ?? t('actions.close');
   return (
     <Modal
       statusBarTranslucent
@@ -16,10 +19,14 @@ export function FullScreenModal({ title, onClose, ...screenProps }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Screen
-        header={<Header title={title} backLabel={t('actions.close')} onBack={onClose} />}
-        {...screenProps}
-      />
+      {/* The modal covers the tab bar, so its content needs the bottom inset. */}
+      <BottomTabBarHeightContext value={undefined}>
+        <Screen
+          header={<Header title={title} backLabel={backLabel} onBack={onClose} />}
+          {...screenProps}
+        />
+      </BottomTabBarHeightContext>
+      <ToastHost />
     </Modal>
   );
 }

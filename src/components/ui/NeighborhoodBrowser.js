@@ -1,20 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
 import { formatPlaceName } from '../../utils/labels';
 import { listRegionEntries, searchNeighborhoods } from '../../utils/neighborhoods';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Header } from './Header';
-import { useBottomInset } from './hooks/useBottomInset';
+import { FullScreenModal } from './FullScreenModal';
 import { useNearbyNeighborhoods } from './hooks/useNearbyNeighborhoods';
 import { ErrorNotice } from './Notice';
-import { OverlayHost } from './OverlayHost';
 import { Divider, Row } from './Row';
-import { Screen } from './Screen';
 import { SearchField } from './SearchField';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -24,7 +22,7 @@ const formatRegion = (names) => names.filter(Boolean).map(formatPlaceName).join(
 /** Finds a neighborhood by location, by name, or through province and district. */
 export function NeighborhoodBrowser({ onSelect, onClose }) {
   const { t } = useTranslation();
-  const paddingBottom = useBottomInset() + spacing.gutter;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.gutter;
   const nearby = useNearbyNeighborhoods();
   const [searchText, setSearchText] = useState('');
   const [regionPath, setRegionPath] = useState([]);
@@ -80,43 +78,39 @@ export function NeighborhoodBrowser({ onSelect, onClose }) {
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      onRequestClose={goBack}
+    <FullScreenModal
+      title={t('neighborhood.title')}
+      closeLabel={t('actions.back')}
+      onClose={goBack}
     >
-      <Screen header={<Header title={t('neighborhood.title')} onBack={goBack} />}>
-        <SearchField
-          label={t('neighborhood.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-          style={styles.search}
-        />
-        <FlashList
-          // Each new list starts at its top.
-          key={[query, Boolean(location), ...regionPath].join()}
-          data={entries}
-          keyExtractor={({ code, name }) => code ?? name}
-          renderItem={renderEntry}
-          ItemSeparatorComponent={Divider}
-          ListHeaderComponent={listHeader || null}
-          ListEmptyComponent={
-            <EmptyState
-              isCompact
-              illustration="village"
-              title={t('neighborhood.noResultsTitle')}
-              message={t('neighborhood.noResultsMessage')}
-              action={{ label: t('neighborhood.showAll'), variant: 'secondary', onPress: goBack }}
-            />
-          }
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
-        />
-      </Screen>
-      <OverlayHost />
-    </Modal>
+      <SearchField
+        label={t('neighborhood.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <FlashList
+        // Each new list starts at its top.
+        key={[query, Boolean(location), ...regionPath].join()}
+        data={entries}
+        keyExtractor={({ code, name }) => code ?? name}
+        renderItem={renderEntry}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={listHeader || null}
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            illustration="village"
+            title={t('neighborhood.noResultsTitle')}
+            message={t('neighborhood.noResultsMessage')}
+            action={{ label: t('neighborhood.showAll'), variant: 'secondary', onPress: goBack }}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+      />
+    </FullScreenModal>
   );
 }
 

@@ -11,7 +11,7 @@ export function OfflineBanner() {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
-    <Inline testID="offline-banner" role="alert" aria-live="polite" style={styles.banner}>
+    <Inline testID="offline-banner" role="alert" style={styles.banner}>
       <Icon name="cloud-offline-outline" color="warning" />
       <Text variant="label" color="warning" style={styles.label}>
         {t('status.noConnection')}

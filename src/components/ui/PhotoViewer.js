@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../context/adapters';
 import { colors, spacing } from '../../theme';
 import { HeaderButton } from './Header';
-import { OverlayHost } from './OverlayHost';
 import { getPhotoSource } from './Photo';
 import { Inline } from './Stack';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 // The adapter takes its bars as component types, so they read their props from a context.
 const ViewerContext = createContext(null);
@@ -35,7 +36,7 @@ function ViewerHeader() {
           <HeaderButton label={t('actions.more')} color="onPrimary" onPress={() => onMore(index)} />
         )}
       </Inline>
-      <OverlayHost />
+      <ToastHost />
     </View>
   );
 }
@@ -96,6 +97,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onIndexChange, onClose, 
 
   return (
     <ViewerContext value={{ ...barProps, index, photoCount: photos.length, showPhoto, onClose }}>
+      <StatusBar style="light" />
       <ImageViewer
         images={images}
         index={index}

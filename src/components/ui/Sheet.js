@@ -7,7 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../context/adapters';
 import { colors, radii, spacing } from '../../theme';
 import { Button } from './Button';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { InputContext } from './Input';
+import { registerOpenSheet } from './SheetUnderlay';
 import { Inline } from './Stack';
 import { Text } from './Text';
 
@@ -34,6 +36,9 @@ export function Sheet({ isVisible, title, isDismissible = true, onClose, childre
     if (isVisible) modalRef.current.present();
     else modalRef.current.dismiss();
   }, [isVisible]);
+
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible]);
+  useAnnouncement(isVisible ? title : null);
 
   useEffect(() => {
     if (!isVisible || Platform.OS !== 'android') return undefined;

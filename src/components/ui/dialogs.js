@@ -3,12 +3,12 @@ import { create } from 'zustand';
 
 import { i18n } from '../../i18n';
 
-/** The queue that `DialogHost` shows, and the mounted hosts, of which the last one is active. */
-export const useDialogs = create(() => ({ requests: [], hostIds: [] }));
+/** The queue that `DialogHost` shows. */
+export const useDialogs = create(() => ({ requests: [] }));
 
 let requestCount = 0;
 
-/** Resolves to the `value` of the pressed action, once the dialog has left the screen. */
+/** Resolves to the `value` of the pressed action, or to undefined when the dialog is dismissed. */
 function openDialog(dialog) {
   Keyboard.dismiss();
   requestCount += 1;

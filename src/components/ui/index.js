@@ -35,6 +35,7 @@ export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
+export { SheetUnderlay } from './SheetUnderlay';
 export { Skeleton, SkeletonGroup, SkeletonList } from './Skeleton';
 export { ButtonRow, Inline, Stack } from './Stack';
 export { StepIndicator } from './StepIndicator';

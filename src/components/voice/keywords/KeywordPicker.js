@@ -11,7 +11,6 @@ import {
   EmptyState,
   FullScreenModal,
   Inline,
-  OverlayHost,
   QueryView,
   SearchField,
   showToast,
@@ -120,7 +119,6 @@ export function KeywordPicker({ side, editor, ownKeywords, onClose }) {
         style={styles.search}
       />
       <QueryView query={query}>{renderGroups}</QueryView>
-      <OverlayHost />
     </FullScreenModal>
   );
 }
