@@ -13,6 +13,7 @@ import { watchRevocations } from './src/api/revocation';
 import { ErrorBoundary, OverlayHost } from './src/components/ui';
 import { AdaptersContext } from './src/context/adapters';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { useAreDraftsRestored } from './src/stores/drafts';
 import { usePreferences } from './src/stores/preferences';
 import { restoreSession, useSession } from './src/stores/session';
 import { colors, fontAssets } from './src/theme';
@@ -24,8 +25,9 @@ export function App({ adapters }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isSessionRestored = useSession((session) => session.status !== 'idle');
   const arePreferencesRestored = usePreferences((preferences) => preferences.isRestored);
-  const isReady =
-    (areFontsLoaded || Boolean(fontError)) && isSessionRestored && arePreferencesRestored;
+  const areDraftsRestored = useAreDraftsRestored();
+  const isRestored = isSessionRestored && arePreferencesRestored && areDraftsRestored;
+  const isReady = (areFontsLoaded || Boolean(fontError)) && isRestored;
 
   useEffect(() => {
     configureApi(adapters);

@@ -20,21 +20,26 @@ function findItem(page, { text, buttonName }) {
   return text ? findText(page, text) : page.getByRole('button', { name: buttonName }).first();
 }
 
-/** Gives the media of the first `/recommendations` a signature that the server refuses. */
-function expireFirstUrls(page, variantPattern) {
-  const signaturePattern = new RegExp(`(/${variantPattern}\\?expires=\\d+&signature=)`, 'g');
+/** Gives the media of `/recommendations` a signature that the server refuses. */
+function invalidateUrls(page, variantPattern) {
+  const signaturePattern = new RegExp(`(/${variantPattern}[.\\w]*\\?expires=\\d+&signature=)\\w+`, 'g');
   async function rewriteResponse(route) {
     const response = await route.fetch();
     await route.fulfill({
       response,
-      body: (await response.text()).replace(signaturePattern, '$1x'),
+      body: (await response.text()).replace(signaturePattern, `$1${'0'.repeat(32)}`),
     });
   }
-  return page.route('**/recommendations', rewriteResponse, { times: 1 });
+  return page.route('**/recommendations', rewriteResponse);
 }
 
-const waitForMedia = (page, isMatch) =>
-  page.waitForResponse((response) => response.url().includes('/media/') && isMatch(response));
+/** Lets two hours pass in the page; from then on `/recommendations` has valid URLs. */
+async function passExpiryTime(page) {
+  await findText(page, '봄날').waitFor();
+  await expect.poll(() => readPersistedCache(page)).toContain('"isShown":true');
+  await page.unroute('**/recommendations');
+  await page.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
+}
 
 test('acceptance 10: in airplane mode Clubs shows cached clubs under the banner, and posting is disabled', async ({
   createMember,
@@ -164,33 +169,30 @@ test.describe('expired media URLs', () => {
     let releaseMedia;
     const released = new Promise((resolve) => (releaseMedia = resolve));
     async function beforeLoad(page) {
-      await expireFirstUrls(page, '(?:photo|thumbnail)');
+      await invalidateUrls(page, '(?:photo|thumbnail)');
       await page.route('**/media/**', (route) => released.then(() => route.fallback()));
     }
     const page = await openApp({ member, beforeLoad });
-    await findText(page, '봄날').waitFor();
-    await page.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
-    const refusal = waitForMedia(page, (response) => response.status() === 403);
+    await passExpiryTime(page);
+    const photo = page.getByTestId('top-card').locator('img[src*="/media/"]').last();
+    await expect(photo).toHaveAttribute('src', /signature=0{32}/);
 
     releaseMedia();
 
-    await refusal;
-    const photo = page.getByTestId('top-card').locator('img[src*="/media/"]').last();
     await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
   });
 
   test('a voice plays after one press', async ({ openApp }) => {
     const page = await openApp({
       member,
-      beforeLoad: (newPage) => expireFirstUrls(newPage, 'audio'),
+      beforeLoad: (newPage) => invalidateUrls(newPage, 'audio'),
     });
-    await findText(page, '봄날').waitFor();
-    await page.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
-    const refusal = waitForMedia(page, (response) => response.status() === 403);
+    await passExpiryTime(page);
+    const refusedRequest = page.waitForRequest(/signature=0{32}/);
 
     await getButton(page, 'Play voice').click();
 
-    await refusal;
+    await refusedRequest;
     await expect(getButton(page, 'Pause')).toContainText(/0:0[1-9]/);
   });
 });

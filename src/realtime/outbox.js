@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { getApiAdapters } from '../api/client';
 import { uploadMedia, uploadPhoto } from '../api/media';
 import { onSignOut } from '../stores/session';
 import { createId } from '../utils/ids';
@@ -24,7 +25,20 @@ export const outboxStore = createStore(
   }),
 );
 
-onSignOut(() => outboxStore.setState(EMPTY_OUTBOX));
+onSignOut(() => {
+  outboxStore.getState().messages.forEach(deleteLocalFile);
+  outboxStore.setState(EMPTY_OUTBOX);
+});
+
+/** A recording and the picker's copy of a photo exist only for their message. */
+function deleteLocalFile({ photo, audio }) {
+  const uri = (photo ?? audio)?.uri;
+  // The system may have emptied the cache directory already.
+  if (uri)
+    getApiAdapters()
+      .localFiles.deleteFile(uri)
+      .catch(() => {});
+}
 
 function setMessages(getMessages) {
   outboxStore.setState(({ messages }) => ({ messages: getMessages(messages) }));
@@ -47,6 +61,7 @@ export function retryMessage(id) {
 }
 
 export function discardMessages(shouldDiscard) {
+  outboxStore.getState().messages.filter(shouldDiscard).forEach(deleteLocalFile);
   setMessages((messages) => messages.filter((message) => !shouldDiscard(message)));
 }
 

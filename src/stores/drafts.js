@@ -5,12 +5,19 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { onSignOut } from './session';
 
 const useDrafts = create(
-  persist(() => ({ drafts: {} }), {
+  persist(() => ({ drafts: {}, isRestored: false }), {
     name: 'doran.drafts',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ drafts }) => ({ drafts }),
+    onRehydrateStorage: () => () => useDrafts.setState({ isRestored: true }),
   }),
 );
+
+/** `App` renders nothing until this is true, so `getDraft` can be synchronous. */
+export function useAreDraftsRestored() {
+  return useDrafts((state) => state.isRestored);
+}
 
 export function getDraft(key) {
   return useDrafts.getState().drafts[key];

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, QueryObserver } from '@tanstack/react-query';
 
-import { configureApi } from '../../src/api/client';
+import { configureApi, getApiAdapters } from '../../src/api/client';
 import { fetchTimeline, getTimelineKey } from '../../src/api/messages';
 import { queryClient } from '../../src/api/queryClient';
 import { getBackoffDelay } from '../../src/realtime/backoff';
@@ -257,4 +257,25 @@ test('a last message whose event was lost appears while the socket stays open', 
 
   expect(getShownBodies()).toEqual(['안녕']);
   expect(server.connectionCount).toBe(1);
+});
+
+describe('the file of a voice message', () => {
+  const audio = { uri: 'file:///cache/voice.m4a' };
+
+  test('is deleted after its acknowledgement', async () => {
+    await connect();
+
+    enqueueMessage({ channelId: CHANNEL_ID, kind: 'voice', audio });
+    await advanceTime();
+
+    expect(getApiAdapters().localFiles.deleteFile.mock.calls).toEqual([[audio.uri]]);
+  });
+
+  test('is deleted at sign-out', async () => {
+    enqueueMessage({ channelId: CHANNEL_ID, kind: 'voice', audio });
+
+    await clearSession();
+
+    expect(getApiAdapters().localFiles.deleteFile.mock.calls).toEqual([[audio.uri]]);
+  });
 });
