@@ -22,7 +22,10 @@ function findItem(page, { text, buttonName }) {
 
 /** Gives the media of `/recommendations` a signature that the server refuses. */
 function invalidateUrls(page, variantPattern) {
-  const signaturePattern = new RegExp(`(/${variantPattern}[.\\w]*\\?expires=\\d+&signature=)\\w+`, 'g');
+  const signaturePattern = new RegExp(
+    `(/${variantPattern}[.\\w]*\\?expires=\\d+&signature=)\\w+`,
+    'g',
+  );
   async function rewriteResponse(route) {
     const response = await route.fetch();
     await route.fulfill({
@@ -188,6 +191,12 @@ test.describe('expired media URLs', () => {
       beforeLoad: (newPage) => invalidateUrls(newPage, 'audio'),
     });
     await passExpiryTime(page);
+    // expo-audio's web player does not catch the rejection of `play()` for a refused URL.
+    await page.evaluate(() =>
+      window.addEventListener('unhandledrejection', (event) => {
+        if (event.reason.name === 'NotSupportedError') event.preventDefault();
+      }),
+    );
     const refusedRequest = page.waitForRequest(/signature=0{32}/);
 
     await getButton(page, 'Play voice').click();
