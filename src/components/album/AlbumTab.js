@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useAlbumPhotos } from '../../api/albumPhotos';
 import { getItems } from '../../api/paging';
 import { limits } from '../../utils/limits';
-import { pickPhotos } from '../../utils/photos';
-import { Button, EmptyState, Footer, QueryList, showErrorToast, showToast } from '../ui';
+import { Button, EmptyState, Footer, QueryList, showToast } from '../ui';
 import { AlbumRow } from './AlbumRow';
 import { buildAlbumRows } from './albumRows';
 import { AlbumSkeleton } from './AlbumSkeleton';
 import { albumQueue, useHasAlbumUploads } from './albumUploads';
 import { AlbumViewer } from './AlbumViewer';
+import { usePhotoPicker } from './hooks/usePhotoPicker';
 import { UploadPanel } from './UploadPanel';
 
 const { maxUploadCount } = limits.album;
@@ -25,10 +25,9 @@ export function AlbumTab({ club }) {
   const listRef = useRef(null);
   const [openPhotoId, setOpenPhotoId] = useState(null);
   const renderRow = useCallback(({ item }) => <AlbumRow row={item} onOpen={setOpenPhotoId} />, []);
+  const pickerProps = usePhotoPicker({ limit: maxUploadCount, onPicked: addPhotos });
 
-  async function addPhotos() {
-    const photos = await pickPhotos({ limit: maxUploadCount });
-    if (photos.length === 0) return;
+  function addPhotos(photos) {
     albumQueue.addUploads(photos.map(({ uri }) => ({ uri, clubId: club.id })));
     listRef.current?.scrollToOffset({ offset: 0 });
     // The picker ignores photos past the limit without a message.
@@ -54,12 +53,7 @@ export function AlbumTab({ club }) {
       />
       {!query.isLoadingError && (
         <Footer>
-          <Button
-            label={t('addPhotos')}
-            icon="images"
-            requiresConnection
-            onPress={() => addPhotos().catch(showErrorToast)}
-          />
+          <Button label={t('addPhotos')} icon="images" requiresConnection {...pickerProps} />
         </Footer>
       )}
       {openPhotoId && (

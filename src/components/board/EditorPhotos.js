@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '../../utils/limits';
-import { pickPhotos } from '../../utils/photos';
+import { usePhotoPicker } from '../album/hooks/usePhotoPicker';
 import { UploadRow } from '../album/UploadRow';
-import { Button, Card, Field, showErrorToast } from '../ui';
+import { Button, Card, Field } from '../ui';
 
 const { postMaxPhotoCount } = limits.board;
 
@@ -15,11 +15,10 @@ function swapWithNext(items, index) {
 export function EditorPhotos({ queue, uploads, disabled }) {
   const { t } = useTranslation('board');
   const freeCount = postMaxPhotoCount - uploads.length;
-
-  async function addPhotos() {
-    const photos = await pickPhotos({ limit: freeCount });
-    queue.addUploads(photos.map(({ uri }) => ({ uri })));
-  }
+  const pickerProps = usePhotoPicker({
+    limit: freeCount,
+    onPicked: (photos) => queue.addUploads(photos.map(({ uri }) => ({ uri }))),
+  });
 
   function renderUpload(upload, index) {
     const isThisUpload = ({ id }) => id === upload.id;
@@ -64,7 +63,7 @@ export function EditorPhotos({ queue, uploads, disabled }) {
           variant="secondary"
           requiresConnection
           disabled={disabled}
-          onPress={() => addPhotos().catch(showErrorToast)}
+          {...pickerProps}
         />
       )}
     </Field>

@@ -2,18 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { radii } from '../../theme';
-import { pickPhotos } from '../../utils/photos';
-import { Button, ButtonRow, Field, showErrorToast } from '../ui';
+import { usePhotoPicker } from '../album/hooks/usePhotoPicker';
+import { Button, ButtonRow, Field } from '../ui';
 import { ClubCover } from './ClubCover';
 
 /** `value` is a server photo, a local one, or null for the default cover of `category`. */
 export function CoverField({ value, category, onChange }) {
   const { t } = useTranslation('clubs');
-
-  async function choosePhoto() {
-    const [photo] = await pickPhotos();
-    if (photo) onChange({ uri: photo.uri });
-  }
+  const pickerProps = usePhotoPicker({ limit: 1, onPicked: ([{ uri }]) => onChange({ uri }) });
 
   return (
     <Field label={t('editor.cover')} hint={value ? undefined : t('editor.coverHint')}>
@@ -24,7 +20,7 @@ export function CoverField({ value, category, onChange }) {
           icon="image-outline"
           variant="secondary"
           size="medium"
-          onPress={() => choosePhoto().catch(showErrorToast)}
+          {...pickerProps}
         />
         {value && (
           <Button

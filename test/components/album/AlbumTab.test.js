@@ -1,10 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { addAlbumPhoto, removeMemberFromAlbums } from '../../../src/api/albumPhotos';
 import { AlbumTab } from '../../../src/components/album/AlbumTab';
 import { AppError } from '../../../src/utils/AppError';
 import { pressButton, renderScreen, stubApi } from '../../support';
 import { buildAlbumPhoto, buildPage } from '../../support/boardBuilders';
+
+jest.mock('expo-image-picker');
 
 async function openViewer({ albumPhoto = buildAlbumPhoto(), role = 'member', adapters } = {}) {
   stubApi({ 'GET /clubs/club-1/photos': buildPage([albumPhoto]) });
@@ -57,4 +60,15 @@ test("a block removes the uploader's photos at once", async () => {
   act(() => removeMemberFromAlbums(queryClient, 'member-1'));
 
   expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+});
+
+test('a second tap does not open the picker while the first choice is being prepared', async () => {
+  launchImageLibraryAsync.mockReturnValue(new Promise(() => {}));
+  stubApi({ 'GET /clubs/club-1/photos': buildPage([]) });
+  await renderScreen(<AlbumTab club={{ id: 'club-1', role: 'member' }} />);
+  await pressButton('Add photos');
+
+  await pressButton('Add photos');
+
+  expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
 });
