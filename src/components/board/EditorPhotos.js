@@ -22,13 +22,17 @@ export function EditorPhotos({ queue, uploads, disabled }) {
 
   function renderUpload(upload, index) {
     const isThisUpload = ({ id }) => id === upload.id;
-    // An impossible move stays as a disabled button, so that Remove never shifts under the thumb.
-    const createMoveAction = (label, swapIndex) =>
-      uploads.length > 1 && {
+    // An impossible move stays as a disabled button, so that Remove keeps its position.
+    function createMoveAction(label, swapIndex) {
+      if (uploads.length === 1) return null;
+      const isPossible = swapIndex >= 0 && swapIndex < uploads.length - 1;
+      return {
         label,
-        disabled: disabled || swapIndex < 0 || swapIndex === uploads.length - 1,
+        variant: isPossible ? 'neutral' : 'plain',
+        disabled: disabled || !isPossible,
         onPress: () => queue.setUploads((current) => swapWithNext(current, swapIndex)),
       };
+    }
     return (
       <Card key={upload.id}>
         <UploadRow
