@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { removeMemberFromChats } from '../../../src/api/chats';
@@ -36,7 +36,8 @@ function renderConnected(element, server) {
 
 const typeText = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Message'), text);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 afterEach(() => jest.restoreAllMocks());
 
