@@ -6,7 +6,7 @@ import environ
 
 env = environ.Env()
 
-# A request that waits this long on each service still answers before the app's 15-second timeout.
+# Well below the app's request timeout of 15 seconds, so an outage reaches it as a 503.
 DATABASE_TIMEOUT_SECONDS = 5
 REDIS_TIMEOUT_SECONDS = 2
 # Above the 5 seconds for which the channel layer blocks on a read.

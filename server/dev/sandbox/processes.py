@@ -50,6 +50,7 @@ def run_command(*command: str) -> Iterator[subprocess.Popen[bytes]]:
         cwd=SERVER_DIRECTORY,
         stdin=subprocess.DEVNULL,
         stdout=sys.stderr,
+        stderr=sys.stderr,
     )
     try:
         yield process
