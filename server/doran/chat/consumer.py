@@ -3,11 +3,11 @@
 import asyncio
 import json
 import logging
+from collections.abc import Callable
 from contextlib import suppress
 from enum import IntEnum
-from typing import Any
+from typing import Any, TypeVar
 
-from asgiref.sync import sync_to_async
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
@@ -25,6 +25,8 @@ from doran.core.outages import OUTAGE_ERRORS, log_outage
 from doran.notifications.events import encode_event, get_user_group
 
 logger = logging.getLogger(__name__)
+
+Result = TypeVar("Result")
 
 MAX_FRAME_LENGTH = 65_536
 # The layer drops a socket from its groups after `group_expiry`, even while it is connected.
@@ -74,7 +76,7 @@ class ChatConsumer(AsyncWebsocketConsumer):
         await self.accept()
         open_consumers.add(self)
         token = QueryDict(self.scope["query_string"]).get("token", "")
-        ticket = await sync_to_async(redeem_ticket)(token)
+        ticket = await run_in_thread(redeem_ticket, token)
         if ticket is None:
             await self.close_once(CloseCode.UNAUTHORIZED)
             return
@@ -86,9 +88,10 @@ class ChatConsumer(AsyncWebsocketConsumer):
     async def subscribe(self) -> None:
         # The member's group comes first, so no sign-out or new chat falls between the two steps.
         await self.join_group(get_user_group(self.ticket.user_id))
-        list_channel_ids = database_sync_to_async(socket_actions.list_session_channel_ids)
         try:
-            channel_ids = await list_channel_ids(self.ticket.session_id)
+            channel_ids = await run_in_thread(
+                socket_actions.list_session_channel_ids, self.ticket.session_id
+            )
         except UnauthorizedError:
             await self.close_once(CloseCode.UNAUTHORIZED)
             return
@@ -140,9 +143,10 @@ class ChatConsumer(AsyncWebsocketConsumer):
         return self.frame_count
 
     async def receive_message(self, payload: dict[str, Any]) -> None:
-        accept_message = database_sync_to_async(socket_actions.accept_message)
         try:
-            message = await accept_message(self.ticket.session_id, payload)
+            message = await run_in_thread(
+                socket_actions.accept_message, self.ticket.session_id, payload
+            )
         except UnauthorizedError:
             await self.close_once(CloseCode.UNAUTHORIZED)
         except ApiError as error:
@@ -197,6 +201,11 @@ class ChatConsumer(AsyncWebsocketConsumer):
             # The client may have gone already.
             with suppress(OSError):
                 await self.close(code.value)
+
+
+async def run_in_thread(function: Callable[..., Result], *arguments: Any) -> Result:
+    """By default all sockets of a process share one thread, and one slow query stalls them all."""
+    return await database_sync_to_async(function, thread_sensitive=False)(*arguments)
 
 
 def parse_frame(text: str | None) -> Any:

@@ -5,6 +5,7 @@ import pytest
 from asgiref.sync import sync_to_async
 from channels.layers import channel_layers
 from channels.testing import WebsocketCommunicator
+from django.db import close_old_connections
 
 from config.asgi import application
 from doran.accounts.models import Session
@@ -58,8 +59,10 @@ def club_channel(member, partner):
 
 
 @pytest.fixture
-async def open_socket(transactional_db):
+async def open_socket(transactional_db, monkeypatch):
     """Returns a function that opens `/ws?token=` and does not wait for a frame."""
+    # Channels' communicator switches this clean-up off, which leaves a connection in each thread.
+    monkeypatch.setattr("channels.testing.application.no_op", close_old_connections)
     sockets = []
 
     async def open_with_token(token):

@@ -1,5 +1,7 @@
 """A socket that an outage may have cut off from its events tells the client to reconnect."""
 
+import asyncio
+from threading import Event
 from unittest.mock import Mock
 
 from asgiref.sync import sync_to_async
@@ -43,3 +45,25 @@ async def test_a_postgres_outage_closes_a_new_socket_only(
 
     assert await new_socket.receive_close_code() == CloseCode.RECONNECT
     assert await open_member_socket.receive_nothing()
+
+
+async def test_a_send_that_waits_for_postgres_stalls_no_other_socket(
+    connect, member, partner, monkeypatch
+):
+    sending_socket, other_socket = await connect(member), await connect(partner)
+    has_started, is_released = Event(), Event()
+
+    def block_send(*args):
+        has_started.set()
+        is_released.wait()
+        return {}
+
+    monkeypatch.setattr(socket_actions, "accept_message", block_send)
+    await sending_socket.send_json_to({"type": "message.send", "payload": {}})
+    await asyncio.to_thread(has_started.wait)
+
+    try:
+        await other_socket.send_json_to({"type": "ping"})
+        assert (await other_socket.receive_frame())["type"] == "pong"
+    finally:
+        is_released.set()
