@@ -8,6 +8,7 @@ import simplemma
 from doran.voice.keywords.tokens import NOUN_SLOT, Token
 
 _TOKEN_PATTERN = re.compile(r"[^\W_]+(?:['’][^\W_]+)*|[.!?;,]")
+_SENTENCE_ENDS = (".", "!", "?", ";")
 _OBJECT_PRONOUNS = ("me", "my", "him", "his", "her", "us", "our", "them", "their")
 _NEGATED_AUXILIARIES = "do does did is are was were have has had would could should must need"
 _CONTRACTIONS = {
@@ -46,6 +47,8 @@ def tokenize_english(transcript: str) -> list[Token]:
             words = [form, _get_lemma(form), written.partition("'s")[0]]
             if form.endswith("ed") and _get_lemma(form) != form:
                 words.append("-ed")
+            if form == "be" and (not tokens or tokens[-1].is_sentence_end):
+                words.append("-be")
             if match[0].islower():
                 words.append(NOUN_SLOT)
             tokens.append(
@@ -55,7 +58,8 @@ def tokenize_english(transcript: str) -> list[Token]:
                     start=match.start(),
                     end=match.end(),
                     is_skippable=form == ",",
-                    is_sentence_end=form in ".!?;",
+                    is_sentence_end=form in _SENTENCE_ENDS,
+                    is_barrier=form in (*_SENTENCE_ENDS, "i"),
                     word_ends=dict.fromkeys(words, len(tokens) + 1),
                 )
             )

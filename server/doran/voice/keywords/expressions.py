@@ -2,7 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from functools import cached_property, reduce
 
 from doran.voice.keywords.tokens import Token
 
@@ -59,7 +60,7 @@ class Match:
     def end(self) -> int:
         return self.words[-1].end
 
-    @property
+    @cached_property
     def token_indices(self) -> set[int]:
         return {index for word in self.words for index in range(word.start, word.end)}
 
@@ -94,54 +95,84 @@ def _expand_alternatives(part: str, word_lists: Mapping[str, list[str]]) -> Iter
             raise ValueError(f'"{part}" must be letters or digits, separated by single slashes')
 
 
+@dataclass(eq=False)
+class _Node:
+    """A node of the prefix tree: the expressions that end here, and the words that continue."""
+
+    expressions: list[Expression] = field(default_factory=list)
+    children: dict[Step, "_Node"] = field(default_factory=dict)
+    # The same children, for look-up by gap and word.
+    children_by_word: dict[Gap, dict[str, list["_Node"]]] = field(default_factory=dict)
+
+    def add_child(self, step: Step) -> "_Node":
+        if step not in self.children:
+            self.children[step] = _Node()
+            children = self.children_by_word.setdefault(step.gap, {})
+            for word in step.words:
+                children.setdefault(word, []).append(self.children[step])
+        return self.children[step]
+
+
 class ExpressionIndex:
-    """Expressions indexed by their first word."""
+    """Expressions in a prefix tree, so that matching time does not grow with the lexicon."""
 
     def __init__(self, expressions: Iterable[Expression], fillers: Iterable[str]) -> None:
         self._fillers = frozenset(fillers)
-        self._expressions_by_word: dict[str, list[Expression]] = defaultdict(list)
+        root = _Node()
         for expression in expressions:
-            for word in expression.steps[0].words:
-                self._expressions_by_word[word].append(expression)
+            reduce(_Node.add_child, expression.steps, root).expressions.append(expression)
+        self._first_nodes = root.children_by_word.get(_DEFAULT_GAP, {})
 
     def find_matches(self, tokens: list[Token]) -> list[Match]:
         """Return the matches in token order, without those that their section excepts."""
         matches = []
         for index, token in enumerate(tokens):
-            for text, end in token.word_ends.items():
-                for expression in self._expressions_by_word.get(text, ()):
-                    words = self._match_steps(tokens, expression.steps[1:], end)
-                    if words is not None:
-                        words = (Word(text, index, end), *words)
-                        matches.append(Match(expression.section, expression.rule, words))
-        excepted = {
-            (match.section, index)
-            for match in matches
-            if match.rule == EXCEPTION_RULE
-            for index in match.token_indices
-        }
-        return [
-            match
-            for match in matches
-            if not any((match.section, index) in excepted for index in match.token_indices)
-        ]
+            for text in filter(self._first_nodes.__contains__, token.word_ends):
+                for node in self._first_nodes[text]:
+                    # An expression takes the nearest words that complete it.
+                    completions: dict[_Node, tuple[Word, ...]] = {}
+                    first_word = Word(text, index, token.word_ends[text])
+                    for last_node, words in self._complete_words(tokens, node, (first_word,)):
+                        completions.setdefault(last_node, words)
+                    matches += [
+                        Match(expression.section, expression.rule, words)
+                        for last_node, words in completions.items()
+                        for expression in last_node.expressions
+                    ]
+        return _remove_excepted(matches)
 
-    def _match_steps(
-        self, tokens: list[Token], steps: tuple[Step, ...], start: int
-    ) -> tuple[Word, ...] | None:
-        """Return the nearest words from `tokens[start]` on that complete `steps`, or None."""
-        if not steps:
-            return ()
-        step = steps[0]
-        remaining_word_count = step.gap.word_count
-        for index in range(start, min(start + step.gap.token_count + 1, len(tokens))):
-            token = tokens[index]
-            for text in sorted(step.words.intersection(token.word_ends), key=len, reverse=True):
-                rest = self._match_steps(tokens, steps[1:], token.word_ends[text])
-                if rest is not None:
-                    return (Word(text, index, token.word_ends[text]), *rest)
-            if not token.is_skippable and token.form not in self._fillers:
-                remaining_word_count -= 1
-            if token.is_sentence_end or remaining_word_count < 0:
-                break
-        return None
+    def _complete_words(
+        self, tokens: list[Token], node: _Node, words: tuple[Word, ...]
+    ) -> Iterator[tuple[_Node, tuple[Word, ...]]]:
+        """Yield `node` and each descendant that the tokens after `words` reach, nearest first."""
+        yield node, words
+        start = words[-1].end
+        for gap, children in node.children_by_word.items():
+            remaining_word_count = gap.word_count
+            for index, token in enumerate(tokens[start : start + gap.token_count + 1], start):
+                if not children.keys().isdisjoint(token.word_ends):
+                    texts = filter(children.__contains__, token.word_ends)
+                    for text in sorted(texts, key=len, reverse=True):
+                        word = Word(text, index, token.word_ends[text])
+                        for child in children[text]:
+                            yield from self._complete_words(tokens, child, (*words, word))
+                if not token.is_skippable and token.form not in self._fillers:
+                    remaining_word_count -= 1
+                if token.is_barrier or remaining_word_count < 0:
+                    break
+
+
+def _remove_excepted(matches: list[Match]) -> list[Match]:
+    """Drop each match that overlaps an exception of its section without extending it."""
+    exceptions: dict[str, list[set[int]]] = defaultdict(list)
+    for match in matches:
+        if match.rule == EXCEPTION_RULE:
+            exceptions[match.section].append(match.token_indices)
+    return [
+        match
+        for match in matches
+        if all(
+            indices.isdisjoint(match.token_indices) or indices < match.token_indices
+            for indices in exceptions.get(match.section, ())
+        )
+    ]

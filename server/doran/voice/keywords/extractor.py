@@ -2,10 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Protocol
 
-from doran.voice.keywords.context import Context, Cues, Side
+from doran.voice.keywords.context import Context, Cues, Side, is_hobby
 from doran.voice.keywords.english_context import EnglishContextReader
 from doran.voice.keywords.english_tokenizer import is_english_common_noun, tokenize_english
 from doran.voice.keywords.expressions import Match
@@ -55,11 +55,10 @@ def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
     mentions = lexicon.keywords.find_matches(tokens)
     matches = mentions + lexicon.free_keywords.find_matches(tokens)
     mentions += find_free_mentions(tokens, matches, pipeline.is_common_noun)
-    mentions = _remove_contained(mentions)
-    reader = pipeline.create_reader(tokens, Cues(lexicon.cues.find_matches(tokens), mentions))
+    cues = Cues(lexicon.cues.find_matches(tokens), _remove_contained(mentions))
+    contexts = _read_contexts(pipeline.create_reader(tokens, cues), cues)
     accepted = []
-    for mention in mentions:
-        context = reader.read_context(mention)
+    for mention, context in _remove_contradicted(contexts):
         start, end = tokens[mention.start].start, tokens[mention.end - 1].end
         for side in _select_sides(mention, context):
             accepted.append((ExtractedKeyword(mention.section, side, start, end), context.is_liked))
@@ -68,6 +67,41 @@ def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
     return rank_keywords(
         [(k, is_liked) for k, is_liked in accepted if (k.side, k.id) not in excluded]
     )
+
+
+def _read_contexts(reader: ContextReader, cues: Cues) -> list[tuple[Match, Context]]:
+    """Read each mention; "축구도 마찬가지" and "so is soccer" repeat the previous verdict."""
+    contexts: list[tuple[Match, Context]] = []
+    for mention in cues.mentions:
+        context = reader.read_context(mention)
+        is_echo = any(cue.end == mention.start for cue in cues.get_all("echo_before")) or cues.find(
+            "echo_after", mention.end, mention.end + 1
+        )
+        if is_echo and contexts:
+            previous = contexts[-1][1]
+            context = replace(
+                context,
+                is_negated=previous.is_negated,
+                is_irrelevant=previous.is_irrelevant,
+                is_former=previous.is_former,
+            )
+        contexts.append((mention, context))
+    return contexts
+
+
+def _remove_contradicted(contexts: list[tuple[Match, Context]]) -> list[tuple[Match, Context]]:
+    """Drop the neutral mentions of a hobby that the speaker goes on to deny."""
+    denial_starts = {
+        (mention.section, context.sides): mention.start
+        for mention, context in contexts
+        if context.is_negated and not context.is_irrelevant and is_hobby(mention)
+    }
+    return [
+        (mention, context)
+        for mention, context in contexts
+        if context.is_liked
+        or mention.start > denial_starts.get((mention.section, context.sides), -1)
+    ]
 
 
 def _remove_contained(mentions: list[Match]) -> list[Match]:
@@ -88,7 +122,7 @@ def _contains(outer: Match, inner: Match) -> bool:
     if outer.length <= inner.length or not inner.token_indices <= outer.token_indices:
         return False
     # A conditional mention may yet be rejected, and "술 마시는" negated still means non_drinker.
-    is_certain = outer.rule == "always" and inner.rule != "if_negated"
+    is_certain = outer.rule == "always" and inner.rule not in ("if_negated", "if_ideal")
     return is_certain or outer.section == inner.section
 
 

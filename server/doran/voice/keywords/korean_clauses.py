@@ -10,9 +10,24 @@ from doran.voice.keywords.tokens import Token
 # "and" shares its subject and modified noun with the next clause; "but" and "end" do not.
 Link = Literal["and", "but", "end"]
 
-_AND_ENDINGS = ("고", "구", "고서", "며", "으며", "면서", "으면서", "거나", "다가", "면", "으면")
+_AND_ENDINGS = (
+    "어",
+    "고",
+    "구",
+    "고서",
+    "며",
+    "으며",
+    "면서",
+    "으면서",
+    "거나",
+    "다가",
+    "면",
+    "으면",
+)
 # These attach a verb to the next one: 치러 다니다, 좋아하게 되다, 하지 않다.
-_BOUND_ENDING_PATTERN = re.compile("으?러|으?려고|게|지|어야|어다|도록|나|든지?|(ㄴ|는)?다고|라고")
+_BOUND_ENDING_PATTERN = re.compile(
+    "으?러|으?려고|게|지|어야|어다|도록|나|든지?|(ㄴ|는)?다고|으?라고|자고"
+)
 # Kiwi reads the verbs of "등산 하고" and "당구 치고" as particles.
 _ITEM_ENDS = ("거", "것", "하고", "치고")
 
@@ -73,6 +88,6 @@ def _is_bound(tokens: list[Token], index: int) -> bool:
     """Return whether the connective ending at `index` leaves its clause open."""
     form, following_tag = tokens[index].form, tokens[index + 1].tag
     is_compound_verb = form == "어" and following_tag.startswith("V")
-    is_noun_list = form in ("니", "다") and tokens[index - 1].tag == "VCP"
+    is_noun_list = form in ("니", "다", "며") and tokens[index - 1].tag == "VCP"
     is_attached = _BOUND_ENDING_PATTERN.fullmatch(form) or following_tag.startswith("VX")
     return bool(is_attached) or is_compound_verb or is_noun_list

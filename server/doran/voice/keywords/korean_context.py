@@ -2,7 +2,7 @@
 
 from itertools import takewhile
 
-from doran.voice.keywords.context import Context, Cues, is_activity
+from doran.voice.keywords.context import Context, Cues, is_activity, is_personality
 from doran.voice.keywords.expressions import Match
 from doran.voice.keywords.korean_clauses import Clause, split_sentences
 from doran.voice.keywords.korean_negation import KoreanNegation
@@ -69,19 +69,25 @@ class KoreanContextReader:
 
         People decline a topic in endless ways ("춤은 구경만 해요") and affirm it in few.
         """
+        if mention.rule != "if_negated" and self._cues.find("hearsay", mention.end, clause.end):
+            return is_activity(mention) or mention.rule == "if_present"
         if mention.rule == "if_negated" or not is_activity(mention):
             return False
-        is_modifier = self._cues.find("modified_person", mention.end, mention.end + _VERB_REACH)
-        if is_modifier or self._cues.find("hearsay", mention.end, clause.end):
+        if self._cues.find("modified_person", mention.end, mention.end + _VERB_REACH):
             return True
         is_bare_topic = len(mention.words) == 1 and self._negation.is_topic(mention)
-        return is_bare_topic and not self._cues.find(
-            "affirmation liking continuing", mention.end, chain_end + _VERB_REACH
-        )
+        # In "교회는 어머니만 다니세요" the affirming verb is the third person's.
+        is_delegated = self._cues.find("third_person", mention.end + 1, mention.end + 2)
+        sections = "continuing" if is_delegated else "affirmation liking continuing idiom"
+        return is_bare_topic and not self._cues.find(sections, mention.end, chain_end + _VERB_REACH)
 
     def _is_third_person(self, mention: Match, sentence: list[Clause]) -> bool:
         subjects = self._cues.find("third_person", sentence[0].start, mention.start)
-        if not subjects:
+        # Friends who laugh or say so report the speaker's trait.
+        is_trait = is_personality(mention)
+        if not subjects or (
+            is_trait and self._cues.find("witness", subjects[-1].start, mention.start)
+        ):
             return False
         start = subjects[-1].end
         # The subject carries over only while its interests are listed, not after "남편이 떠나고".

@@ -1,13 +1,14 @@
 """Decides whether a Korean mention is negated, disliked or given up."""
 
-from doran.voice.keywords.context import Cues, is_activity
+from doran.voice.keywords.context import Cues, is_activity, is_hobby
 from doran.voice.keywords.expressions import Match
 from doran.voice.keywords.korean_clauses import Clause
 from doran.voice.keywords.tokens import Token
 
 _ARGUMENT_TAGS = ("JKS", "JKO", "JX")
 # How many clauses of explanation may stand between an activity and "이제 못 해요".
-_MAX_EXPLANATION_CLAUSE_COUNT = 5
+_MAX_EXPLANATION_CLAUSE_COUNT = 6
+_MAX_EXPLANATION_SENTENCE_COUNT = 2
 # Distances in tokens from a person noun to its verdict, with and without a topic particle.
 _TOPIC_REACH = 12
 _PARTICLE_REACH = 3
@@ -63,20 +64,47 @@ class KoreanNegation:
         `clauses` starts with the clause of `mention`.
         """
         clause, *later_clauses = clauses
-        if not is_activity(mention) or (clause.link == "end" and not is_past):
-            return False
         is_topic = self.is_topic(mention)
-        sections = "given_up negation dislike" if is_topic and clause.link != "end" else "given_up"
-        for later in later_clauses[: _MAX_EXPLANATION_CLAUSE_COUNT if is_past or is_topic else 2]:
-            mentions = self._cues.find_mentions(later.start, later.end)
-            if any(other.rule != "if_present" for other in mentions):
+        # A past activity, or a noun standing alone ("골프요?"), is judged in later sentences too.
+        is_open = is_past or bool(self._cues.find("isolation", mention.end, mention.end + 1))
+        sentence_count = _MAX_EXPLANATION_SENTENCE_COUNT if is_open else 0
+        if not is_activity(mention):
+            return False
+        previous = clause
+        for later in later_clauses[: _MAX_EXPLANATION_CLAUSE_COUNT if is_open or is_topic else 2]:
+            if (is_past or is_topic) and self._is_replaced(mention, later, is_past):
+                return True
+            sentence_count -= previous.link == "end" and later.end - later.start > 1
+            if sentence_count < 0 or self._has_other_mention(mention, later):
                 return False
+            is_same_sentence = all(c.link != "end" for c in clauses if c.end <= later.start)
+            is_judged = is_topic and is_same_sentence
+            sections = "given_up negation dislike" if is_judged else "given_up"
             cues = self._cues.find_literal(sections, later.start, later.end)
             if any(not self._has_own_argument(later.start, cue) for cue in cues):
                 return True
-            if later.link == "end":
-                return False
+            previous = later
         return False
+
+    def _is_replaced(self, mention: Match, later: Clause, is_past: bool) -> bool:
+        """Detect "자전거는 도둑맞았어요. 대신…" and "테니스를 쳤어요. 요즘은…"."""
+        sections = "replacement present_contrast" if is_past else "replacement"
+        return (
+            is_hobby(mention)
+            and bool(self._cues.find(sections, later.start, later.start + 2))
+            and not self._cues.find("still", mention.start - _PARTICLE_REACH, later.end)
+            and not self._cues.find("negation", mention.end, later.start)
+            and all(
+                other.section != mention.section
+                for other in self._cues.find_mentions(later.start, later.end)
+            )
+        )
+
+    def _has_other_mention(self, mention: Match, clause: Clause) -> bool:
+        return any(
+            other.rule != "if_present" and other.section != mention.section
+            for other in self._cues.find_mentions(clause.start, clause.end)
+        )
 
     def _has_own_argument(self, start: int, cue: Match) -> bool:
         """Return whether `cue` negates a noun after `start`, as in "걱정을 안 해요"."""

@@ -1,8 +1,7 @@
 """Decides whether each Korean clause describes the speaker or the hoped-for person."""
 
-from doran.voice.keywords.context import Cues, Side
+from doran.voice.keywords.context import Cues, Side, is_hobby
 from doran.voice.keywords.korean_clauses import Clause
-from doran.voice.keywords.vocabulary import get_keyword
 
 
 def assign_sides(sentences: list[list[Clause]], cues: Cues) -> dict[Clause, Side]:
@@ -63,10 +62,7 @@ def _spread_ideal_backward(sentence: list[Clause], sides: dict[Clause, Side], cu
 
 
 def _has_activity(clause: Clause, cues: Cues) -> bool:
-    return any(
-        get_keyword(mention.section).club_category
-        for mention in cues.find_mentions(clause.start, clause.end)
-    )
+    return any(map(is_hobby, cues.find_mentions(clause.start, clause.end)))
 
 
 def _is_routine(clauses: list[Clause], sides: dict[Clause, Side], cues: Cues) -> bool:

@@ -2,16 +2,20 @@
 
 import re
 import unicodedata
+from bisect import bisect_right
 from functools import cache
-from typing import Any
+from typing import Any, NamedTuple
 
 from doran.voice.keywords.tokens import NOUN_SLOT, Token
 
 # At Kiwi's default of 0, a whole unspaced sentence around a name can become one unknown word.
 _UNKNOWN_WORD_PENALTY = 60
+# Kiwi prunes analyses this far below the best. Its default of 8 is slower and scores no better.
+_BEAM_THRESHOLD = 5
 _MAX_WORD_TOKEN_COUNT = 6
 # A word of this many syllables is distinctive enough to match across morpheme boundaries.
-_SUBSTRING_LENGTHS = range(3, 9)
+_MIN_SUBSTRING_LENGTH = 3
+_MAX_SUBSTRING_LENGTH = 7
 _PREDICATE_TAGS = ("VV", "VA", "VX", "VC", "XSV", "XSA")
 _GRAMMAR_TAGS = ("J", "E")
 _ONE_SYLLABLE_TAGS = ("N", "MAG", "MM", "SN", "IC")
@@ -33,6 +37,17 @@ _STANDARD_FORMS = {
     "허는": "하는",
     "허고": "하고",
 }
+# The Chungcheong 유 of "했구유", unless it starts a word such as 유머.
+_DIALECT_PARTICLE_PATTERN = re.compile("(?<=[어해대구네겨래에])유(?![머쾌화튜투럽기적식치명])")
+
+
+class _Morpheme(NamedTuple):
+    """A copy of Kiwi's token, whose attributes are rebuilt on every access."""
+
+    form: str
+    tag: str
+    start: int
+    end: int
 
 
 @cache
@@ -42,6 +57,7 @@ def _load_analyzer() -> Any:
 
     analyzer = Kiwi(num_workers=1, load_multi_dict=False)
     analyzer.global_config.oov_chr_bias = _UNKNOWN_WORD_PENALTY
+    analyzer.global_config.cutoff_threshold = _BEAM_THRESHOLD
     return analyzer
 
 
@@ -66,7 +82,13 @@ def tokenize_korean(transcript: str) -> list[Token]:
     text = "".join(transcript[offset].lower()[0] for offset in offsets)
     for dialect_form, standard_form in _STANDARD_FORMS.items():
         text = text.replace(dialect_form, standard_form)
-    morphemes = _load_analyzer().tokenize(text, z_coda=False, compatible_jamo=True)
+    text = _DIALECT_PARTICLE_PATTERN.sub("요", text)
+    morphemes = [
+        _Morpheme(morpheme.form, morpheme.tag, morpheme.start, morpheme.end)
+        for morpheme in _load_analyzer().tokenize(text, z_coda=False, compatible_jamo=True)
+    ]
+    starts = [morpheme.start for morpheme in morphemes]
+    token_ends = [bisect_right(starts, offset) for offset in range(len(text))]
     return [
         Token(
             form=morpheme.form,
@@ -74,15 +96,16 @@ def tokenize_korean(transcript: str) -> list[Token]:
             start=offsets[min(morpheme.start, len(text) - 1)],
             end=offsets[morpheme.end - 1] + 1,
             is_skippable=morpheme.tag.startswith(_SKIPPABLE_TAGS),
-            is_sentence_end=_is_sentence_end(morphemes, index),
-            word_ends=_find_substrings(text, morphemes, index)
+            is_sentence_end=(is_sentence_end := _is_sentence_end(morphemes, index)),
+            is_barrier=is_sentence_end,
+            word_ends=_find_substrings(text, morpheme, token_ends)
             | _find_words(text, morphemes, index),
         )
         for index, morpheme in enumerate(morphemes)
     ]
 
 
-def _is_sentence_end(morphemes: list[Any], index: int) -> bool:
+def _is_sentence_end(morphemes: list[_Morpheme], index: int) -> bool:
     morpheme = morphemes[index]
     if morpheme.tag == "EC" and _FINAL_ENDING_PATTERN.search(morpheme.form):
         return True
@@ -90,19 +113,21 @@ def _is_sentence_end(morphemes: list[Any], index: int) -> bool:
     return morpheme.tag in ("EF", "SF") or (is_after_verb and morpheme.form in _POLITE_PARTICLES)
 
 
-def _find_words(text: str, morphemes: list[Any], index: int) -> dict[str, int]:
+def _find_words(text: str, morphemes: list[_Morpheme], index: int) -> dict[str, int]:
     """Return the words that start at `index` and end at a morpheme boundary."""
     first = morphemes[index]
     if first.form in _VERB_HOMOGRAPHS and first.tag.startswith(("J", "MAJ")):
         return dict.fromkeys((first.form, f"-{first.form}", f"{first.form[:-1]}다"), index + 1)
     if first.tag.startswith(_GRAMMAR_TAGS):
-        return {f"-{form}": index + 1 for form in (first.form, text[first.start : first.end])}
+        forms = (first.form, text[first.start : first.end], _get_grammar_class(first))
+        return {f"-{form}": index + 1 for form in forms}
     if first.tag == "XSN":
         return {first.form: index + 1}
     word_ends = {}
     if first.tag == "NNG" and len(first.form) > 2:
-        # Kiwi keeps many compounds whole: 등산복, 기차여행.
-        word_ends = {first.form[:2]: index + 1, first.form[-2:]: index + 1}
+        # Kiwi keeps many compounds whole: 등산복, 기차여행. But 통역사 is not about 역사.
+        parts = (first.form[:2], first.form[-2:]) if len(first.form) > 3 else (first.form[:2],)
+        word_ends = dict.fromkeys(parts, index + 1)
     is_noun_phrase = True
     for end, last in enumerate(morphemes[index : index + _MAX_WORD_TOKEN_COUNT], index + 1):
         surface = text[first.start : last.end]
@@ -119,14 +144,22 @@ def _find_words(text: str, morphemes: list[Any], index: int) -> dict[str, int]:
     return word_ends
 
 
-def _find_substrings(text: str, morphemes: list[Any], index: int) -> dict[str, int]:
-    """Return the long substrings that start in morpheme `index`, for words Kiwi does not know."""
-    word_ends = {}
-    for start in range(morphemes[index].start, morphemes[index].end):
-        end = index + 1
-        for length in _SUBSTRING_LENGTHS:
-            while end < len(morphemes) and morphemes[end].start < start + length:
-                end += 1
-            if start + length <= len(text):
-                word_ends[text[start : start + length]] = end
-    return word_ends
+def _get_grammar_class(morpheme: _Morpheme) -> str:
+    """Tell the 는 of "하는 친구" (modifier) from that of "골프는 친구 따라" (topic)."""
+    if morpheme.tag == "JX" and morpheme.form in ("은", "는", "ㄴ"):
+        return "topic"
+    return "modifier" if morpheme.tag == "ETM" else morpheme.form
+
+
+def _find_substrings(text: str, morpheme: _Morpheme, token_ends: list[int]) -> dict[str, int]:
+    """Return the long substrings that start in `morpheme`, for words Kiwi does not know.
+
+    `token_ends[offset]` is the index after the last morpheme that starts at or before `offset`.
+    """
+    return {
+        text[start:end]: token_ends[end - 1]
+        for start in range(morpheme.start, morpheme.end)
+        for end in range(
+            start + _MIN_SUBSTRING_LENGTH, min(start + _MAX_SUBSTRING_LENGTH, len(text)) + 1
+        )
+    }

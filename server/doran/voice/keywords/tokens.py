@@ -16,7 +16,8 @@ class Token:
     end: int
     # Whether the token may stand between two words of an expression.
     is_skippable: bool = False
-    # Whether the token closes a sentence; no expression continues past it.
     is_sentence_end: bool = False
+    # Whether no expression skips over the token: a sentence end, or the English subject "I".
+    is_barrier: bool = False
     # Every word that starts at this token, with the index after the word's last token.
     word_ends: dict[str, int] = field(default_factory=dict)
