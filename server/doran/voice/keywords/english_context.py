@@ -56,7 +56,8 @@ class EnglishContextReader:
             for cue in self._cues.get_all("speaker pronoun third_person partner")
         }
         subjects = {}
-        referent = "third_person"
+        # Until a third person is named, "he" and "she" can only be the hoped-for person.
+        referent = "partner"
         subject = "speaker"
         for index in sorted({*sections, *self._clauses.sentence_starts}):
             section = sections.get(index)

@@ -95,11 +95,10 @@ class EnglishNegation:
             not self._has_object(cue) for cue in cues.find_literal("bare_denial", start, start + 1)
         ):
             return True
+        end = self._clauses.find_remark_end(mention)
         return is_activity(mention) and any(
             not cues.find_mentions(max(cue.start, start), cue.end + 2)
-            for cue in cues.find_literal(
-                "given_up", mention.end, self._clauses.find_remark_end(mention)
-            )
+            for cue in cues.find_literal("given_up", mention.end, end)
         )
 
     def _is_resumed(self, mention: Match) -> bool:

@@ -114,5 +114,5 @@ class KoreanContextReader:
                 self._cues.find("retrospective", mention.end, clause.end)
                 or (is_interrupted and self._cues.find("now", clause.end, sentence_end))
             )
-        is_continued = self._cues.find("continuing", start, sentence_end)
+        is_continued = self._cues.find("continuing idiom", start, sentence_end)
         return is_activity(mention) and is_over and not is_continued

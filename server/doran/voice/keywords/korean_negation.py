@@ -88,11 +88,12 @@ class KoreanNegation:
 
     def _is_replaced(self, mention: Match, later: Clause, is_past: bool) -> bool:
         """Detect "자전거는 도둑맞았어요. 대신…" and "테니스를 쳤어요. 요즘은…"."""
+        start = mention.start - _TOPIC_REACH
         sections = "replacement present_contrast" if is_past else "replacement"
         return (
             is_hobby(mention)
             and bool(self._cues.find(sections, later.start, later.start + 2))
-            and not self._cues.find("still", mention.start - _PARTICLE_REACH, later.end)
+            and not self._cues.find("continuing recent", start, later.start)
             and not self._cues.find("negation", mention.end, later.start)
             and all(
                 other.section != mention.section

@@ -133,9 +133,10 @@ def _find_words(text: str, morphemes: list[_Morpheme], index: int) -> dict[str, 
         surface = text[first.start : last.end]
         is_predicate = last.tag.startswith(_PREDICATE_TAGS)
         if is_predicate:
-            word_ends[f"{text[first.start : last.start]}{last.form}다"] = end
-            if last is first and (root := _DERIVED_PREDICATE_PATTERN.fullmatch(last.form)):
-                word_ends[root[1]] = end
+            stem = text[first.start : last.start] + last.form
+            word_ends[f"{stem}다"] = end
+            if root := _DERIVED_PREDICATE_PATTERN.fullmatch(stem):
+                word_ends.setdefault(root[1], end)
         elif len(surface) > 1 or (last is first and first.tag.startswith(_ONE_SYLLABLE_TAGS)):
             word_ends.setdefault(surface, end)
         is_noun_phrase = is_noun_phrase and last.tag == "NNG"
