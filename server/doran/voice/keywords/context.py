@@ -45,7 +45,7 @@ def is_hobby(mention: Match) -> bool:
 class Cues:
     """The matches of cues.ini in one transcript, looked up by section and token range.
 
-    `mentions` keeps the keyword matches that are not part of a figure of speech.
+    `mentions` must be in token order; those inside a figure of speech are dropped.
     """
 
     def __init__(self, matches: list[Match], mentions: list[Match]) -> None:
@@ -55,6 +55,7 @@ class Cues:
         figurative_indices = self._get_indices("figurative")
         self.mentions = [m for m in mentions if figurative_indices.isdisjoint(m.token_indices)]
         self.mention_indices = {i for mention in self.mentions for i in mention.token_indices}
+        self._mention_starts = [mention.start for mention in self.mentions]
         self._sorted_matches: dict[str, tuple[list[Match], list[int]]] = {}
         self._idiom_indices = self._get_indices("idiom")
 
@@ -84,4 +85,5 @@ class Cues:
         ]
 
     def find_mentions(self, start: int, end: int) -> list[Match]:
-        return [mention for mention in self.mentions if start <= mention.start < end]
+        starts = self._mention_starts
+        return self.mentions[bisect_left(starts, start) : bisect_left(starts, end)]

@@ -10,6 +10,7 @@ from doran.voice.keywords.tokens import Token
 
 # Distances in tokens, which stand in for the punctuation that a recognizer may omit.
 _SHORT_REACH = 3
+_VERB_REACH = 6
 _CLAUSE_REACH = 9
 
 
@@ -84,14 +85,18 @@ class EnglishContextReader:
 
     def _is_former(self, mention: Match, start: int, end: int) -> bool:
         """Detect "I used to ski", and a simple past such as "I skied" that nothing carries on."""
-        verbs = (
-            self._cues.find("past_verb", start, mention.end)
-            if is_activity(mention) and mention.rule != "if_negated"
-            else []
-        )
-        is_past = verbs and not self._cues.find("next_verb", verbs[-1].end, mention.end)
-        if not is_past and not self._cues.find("former", start, end):
+        if not self._is_simple_past(mention, start) and not self._cues.find("former", start, end):
             return False
         # The last words before the next keyword belong to that keyword.
         remark_end = max(end, self._clauses.find_remark_end(mention) - _SHORT_REACH)
-        return not self._cues.find("continuing resumption", start, remark_end)
+        return not (
+            self._cues.find("continuing resumption", start, remark_end)
+            or self._cues.find("recent", start - _SHORT_REACH, remark_end)
+        )
+
+    def _is_simple_past(self, mention: Match, start: int) -> bool:
+        if mention.rule == "if_negated" or not is_activity(mention):
+            return False
+        verb_start = max(start, self._clauses.find_list_start(mention) - _VERB_REACH)
+        verbs = self._cues.find("past_verb", verb_start, mention.end)
+        return bool(verbs) and not self._cues.find("next_verb", verbs[-1].end, mention.end)

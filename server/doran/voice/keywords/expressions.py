@@ -3,15 +3,15 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass, field
-from functools import cached_property, reduce
+from functools import cache, cached_property, reduce
+from typing import NamedTuple
 
 from doran.voice.keywords.tokens import Token
 
 EXCEPTION_RULE = "except"
 
 
-@dataclass(frozen=True)
-class Gap:
+class Gap(NamedTuple):
     """How many tokens may precede a word, and how many of them may be content words."""
 
     token_count: int
@@ -22,8 +22,7 @@ _DEFAULT_GAP = Gap(token_count=5, word_count=0)
 _GAPS_BY_MARK = {"+": Gap(token_count=0, word_count=0), "...": Gap(token_count=11, word_count=3)}
 
 
-@dataclass(frozen=True)
-class Step:
+class Step(NamedTuple):
     """One word of an expression: any of `words`, after `gap`."""
 
     words: frozenset[str]
@@ -37,8 +36,7 @@ class Expression:
     steps: tuple[Step, ...]
 
 
-@dataclass(frozen=True)
-class Word:
+class Word(NamedTuple):
     """A matched word, covering `tokens[start:end]`."""
 
     text: str
@@ -114,32 +112,37 @@ class _Node:
 
 
 class ExpressionIndex:
-    """Expressions in a prefix tree, so that matching time does not grow with the lexicon."""
+    """One prefix tree of expressions per first word, built when that word first occurs."""
 
     def __init__(self, expressions: Iterable[Expression], fillers: Iterable[str]) -> None:
         self._fillers = frozenset(fillers)
-        root = _Node()
+        self._expressions_by_word: dict[str, list[Expression]] = {}
         for expression in expressions:
-            reduce(_Node.add_child, expression.steps, root).expressions.append(expression)
-        self._first_nodes = root.children_by_word.get(_DEFAULT_GAP, {})
+            for word in expression.steps[0].words:
+                self._expressions_by_word.setdefault(word, []).append(expression)
+        self._get_tree = cache(self._build_tree)
 
     def find_matches(self, tokens: list[Token]) -> list[Match]:
         """Return the matches in token order, without those that their section excepts."""
         matches = []
         for index, token in enumerate(tokens):
-            for text in filter(self._first_nodes.__contains__, token.word_ends):
-                for node in self._first_nodes[text]:
-                    # An expression takes the nearest words that complete it.
-                    completions: dict[_Node, tuple[Word, ...]] = {}
-                    first_word = Word(text, index, token.word_ends[text])
-                    for last_node, words in self._complete_words(tokens, node, (first_word,)):
-                        completions.setdefault(last_node, words)
-                    matches += [
-                        Match(expression.section, expression.rule, words)
-                        for last_node, words in completions.items()
-                        for expression in last_node.expressions
-                    ]
+            for text in filter(self._expressions_by_word.__contains__, token.word_ends):
+                # An expression takes the nearest words that complete it.
+                completions: dict[_Node, tuple[Word, ...]] = {}
+                first_word = Word(text, index, token.word_ends[text])
+                for node, words in self._complete_words(
+                    tokens, self._get_tree(text), (first_word,)
+                ):
+                    completions.setdefault(node, words)
+                for node, words in completions.items():
+                    matches += [Match(e.section, e.rule, words) for e in node.expressions]
         return _remove_excepted(matches)
+
+    def _build_tree(self, first_word: str) -> _Node:
+        root = _Node()
+        for expression in self._expressions_by_word[first_word]:
+            reduce(_Node.add_child, expression.steps[1:], root).expressions.append(expression)
+        return root
 
     def _complete_words(
         self, tokens: list[Token], node: _Node, words: tuple[Word, ...]

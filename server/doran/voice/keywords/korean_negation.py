@@ -10,7 +10,7 @@ _ARGUMENT_TAGS = ("JKS", "JKO", "JX")
 _MAX_EXPLANATION_CLAUSE_COUNT = 6
 _MAX_EXPLANATION_SENTENCE_COUNT = 2
 # Distances in tokens from a person noun to its verdict, with and without a topic particle.
-_TOPIC_REACH = 12
+_TOPIC_REACH = 14
 _PARTICLE_REACH = 3
 
 
@@ -51,7 +51,7 @@ class KoreanNegation:
         end = start + (
             _TOPIC_REACH if self._cues.find("topic", start, start + 1) else _PARTICLE_REACH
         )
-        dislikes = self._cues.find_literal("dislike", max(start, clause.end), end)
+        dislikes = self._cues.find_literal("dislike rejection", max(start, clause.end), end)
         return bool(dislikes) and not (
             any(token.is_sentence_end for token in self._tokens[start : dislikes[0].start])
             or self._cues.find("person judgement", start, dislikes[0].start)
