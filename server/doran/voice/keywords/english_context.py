@@ -97,6 +97,8 @@ class EnglishContextReader:
     def _is_simple_past(self, mention: Match, start: int) -> bool:
         if mention.rule == "if_negated" or not is_activity(mention):
             return False
+        if self._cues.find("routine", mention.end, mention.end + _SHORT_REACH):
+            return False
         verb_start = max(start, self._clauses.find_list_start(mention) - _VERB_REACH)
         verbs = self._cues.find("past_verb", verb_start, mention.end)
         return bool(verbs) and not self._cues.find("next_verb", verbs[-1].end, mention.end)

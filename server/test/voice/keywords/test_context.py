@@ -38,8 +38,15 @@ def test_verb_with_its_own_object_denies_no_fronted_keyword():
     assert extract_ids("mostly knitting i dropped the other things") == {"knitting"}
 
 
-def test_simple_past_gives_no_keyword():
-    assert extract_ids("I played badminton in Seoul.") == set()
+@pytest.mark.parametrize(
+    "transcript", ["I played badminton in Seoul.", "I played guitar every day for years."]
+)
+def test_simple_past_gives_no_keyword(transcript):
+    assert extract_ids(transcript) == set()
+
+
+def test_routine_outweighs_a_misrecognized_past_tense():
+    assert extract_ids("I played guitar in the evening.") == {"guitar"}
 
 
 @pytest.mark.parametrize(
