@@ -26,6 +26,11 @@ export function ExitButton({ label }) {
   }
 
   return (
-    <Button label={label ?? t('exit.open')} variant="plain" size="medium" onPress={showExitMenu} />
+    <Button
+      label={label ?? t('exit.open')}
+      variant="mutedPlain"
+      size="medium"
+      onPress={showExitMenu}
+    />
   );
 }

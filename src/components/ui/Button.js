@@ -14,6 +14,7 @@ const VARIANTS = {
   surface: { ...tones.surface, ...shadows.control },
   neutral: tones.neutral,
   plain: { color: 'primaryText' },
+  mutedPlain: { color: 'textMuted' },
   danger: { color: 'onPrimary', backgroundColor: colors.danger },
   dangerPlain: { color: 'danger' },
   kakao: { color: 'onKakao', backgroundColor: colors.kakao, borderRadius: 12 },
