@@ -34,6 +34,7 @@ class EnglishContextReader:
             cue.end > mention.start
             for cue in cues.find("third_person", subject_start, subject_start + 1)
         )
+        is_joined = cues.find("with_speaker", mention.end, mention.end + 1)
         is_ideal = subject == "partner" or self._is_wished(mention, start, end)
         is_shared = is_ideal and cues.find(
             "likewise", mention.start - _SHORT_REACH - 1, near_end + 1
@@ -41,7 +42,7 @@ class EnglishContextReader:
         return Context(
             sides=("ideal", "self") if is_shared else ("ideal",) if is_ideal else ("self",),
             is_negated=self._negation.is_negated(mention, is_ideal),
-            is_irrelevant=(subject == "third_person" and not is_subject)
+            is_irrelevant=(subject == "third_person" and not is_subject and not is_joined)
             or bool(cues.find("occupation", mention.end, mention.end + 1))
             or (not is_ideal and self._negation.is_unconfirmed(mention)),
             is_former=not is_ideal and self._is_former(mention, near_start, near_end),
@@ -79,6 +80,10 @@ class EnglishContextReader:
             return True
         reach_end = min(end, mention.end + _CLAUSE_REACH)
         if is_personality(mention) and self._cues.find("ideal_predicate", list_end, reach_end):
+            return True
+        if is_personality(mention) and self._cues.find(
+            "request", max(start, mention.start - _VERB_REACH), mention.start
+        ):
             return True
         is_desired = self._cues.find("desire", start, mention.start)
         return bool(is_desired and self._cues.find("together", start, reach_end))

@@ -74,8 +74,16 @@ class EnglishNegation:
         # The verb of "someone who loves golf" is still part of what is negated.
         open_end = cue.end + _OBJECT_REACH * _is_about_person(cue)
         is_closed = self._cues.find("negation_end partner", open_end, start + 1)
+        # "I gave up golf for tennis" gives up only golf.
+        is_replacement = (
+            start - 2 >= cue.end
+            and self._tokens[start - 1].form == "for"
+            and start - 2 in self._cues.mention_indices
+        )
+        if is_closed or is_replacement:
+            return False
         is_same_sentence = self._find_sentence_end(cue.start, _SENTENCE_REACH) > mention.start
-        return start - cue.end <= reach and is_same_sentence and not is_closed
+        return start - cue.end <= reach and is_same_sentence
 
     def _is_person_rejected(self, mention: Match) -> bool:
         """Detect "if you live for golf, keep scrolling"."""

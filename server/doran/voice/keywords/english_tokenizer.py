@@ -10,6 +10,20 @@ from doran.voice.keywords.tokens import NOUN_SLOT, Token
 _TOKEN_PATTERN = re.compile(r"[^\W_]+(?:['’][^\W_]+)*|[.!?;,]")
 _SENTENCE_ENDS = (".", "!", "?", ";")
 _OBJECT_PRONOUNS = ("me", "my", "him", "his", "her", "us", "our", "them", "their")
+# Forms that simplemma leaves as nouns or maps to archaic spellings ("playing" to "playe").
+_LEMMA_OVERRIDES = {
+    **{f"{verb}ing": verb for verb in ("play", "sing", "grow", "think", "fix", "swear", "build")},
+    **{f"{verb}ing": verb for verb in ("cast", "feed", "gather", "hear", "hunt", "follow")},
+    **{f"{verb[:-1]}ing": verb for verb in ("write", "carve", "serve", "trade", "live")},
+    **{f"{verb}{verb[-1]}ing": verb for verb in ("sit", "cut", "travel")},
+    "fixed": "fix",
+    "gone": "go",
+    "means": "mean",
+    "telenovelas": "telenovela",
+    "kdramas": "kdrama",
+    # An object pronoun must not count as a subject, so it keeps its form.
+    **{pronoun: pronoun for pronoun in _OBJECT_PRONOUNS},
+}
 _NEGATED_AUXILIARIES = "do does did is are was were have has had would could should must need"
 _CONTRACTIONS = {
     **{f"{verb}nt": f"{verb} not" for verb in _NEGATED_AUXILIARIES.split()},
@@ -44,7 +58,7 @@ def tokenize_english(transcript: str) -> list[Token]:
         bare = written.replace("'", "")
         expanded = _CONTRACTIONS.get(written) or _CONTRACTIONS.get(bare, bare)
         for form in expanded.split():
-            words = [form, _get_lemma(form), written.partition("'s")[0]]
+            words = [form, f"={form}", _get_lemma(form), written.partition("'s")[0]]
             if form.endswith("ed") and _get_lemma(form) != form:
                 words.append("-ed")
             if form == "be" and (not tokens or tokens[-1].is_sentence_end):
@@ -68,8 +82,7 @@ def tokenize_english(transcript: str) -> list[Token]:
 
 @lru_cache(maxsize=20_000)
 def _get_lemma(form: str) -> str:
-    # An object pronoun must not count as a subject, so it keeps its form.
-    return form if form in _OBJECT_PRONOUNS else simplemma.lemmatize(form, lang="en").lower()
+    return _LEMMA_OVERRIDES.get(form) or simplemma.lemmatize(form, lang="en").lower()
 
 
 def is_english_common_noun(form: str) -> bool:

@@ -19,7 +19,11 @@ class Gap(NamedTuple):
 
 
 _DEFAULT_GAP = Gap(token_count=5, word_count=0)
-_GAPS_BY_MARK = {"+": Gap(token_count=0, word_count=0), "...": Gap(token_count=11, word_count=3)}
+_GAPS_BY_MARK = {
+    "+": Gap(token_count=0, word_count=0),
+    "...": Gap(token_count=11, word_count=3),
+    "~": Gap(token_count=11, word_count=7),
+}
 
 
 class Step(NamedTuple):
@@ -71,7 +75,7 @@ def parse_steps(text: str, word_lists: Mapping[str, list[str]]) -> tuple[Step, .
     """Parse an expression such as `산 ... 오르다/타다`; raise ValueError if it is malformed."""
     parts = text.lower().split()
     if parts[0] in _GAPS_BY_MARK or parts[-1] in _GAPS_BY_MARK:
-        raise ValueError('"..." and "+" must stand between two words')
+        raise ValueError('"...", "~" and "+" must stand between two words')
     steps = []
     for previous_part, part in zip(["", *parts], parts, strict=False):
         if part not in _GAPS_BY_MARK:
@@ -81,8 +85,8 @@ def parse_steps(text: str, word_lists: Mapping[str, list[str]]) -> tuple[Step, .
 
 
 def _expand_alternatives(part: str, word_lists: Mapping[str, list[str]]) -> Iterator[str]:
-    prefix = "-" if part.startswith("-") else ""
-    for word in part.removeprefix("-").split("/"):
+    prefix = part[0] if part.startswith(("-", "=")) else ""
+    for word in part.removeprefix(prefix).split("/"):
         if word.startswith("@"):
             if word[1:] not in word_lists:
                 raise ValueError(f'word list "{word}" is not defined in word_lists.ini')
