@@ -18,6 +18,7 @@ from rest_framework.exceptions import ValidationError
 
 from doran.chat import socket_actions
 from doran.chat.events import get_channel_group
+from doran.chat.restart_watcher import restart_watcher
 from doran.chat.tickets import Ticket, redeem_ticket
 from doran.core.errors import ApiError, UnauthorizedError
 from doran.core.exception_handler import describe_validation_error
@@ -65,9 +66,10 @@ class ChatConsumer(AsyncWebsocketConsumer):
             # for the process gets an error. The others would stay open and receive nothing.
             affected_consumers = open_consumers if isinstance(error, RedisError) else {self}
             for consumer in list(affected_consumers):
-                await consumer.close_once(CloseCode.RECONNECT)
+                await consumer.request_reconnect()
         finally:
             open_consumers.discard(self)
+            restart_watcher.remove_handler(self.request_reconnect)
             if self.renewal_task:
                 self.renewal_task.cancel()
 
@@ -81,6 +83,7 @@ class ChatConsumer(AsyncWebsocketConsumer):
             await self.close_once(CloseCode.UNAUTHORIZED)
             return
         self.ticket, self.user_id = ticket, str(ticket.user_id)
+        await restart_watcher.add_handler(self.request_reconnect)
         await self.subscribe()
         await self.send_event("ready", {})
         self.renewal_task = asyncio.create_task(self.renew_subscriptions())
@@ -106,7 +109,7 @@ class ChatConsumer(AsyncWebsocketConsumer):
                 await self.subscribe()
         except Exception:
             # Without renewal the socket would stay open and receive nothing.
-            await self.close_once(CloseCode.RECONNECT)
+            await self.request_reconnect()
             raise
 
     async def join_group(self, group: str) -> None:
@@ -194,6 +197,9 @@ class ChatConsumer(AsyncWebsocketConsumer):
         except OSError:
             # The client has gone. Waiting for the disconnect lets the base class leave the groups.
             self.is_closing = True
+
+    async def request_reconnect(self) -> None:
+        await self.close_once(CloseCode.RECONNECT)
 
     async def close_once(self, code: CloseCode) -> None:
         if not self.is_closing:

@@ -6,10 +6,11 @@ from unittest.mock import Mock
 
 from asgiref.sync import sync_to_async
 from channels.layers import get_channel_layer
+from django.core.cache import cache
 from django.db import OperationalError
 from redis import ConnectionError as RedisConnectionError
 
-from doran.chat import socket_actions
+from doran.chat import restart_watcher, socket_actions
 from doran.chat.consumer import CloseCode
 from doran.chat.tickets import issue_ticket
 from doran.notifications.events import get_user_group
@@ -30,6 +31,23 @@ async def test_a_redis_error_in_one_socket_closes_the_others(connect, member, pa
 
     assert await reading_socket.receive_close_code() == CloseCode.RECONNECT
     assert await waiting_socket.receive_close_code() == CloseCode.RECONNECT
+
+
+async def test_a_redis_restart_without_an_error_closes_the_socket(connect, member, monkeypatch):
+    monkeypatch.setattr(restart_watcher, "POLL_INTERVAL_SECONDS", 0.01)
+    socket = await connect(member)
+
+    cache.clear()
+
+    assert await socket.receive_close_code() == CloseCode.RECONNECT
+
+
+async def test_a_socket_stays_open_while_redis_keeps_its_data(connect, member, monkeypatch):
+    monkeypatch.setattr(restart_watcher, "POLL_INTERVAL_SECONDS", 0.01)
+
+    socket = await connect(member)
+
+    assert await socket.receive_nothing()
 
 
 async def test_a_postgres_outage_closes_a_new_socket_only(
