@@ -43,7 +43,7 @@ class EnglishContextReader:
             sides=("ideal", "self") if is_shared else ("ideal",) if is_ideal else ("self",),
             is_negated=self._negation.is_negated(mention, is_ideal),
             is_irrelevant=(subject == "third_person" and not is_subject and not is_joined)
-            or bool(cues.find("occupation", mention.end, mention.end + 1))
+            or self._is_incidental(mention)
             or (not is_ideal and self._negation.is_unconfirmed(mention)),
             is_former=not is_ideal and self._is_former(mention, near_start, near_end),
             is_liked=bool(cues.find("liking", near_start, near_end + 1)),
@@ -55,7 +55,7 @@ class EnglishContextReader:
         """Map each token index where the described person changes to that person's cue section."""
         sections = {
             cue.start: cue.section
-            for cue in self._cues.get_all("speaker pronoun third_person partner")
+            for cue in self._cues.get_all("antecedent speaker pronoun third_person partner")
         }
         subjects = {}
         # Until a third person is named, "he" and "she" can only be the hoped-for person.
@@ -65,6 +65,8 @@ class EnglishContextReader:
             section = sections.get(index)
             if section in ("partner", "third_person"):
                 referent = subject = section
+            elif section == "antecedent":
+                referent = "third_person" if subject == "speaker" else referent
             elif section == "pronoun":
                 is_required = self._cues.find("requirement", index + 1, index + 2)
                 subject = "partner" if is_required else referent
@@ -72,6 +74,13 @@ class EnglishContextReader:
                 subject = "speaker"
             subjects[index] = subject
         return subjects
+
+    def _is_incidental(self, mention: Match) -> bool:
+        """Detect a job, a location or a relative's belonging: "I work in a coffee shop"."""
+        if self._cues.find("occupation", mention.end, mention.end + 1):
+            return True
+        cues = self._cues.find("incidental", mention.start - _VERB_REACH, mention.start)
+        return is_activity(mention) and any(cue.end == mention.start for cue in cues)
 
     def _is_wished(self, mention: Match, start: int, end: int) -> bool:
         """Detect a cue after the keyword: "honesty is a must", "I'd love to travel with you"."""

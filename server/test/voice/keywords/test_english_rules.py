@@ -53,3 +53,23 @@ def test_third_persons_activity_with_the_speaker_counts():
 
 def test_relative_clause_about_the_speaker_is_self():
     assert extract_sides("I'm a night owl who loves old movies.") == ({"movies"}, set())
+
+
+def test_pronoun_refers_to_a_relative_named_as_an_object():
+    assert extract_ids("I live with my son and he plays golf.") == set()
+
+
+@pytest.mark.parametrize(
+    "transcript",
+    ["I work in a coffee shop.", "I live next to a museum.", "I pay for my son's guitar lessons."],
+)
+def test_incidental_activity_is_no_keyword(transcript):
+    assert extract_ids(transcript) <= {"working"}
+
+
+def test_negated_claim_reaches_the_next_clause():
+    assert extract_ids("I wouldn't say I'm teetotal.") == set()
+
+
+def test_given_name_is_no_keyword():
+    assert extract_ids("My name is Kitty and I knit.") == {"knitting"}
