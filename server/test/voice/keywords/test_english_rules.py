@@ -73,3 +73,7 @@ def test_negated_claim_reaches_the_next_clause():
 
 def test_given_name_is_no_keyword():
     assert extract_ids("My name is Kitty and I knit.") == {"knitting"}
+
+
+def test_relative_clause_about_a_relative_is_no_keyword():
+    assert extract_ids("I have a son who's a chef in Chicago.") == set()
