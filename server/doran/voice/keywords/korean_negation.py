@@ -90,11 +90,14 @@ class KoreanNegation:
         """Detect "자전거는 도둑맞았어요. 대신…" and "테니스를 쳤어요. 요즘은…"."""
         start = mention.start - _TOPIC_REACH
         sections = "replacement present_contrast" if is_past else "replacement"
-        return (
-            is_hobby(mention)
-            and bool(self._cues.find(sections, later.start, later.start + 2))
+        is_contrasted = (
+            bool(self._cues.find(sections, later.start, later.start + 2))
             and not self._cues.find("continuing recent", start, later.start)
             and not self._cues.find("negation", mention.end, later.start)
+        )
+        return (
+            is_hobby(mention)
+            and (is_contrasted or bool(self._cues.find("switch", later.start, later.end)))
             and all(
                 other.section != mention.section
                 for other in self._cues.find_mentions(later.start, later.end)

@@ -38,7 +38,7 @@ class KoreanOutcome:
         remark = self._select_remark(mention, clauses)
         start, end = mention.words[0].end, self._find_remark_end(mention, remark)
         if is_personality(mention):
-            return bool(cues.find("unmet_trait", mention.end, mention.end + _TRAIT_REACH))
+            return self._is_trait_unmet(mention, remark[-1].end)
         if self._is_contrasted(mention, clauses):
             return True
         is_topic = is_topic or bool(cues.find("phrase_topic", mention.end, mention.end + 1))
@@ -132,6 +132,15 @@ class KoreanOutcome:
             and not cues.find("topic", mention.end, min(clause.end, endings[0].start))
             and not cues.find("beginning", clause.start, clause.end)
         )
+
+    def _is_trait_unmet(self, mention: Match, end: int) -> bool:
+        """Detect "활동적이었는데" and "다정한 말은 낯간지러워요"."""
+        cues = self._cues
+        reach_end = mention.end + _TRAIT_REACH
+        if cues.find("unmet_trait", mention.end, reach_end):
+            return True
+        topics = cues.find("trait_topic", mention.end, reach_end)
+        return bool(topics and cues.find_literal("setback", topics[0].end, end))
 
     def _is_contrasted(self, mention: Match, clauses: list[Clause]) -> bool:
         """Detect "친정은 불교인데 저는…", where the speaker differs from the earlier topic."""

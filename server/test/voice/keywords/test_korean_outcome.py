@@ -34,6 +34,10 @@ EXCLUDED_CASES = {
     "third_person_retrospective": ("아내가 치던 피아노가 거실에 있어요.", "piano"),
     "bequest": ("영감이 남긴 낚싯대가 아직 베란다에 있어요.", "fishing"),
     "comparison": ("결혼이라는 틀보다는 각자 집에 사는 분이 좋아요.", "remarriage"),
+    "switch": ("배드민턴을 십오 년 쳤어요. 그러다 수영으로 바꿨어요.", "badminton"),
+    "trait_topic": ("다정한 말은 낯간지러워서 못 하는 남자입니다.", "kind"),
+    "person_comparison": ("모임 많고 사교적인 분보다 집을 좋아하는 분이 좋아요.", "sociable"),
+    "no_intention": ("다시 결혼해서 누구 밥 차려 줄 생각은 없어요.", "remarriage"),
     "absence": ("혼인 신고 없이 편하게 만나요.", "remarriage"),
 }
 RETAINED_CASES = {
