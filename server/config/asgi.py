@@ -1,4 +1,8 @@
+import gc
+from importlib import import_module
+
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 from starlette.routing import Mount, Router
 from starlette.staticfiles import StaticFiles
@@ -28,3 +32,7 @@ application = ProtocolTypeRouter(
         "websocket": log_requests(URLRouter(websocket_urlpatterns)),  # type: ignore[arg-type]
     }
 )
+
+# A full garbage collection would otherwise scan every loaded module and pause a request.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()
