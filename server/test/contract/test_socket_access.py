@@ -33,8 +33,13 @@ SEND_POLICIES = {
 def run_socket(world, monkeypatch):
     """Returns a function that awaits `use_socket(socket)` on a caller's socket, or is `REFUSED`.
 
-    `async_to_sync` runs the consumer's queries on this thread, and so in the world's transaction.
+    The consumer's queries run on this thread instead of a pool, and so in the world's transaction.
     """
+
+    async def run_in_test_thread(function, *arguments):
+        return await sync_to_async(function)(*arguments)
+
+    monkeypatch.setattr("doran.chat.consumer.run_in_thread", run_in_test_thread)
     monkeypatch.setattr("channels.db.close_old_connections", lambda: None)
 
     @async_to_sync
