@@ -16,7 +16,6 @@ const VARIANTS = {
   plain: { color: 'primaryText' },
   mutedPlain: { color: 'textMuted' },
   danger: { color: 'onPrimary', backgroundColor: colors.danger },
-  dangerPlain: { color: 'danger' },
   kakao: { color: 'onKakao', backgroundColor: colors.kakao, borderRadius: 12 },
 };
 const FILLED_VARIANTS = ['primary', 'danger', 'kakao'];
