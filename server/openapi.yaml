@@ -3656,8 +3656,14 @@ components:
           - club_host
           - report_actioned
           - report_dismissed
+          - profile_removed
+          - message_removed
+          - post_removed
+          - comment_removed
+          - photo_removed
+          - club_removed
           type: string
-          x-spec-enum-id: 409b812dcdaa857c
+          x-spec-enum-id: 45e8ce9583b2844b
         actor:
           allOf:
           - $ref: '#/components/schemas/NoticeActor'

@@ -15,13 +15,19 @@ class NoticeKind(models.TextChoices):
     CLUB_HOST = "club_host"
     REPORT_ACTIONED = "report_actioned"
     REPORT_DISMISSED = "report_dismissed"
+    PROFILE_REMOVED = "profile_removed"
+    MESSAGE_REMOVED = "message_removed"
+    POST_REMOVED = "post_removed"
+    COMMENT_REMOVED = "comment_removed"
+    PHOTO_REMOVED = "photo_removed"
+    CLUB_REMOVED = "club_removed"
 
 
 class Notice(Entity):
     recipient = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
     kind = models.TextField(choices=NoticeKind)
     actor = models.ForeignKey(User, models.CASCADE, null=True, related_name="+")
-    # What a tap opens. By kind: a user, channel, post, meetup, club or report.
+    # What a tap opens. By kind: a user, channel, post, meetup, club, report or removed content.
     subject_id = models.UUIDField()
     subject_title = models.TextField(blank=True)
     is_read = models.BooleanField(default=False)

@@ -27,6 +27,14 @@ REMOVAL_CHECKS = {
     "photo": lambda rows: not rows,
     "club": lambda rows: rows.exclude(archived_at=None),
 }
+REMOVAL_NOTICE_KINDS = {
+    "profile": "profile_removed",
+    "chat": "message_removed",
+    "post": "post_removed",
+    "comment": "comment_removed",
+    "photo": "photo_removed",
+    "club": "club_removed",
+}
 
 
 def list_audit_actions():
@@ -118,6 +126,31 @@ def test_removal_erases_the_content(console, member, club, context):
     assert REMOVAL_CHECKS[context](type(target).objects.filter(id=target.id))
     assert list_audit_actions() == ["remove_content"]
     assert list_notice_kinds(member) == ["report_actioned"]
+
+
+@pytest.mark.parametrize("context", REMOVAL_CHECKS)
+def test_removal_tells_the_author(console, member, club, author, context):
+    report = open_report(create_target(context, club), reporter=member)
+
+    submit_action(console, f"reports/{report.id}/remove")
+
+    assert list_notice_kinds(author) == [REMOVAL_NOTICE_KINDS[context]]
+
+
+def test_the_notice_of_a_removed_club_names_it(console, club, author):
+    submit_action(console, f"reports/{open_report(club).id}/remove")
+
+    assert Notice.objects.get(recipient=author).subject_title == club.name
+
+
+def test_an_author_who_deleted_the_content_first_gets_no_notice(console, member, club, author):
+    post = create_target("post", club)
+    report = open_report(post, reporter=member)
+    create_client(author).delete(f"/posts/{post.id}")
+
+    submit_action(console, f"reports/{report.id}/remove")
+
+    assert list_notice_kinds(author) == []
 
 
 def test_removal_closes_a_report_whose_content_is_gone(console, member, club):
