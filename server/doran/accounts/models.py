@@ -99,6 +99,14 @@ class Consent(models.Model):
         ]
 
 
+class LocationUse(models.Model):
+    """The period in which one device position was stored and used. It holds no coordinates."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="location_uses")
+    started_at = models.DateTimeField(default=timezone.now)
+    ended_at = models.DateTimeField(null=True)
+
+
 class AgeRejection(models.Model):
     """All that is stored of someone under the minimum age."""
 

@@ -7,6 +7,7 @@ import time_machine
 from django.apps import apps
 from django.utils import timezone
 
+from doran.accounts.location_uses import start_location_use
 from doran.accounts.models import Session, SuspendedIdentity, User, UserStatus
 from doran.accounts.services import hash_kakao_id
 from doran.boards.models import BoardVisit
@@ -34,7 +35,7 @@ from test.support import create_client
 # `doran.safety.services.deletion`.
 REFERENCES_ENDED_AT_DELETION = {
     *("Session.user", "Block.blocker", "Block.blocked", "Notice.recipient", "Notice.actor"),
-    *("VoiceProfile.user", "VoiceRecording.user"),
+    *("VoiceProfile.user", "VoiceRecording.user", "LocationUse.user"),
     *("ChannelMember.user", "ChannelMember.partner", "Message.sender"),
     *("Recommendation.user", "Recommendation.candidate", "Like.sender", "Like.recipient"),
     *("LikeUsage.user", "Match.user_a", "Match.user_b"),
@@ -93,6 +94,7 @@ def fill_profile(user):
         user=user, audio=upload_audio(user), transcript=PRIVATE, self_keywords=[f"free:{PRIVATE}"]
     )
     VoiceRecordingFactory(user=user, audio=upload_audio(user), transcript=PRIVATE)
+    start_location_use(user=user)
     register_device(session=Session.objects.create(user=user), token=PRIVATE, platform="ios")
 
 

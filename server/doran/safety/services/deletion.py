@@ -83,6 +83,7 @@ def delete_member_data(user: User) -> None:
     delete_club_data(user=user)
     delete_chat_data(user=user)
     delete_notice_data(user=user)
+    user.location_uses.all().delete()
     Block.objects.filter(Q(blocker=user) | Q(blocked=user)).delete()
     release_media(media_ids=Media.objects.filter(owner=user).values_list("id", flat=True))
 
