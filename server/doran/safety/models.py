@@ -88,6 +88,13 @@ class EvidenceMedia(models.Model):
         verbose_name_plural = "evidence media"
 
 
+class PendingMail(models.Model):
+    """A mail about an auto-hide that has not reached the mail server yet."""
+
+    report = models.ForeignKey(Report, models.CASCADE, related_name="+")
+    moderator = models.ForeignKey(Moderator, models.CASCADE, related_name="+")
+
+
 class AuditAction(models.TextChoices):
     DISMISS = "dismiss", _("Dismissed reports")
     REMOVE_CONTENT = "remove_content", _("Removed content")

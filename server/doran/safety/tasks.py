@@ -4,7 +4,7 @@ from celery import shared_task
 
 from doran.accounts.models import AgeRejection, User
 from doran.safety import kakao, mail
-from doran.safety.models import AccountDeletion, Report
+from doran.safety.models import AccountDeletion, PendingMail
 from doran.safety.services import deletion, reports
 
 
@@ -45,6 +45,7 @@ def purge_account(user_id: str) -> None:
     deletion.purge_account(user_id=UUID(user_id))
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=8)
-def mail_moderators(report_id: str) -> None:
-    mail.send_auto_hide_mail(Report.objects.get(id=report_id))
+@shared_task
+def send_pending_mails() -> None:
+    for mail_id in PendingMail.objects.order_by("id").values_list("id", flat=True):
+        mail.send_pending_mail(mail_id=mail_id)

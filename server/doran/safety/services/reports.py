@@ -7,8 +7,8 @@ from django.utils import timezone
 from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.core.errors import InvalidInputError
-from doran.core.task_queue import queue_on_commit
 from doran.safety.content import ReportedContent, get_reported_content
+from doran.safety.mail import queue_auto_hide_mails
 from doran.safety.models import Evidence, EvidenceMedia, Report, ReportState
 from doran.safety.services.hiding import hide_if_reported
 from doran.uploads.models import Media
@@ -38,7 +38,7 @@ def create_report(
     if is_new:
         store_evidence(report, content)
         if hide_if_reported(report):
-            queue_on_commit("doran.safety.tasks.mail_moderators", str(report.id))
+            queue_auto_hide_mails(report)
     return report
 
 
