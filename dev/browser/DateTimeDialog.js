@@ -10,6 +10,7 @@ import { formatTime, formatWithPattern } from '../../src/utils/dates';
 const DATE_PATTERN = 'yyyy-MM-dd';
 const SUGGESTED_DAY_COUNTS = [1, 2, 3, 4, 5, 6];
 const SUGGESTED_HOURS = [10, 12, 14, 18];
+const LABELS = { ko: { date: '날짜', time: '시간' }, en: { date: 'Date', time: 'Time' } };
 const PATTERNS = { date: DATE_PATTERN, time: 'HH:mm' };
 const FORMATTERS = { date: (date) => formatWithPattern(date, 'do EEE'), time: formatTime };
 const INPUT_STYLE = {
@@ -27,7 +28,7 @@ const INPUT_STYLE = {
 
 /** The browser's date and time inputs, in Korean time, in place of the phone's pickers. */
 export function DateTimeDialog({ value, minimumDate, maximumDate, onConfirm, onCancel }) {
-  const { t } = useTranslation('meetups');
+  const { language } = useTranslation().i18n;
   const [parts, setParts] = useState({
     date: formatWithPattern(value, DATE_PATTERN),
     time: formatWithPattern(value, PATTERNS.time),
@@ -39,7 +40,7 @@ export function DateTimeDialog({ value, minimumDate, maximumDate, onConfirm, onC
   const times = SUGGESTED_HOURS.map((hours) => getSeoulHour(value, { dayCount: 0, hours }));
 
   function renderInput(type, suggestions, props) {
-    const label = t(`dateTime.${type}`);
+    const label = LABELS[language][type];
     const handleChange = ({ target }) =>
       setParts({ ...parts, [type]: target.value || parts[type] });
     return (

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useIsOnline } from '../api/connection';
-import { renewMediaUrls } from '../api/media';
+import { renewMediaUrls } from '../api/mediaUrls';
 import { onSignOut } from '../stores/session';
 import { illustrations } from '../theme/illustrations';
 

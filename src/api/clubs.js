@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
-import { MEETUPS_KEY } from './meetups';
+import { refreshMeetups } from './meetups';
 import { removePagedItems, usePagedQuery } from './paging';
 import { useScreenQuery } from './screenQuery';
 
@@ -53,7 +53,7 @@ export function useClubMembers(clubId, listName) {
 
 /** Refetches all that depends on membership and roles. */
 export function refreshClubs(queryClient) {
-  queryClient.invalidateQueries({ queryKey: MEETUPS_KEY });
+  refreshMeetups(queryClient);
   return queryClient.invalidateQueries({ queryKey: CLUBS_KEY });
 }
 

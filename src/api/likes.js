@@ -36,7 +36,7 @@ export function useMarkLikesSeen() {
 }
 
 /** `mutate(member)` sends a Like, then calls `onSent(member)` unless it made a match. */
-export function useCreateLike({ onSent, onRefused }) {
+export function useCreateLike({ onSent, onFailed }) {
   const queryClient = useQueryClient();
   return useMutation({
     ...DECISION_OPTIONS,
@@ -55,7 +55,7 @@ export function useCreateLike({ onSent, onRefused }) {
       restoreAction();
       if (error.code === 'like_limit_reached') setRemainingLikeCount(queryClient, 0);
       if (error.code === 'not_found') removeMemberFromRecommendations(queryClient, member.id);
-      onRefused(error);
+      onFailed(error);
     },
     meta: { hasOwnErrorUi: true },
   });

@@ -2,10 +2,8 @@ import { AxiosError } from 'axios';
 
 import { resizePhoto } from '../utils/photos';
 import { api, getApiAdapters, resolveUrl } from './client';
-import { getFetchTime, queryClient } from './queryClient';
 
 const STALL_TIMEOUT_MS = 60_000;
-const RENEWAL_INTERVAL_MS = 60_000;
 
 /** Returns an axios adapter, so that uploads share token renewal and error mapping. */
 function createUploadAdapter({ uri, kind, onProgress }) {
@@ -57,23 +55,4 @@ export function uploadMedia({ uri, kind, onProgress, signal }) {
 export async function uploadPhoto({ uri, onProgress, signal }) {
   const resizedPhoto = await resizePhoto(uri);
   return uploadMedia({ uri: resizedPhoto.uri, kind: 'photo', onProgress, signal });
-}
-
-/** Refetches the visible queries that are old enough to hold expired media URLs. */
-export function renewMediaUrls() {
-  const predicate = (query) => Date.now() - getFetchTime(query) > RENEWAL_INTERVAL_MS;
-  return queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
-}
-
-function listMediaUrls(data, mediaId) {
-  if (Object(data) !== data) return [];
-  if (data.id === mediaId && data.url) return [data.url];
-  return Object.values(data).flatMap((value) => listMediaUrls(value, mediaId));
-}
-
-/** Resolves to another signed URL of the server media `{id, url}`, or to undefined. */
-export async function fetchRenewedUrl({ id, url }) {
-  await renewMediaUrls();
-  const visibleData = queryClient.getQueriesData({ type: 'active' });
-  return listMediaUrls(visibleData, id).find((otherUrl) => otherUrl !== url);
 }

@@ -6,7 +6,7 @@ import { useScreenQuery } from './screenQuery';
 
 /** @import { Meetup } from './schema' */
 
-export const MEETUPS_KEY = ['meetups'];
+const MEETUPS_KEY = ['meetups'];
 const LISTS_KEY = [...MEETUPS_KEY, 'list'];
 const DETAIL_KEY = [...MEETUPS_KEY, 'detail'];
 const ATTENDEES_KEY = [...MEETUPS_KEY, 'attendees'];

@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
 
-export const RECOMMENDATIONS_QUERY_KEY = ['recommendations'];
+const RECOMMENDATIONS_QUERY_KEY = ['recommendations'];
 
 /** Decisions run in order, so an undo cannot overtake its Pass. */
 export const DECISION_OPTIONS = { mutationKey: ['decision'], scope: { id: 'decision' } };

@@ -7,7 +7,7 @@ import { api } from './client';
 import { ME_QUERY_KEY } from './me';
 import { useScreenQuery } from './screenQuery';
 
-export const VOICE_QUERY_KEY = ['voice'];
+const VOICE_QUERY_KEY = ['voice'];
 const VOCABULARY_STALE_TIME_MS = 60 * 60 * 1000;
 
 /**

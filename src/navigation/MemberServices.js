@@ -1,7 +1,9 @@
 import { AlbumUploadResumer } from '../components/album/AlbumUploadResumer';
-import { MatchAnnouncer } from '../components/likes/MatchAnnouncer';
-import { MeetupServices } from '../components/meetups/MeetupServices';
 import { RealtimeConnection } from '../components/chat/RealtimeConnection';
+import { ClubEventSync } from '../components/clubs/ClubEventSync';
+import { MatchAnnouncer } from '../components/likes/MatchAnnouncer';
+import { MeetupReminders } from '../components/meetups/MeetupReminders';
+import { DeviceRegistration } from '../components/notices/DeviceRegistration';
 import { NoticeBanners } from '../components/notices/NoticeBanners';
 import { ReportSheetHost } from '../components/safety/ReportSheetHost';
 
@@ -10,8 +12,10 @@ export function MemberServices() {
   return (
     <>
       <AlbumUploadResumer />
+      <ClubEventSync />
+      <DeviceRegistration />
       <MatchAnnouncer />
-      <MeetupServices />
+      <MeetupReminders />
       <RealtimeConnection />
       <NoticeBanners />
       <ReportSheetHost />

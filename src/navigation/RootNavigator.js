@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../api/connection';
 import { useMeQuery } from '../api/me';
-import { useRecordingCleanup } from '../components/voice/hooks/useLocalRecording';
 import { SheetUnderlay, useAnnouncement } from '../components/ui';
+import { useRecordingCleanup } from '../components/voice/hooks/useRecordingCleanup';
 import { useAdapters } from '../context/adapters';
 import { useSession } from '../stores/session';
 import { colors } from '../theme';

@@ -15,12 +15,12 @@ import {
   updateTimeline,
 } from '../api/messages';
 import { queryClient } from '../api/queryClient';
-import { subscribeToEvent } from './events';
+import { subscribeToEvents } from './events';
 import { hasGap, insertMessage, trimTimeline } from './timeline';
 
 export const RECONCILE_INTERVAL_MS = 60_000;
 
-const catchingUpChannelIds = new Set();
+const syncingChannelIds = new Set();
 
 /** Calls `applyEvent` now, and again after a fetch in flight, whose older response would undo it. */
 function applyAroundFetch(queryKey, applyEvent) {
@@ -42,19 +42,19 @@ function findOpenTimelines(queryKey) {
 }
 
 /** Fetches what follows the cursor of a cached timeline, until no gap is left. */
-async function catchUp(channelId) {
+async function syncTimeline(channelId) {
   const queryKey = getTimelineKey(channelId);
   const { cursor } = queryClient.getQueryData(queryKey);
-  catchingUpChannelIds.add(channelId);
+  syncingChannelIds.add(channelId);
   try {
     const timeline = await fetchTimeline(channelId, { after: cursor });
     updateTimeline(channelId, () => timeline);
-    if (hasGap(timeline) && timeline.cursor > cursor) await catchUp(channelId);
+    if (hasGap(timeline) && timeline.cursor > cursor) await syncTimeline(channelId);
   } catch {
     // The query retries, and then shows the failure.
     queryClient.invalidateQueries({ queryKey });
   } finally {
-    catchingUpChannelIds.delete(channelId);
+    syncingChannelIds.delete(channelId);
   }
 }
 
@@ -67,13 +67,13 @@ function addMessageToTimeline(message) {
     return;
   }
   const timeline = queryClient.getQueryData(queryKey);
-  if (timeline && hasGap(timeline) && !catchingUpChannelIds.has(channelId)) catchUp(channelId);
+  if (timeline && hasGap(timeline) && !syncingChannelIds.has(channelId)) syncTimeline(channelId);
 }
 
-function catchUpOnEverything() {
+function resyncChats() {
   restartQueries(CHATS_KEY);
   for (const { queryKey, state } of findOpenTimelines(TIMELINES_KEY)) {
-    if (state.data) catchUp(queryKey.at(-1));
+    if (state.data) syncTimeline(queryKey.at(-1));
     else restartQueries(queryKey);
   }
 }
@@ -84,7 +84,7 @@ function reconcileChats() {
   queryClient.invalidateQueries({ queryKey: CHATS_KEY }, { cancelRefetch: false });
   for (const { queryKey, state } of findOpenTimelines(TIMELINES_KEY)) {
     const channelId = queryKey.at(-1);
-    if (state.data && !catchingUpChannelIds.has(channelId)) catchUp(channelId);
+    if (state.data && !syncingChannelIds.has(channelId)) syncTimeline(channelId);
   }
 }
 
@@ -119,17 +119,17 @@ export function startChatSync(userId) {
     refetchListIfUnlisted(mark.channelId);
   }
 
-  const unsubscribers = Object.entries({
-    ready: catchUpOnEverything,
+  const unsubscribe = subscribeToEvents({
+    ready: resyncChats,
     'message.new': receiveMessage,
     'message.ack': receiveMessage,
     'chat.read': receiveReadMark,
     'chat.changed': () => restartQueries(CHATS_KEY),
     'history.changed': reloadHistory,
-  }).map(([type, handler]) => subscribeToEvent(type, handler));
+  });
   const reconcileTimer = setInterval(reconcileChats, RECONCILE_INTERVAL_MS);
   return () => {
     clearInterval(reconcileTimer);
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
   };
 }

@@ -9,6 +9,14 @@ export function subscribeToEvent(type, handler) {
   };
 }
 
+/** Subscribes each `{type: handler}` entry of `handlers`; returns one unsubscriber for all. */
+export function subscribeToEvents(handlers) {
+  const unsubscribers = Object.entries(handlers).map(([type, handler]) =>
+    subscribeToEvent(type, handler),
+  );
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
 export function emitEvent(type, payload) {
   handlersByType.get(type)?.forEach((handler) => handler(payload));
 }

@@ -5,6 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { getApiAdapters } from '../api/client';
 import { uploadMedia, uploadPhoto } from '../api/media';
 import { onSignOut } from '../stores/session';
+import { deleteLocalFile } from '../utils/files';
 import { createId } from '../utils/ids';
 import { getBackoffDelay } from './backoff';
 import { subscribeToEvent } from './events';
@@ -26,18 +27,14 @@ export const outboxStore = createStore(
 );
 
 onSignOut(() => {
-  outboxStore.getState().messages.forEach(deleteLocalFile);
+  outboxStore.getState().messages.forEach(deleteMessageFile);
   outboxStore.setState(EMPTY_OUTBOX);
 });
 
 /** A recording and the picker's copy of a photo exist only for their message. */
-function deleteLocalFile({ photo, audio }) {
+function deleteMessageFile({ photo, audio }) {
   const uri = (photo ?? audio)?.uri;
-  // The system may have emptied the cache directory already.
-  if (uri)
-    getApiAdapters()
-      .localFiles.deleteFile(uri)
-      .catch(() => {});
+  if (uri) deleteLocalFile(getApiAdapters().localFiles, uri);
 }
 
 function setMessages(getMessages) {
@@ -61,7 +58,7 @@ export function retryMessage(id) {
 }
 
 export function discardMessages(shouldDiscard) {
-  outboxStore.getState().messages.filter(shouldDiscard).forEach(deleteLocalFile);
+  outboxStore.getState().messages.filter(shouldDiscard).forEach(deleteMessageFile);
   setMessages((messages) => messages.filter((message) => !shouldDiscard(message)));
 }
 

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { UTCDate } from '@date-fns/utc';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -39,8 +40,11 @@ function isInSameYear(first, second) {
   return toWallClock(first).getFullYear() === toWallClock(second).getFullYear();
 }
 
+/** Compares day numbers by arithmetic, since a chat calls it for every loaded message. */
 export function isSameSeoulDay(first, second) {
-  return differenceInCalendarDays(toWallClock(first), toWallClock(second)) === 0;
+  const getDayNumber = (value) =>
+    Math.floor((new Date(value).getTime() + SEOUL_OFFSET_MS) / millisecondsInDay);
+  return getDayNumber(first) === getDayNumber(second);
 }
 
 /** `오전 9:30` */

@@ -12,7 +12,7 @@ export function getMemberName(member) {
 }
 
 /** `60대 초반` */
-export function formatAgeBand({ decade, part }) {
+function formatAgeBand({ decade, part }) {
   return i18n.t(`member.ageBand.${part}`, { decade });
 }
 

@@ -1,5 +1,6 @@
 import rows from '../../server/data/neighborhoods.json';
 import { romanizePlaceName } from './romanization';
+import { toSearchKey, trimComposingJamo } from './text';
 
 const EARTH_RADIUS_KM = 6371;
 const NEARBY_RADIUS_KM = 50;
@@ -35,19 +36,19 @@ export function findNearbyNeighborhoods(position) {
 }
 
 function toSearchText(text) {
-  return text.normalize('NFC').toLowerCase().replace(/[\s-]/g, '');
+  return toSearchKey(text).replaceAll('-', '');
 }
 
-function createSearchIndex(spellName) {
+function createSearchIndex(formatName) {
   return neighborhoods.map((neighborhood) => {
     const { province, district, name } = neighborhood;
     // People say 불광동 for the administrative 불광1동 and 불광2동.
-    const spokenName = name.replace(/제?[\d·.,]+가?동$/, '동');
-    const spell = (parts) => toSearchText(parts.map(spellName).join(''));
+    const unnumberedName = name.replace(/제?[\d·.,]+가?동$/, '동');
+    const buildText = (parts) => toSearchText(parts.map(formatName).join(''));
     return {
       neighborhood,
-      nameText: spell([name, spokenName]),
-      fullText: spell([province, district, name, spokenName]),
+      nameText: buildText([name, unnumberedName]),
+      fullText: buildText([province, district, name, unnumberedName]),
     };
   });
 }
@@ -61,11 +62,7 @@ function getSearchIndex(query) {
 
 /** Returns the neighborhoods that match every word of `query`, name matches first. */
 export function searchNeighborhoods(query) {
-  // A trailing jamo belongs to a syllable that is still being composed.
-  const words = query
-    .replace(/[ㄱ-ㅣ]+$/, '')
-    .split(/\s+/)
-    .map(toSearchText);
+  const words = trimComposingJamo(query).split(/\s+/).map(toSearchText);
   const matches = getSearchIndex(query).filter(({ fullText }) =>
     words.every((word) => fullText.includes(word)),
   );

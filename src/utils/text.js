@@ -9,3 +9,13 @@ export function normalizeText(text) {
 export function countCharacters(text) {
   return countGraphemes(normalizeText(text));
 }
+
+/** Returns `text` without case and spacing, for a substring search. */
+export function toSearchKey(text) {
+  return text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+}
+
+/** Removes trailing jamo, which belong to a syllable that is still being composed. */
+export function trimComposingJamo(text) {
+  return text.replace(/[ㄱ-ㅣ]+$/, '');
+}

@@ -3,7 +3,7 @@ import { stubApi } from './api';
 import { buildMember } from './builders';
 
 export const CHANNEL_ID = 'channel-1';
-export const ME = buildMember({ id: 'me', nickname: '은하수', gender: 'female' });
+const ME = buildMember({ id: 'me', nickname: '은하수', gender: 'female' });
 export const PARTNER = buildMember();
 
 export function buildChat(overrides) {

@@ -26,7 +26,7 @@ export function listAncestors(element) {
   return element ? [element, ...listAncestors(element.parentElement)] : [];
 }
 
-export function isRendered(element) {
+function isRendered(element) {
   return element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
 }
 

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useAlbumPhotos } from '../../api/albumPhotos';
 import { getItems } from '../../api/paging';
 import { limits } from '../../utils/limits';
-import { Button, EmptyState, Footer, QueryList, showToast } from '../ui';
+import { Button, EmptyState, Footer, QueryList, showToast, usePhotoPicker } from '../ui';
 import { AlbumRow } from './AlbumRow';
 import { buildAlbumRows } from './albumRows';
 import { AlbumSkeleton } from './AlbumSkeleton';
 import { albumQueue, useHasAlbumUploads } from './albumUploads';
 import { AlbumViewer } from './AlbumViewer';
-import { usePhotoPicker } from './hooks/usePhotoPicker';
 import { UploadPanel } from './UploadPanel';
 
 const { maxUploadCount } = limits.album;

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '../../utils/limits';
-import { usePhotoPicker } from '../album/hooks/usePhotoPicker';
 import { UploadRow } from '../album/UploadRow';
-import { Button, Card, Field } from '../ui';
+import { Button, Card, Field, usePhotoPicker } from '../ui';
 
 const { postMaxPhotoCount } = limits.board;
 

@@ -2,8 +2,7 @@ import { useRef } from 'react';
 
 import { useComments } from '../../api/comments';
 import { usePost } from '../../api/posts';
-import { Header, QueryView, Screen } from '../ui';
-import { hasQueryData } from '../ui/QueryView';
+import { hasQueryData, Header, QueryView, Screen } from '../ui';
 import { CommentComposer } from './CommentComposer';
 import { useCommentReveal } from './hooks/useCommentReveal';
 import { usePostMenu } from './hooks/usePostMenu';
@@ -17,10 +16,10 @@ export function PostDetailScreen({ route, navigation }) {
   const commentsQuery = useComments(postId);
   const { listRef, revealedId, revealComment } = useCommentReveal(commentsQuery);
   const composerRef = useRef(null);
-  const showPostMenu = usePostMenu(postId, { onRemoved: leaveScreen });
+  const showPostMenu = usePostMenu(postId, { onRemoved: closeScreen });
   const post = hasQueryData(postQuery) ? postQuery.data : null;
 
-  function leaveScreen() {
+  function closeScreen() {
     if (navigation.isFocused()) navigation.goBack();
   }
 

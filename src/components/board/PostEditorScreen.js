@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePost } from '../../api/posts';
 import { deleteDraft } from '../../stores/drafts';
-import { EditorLoader } from '../clubs/EditorFrame';
-import { confirm } from '../ui';
+import { confirm, EditorLoader } from '../ui';
 import { getDraftKey } from './postDrafts';
 import { PostForm } from './PostForm';
 

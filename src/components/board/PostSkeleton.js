@@ -1,7 +1,7 @@
 import { radii, sizes } from '../../theme';
 import { Card, Inline, Skeleton, SkeletonGroup, Stack } from '../ui';
 
-/** A loading post. `hasSearchButton` reserves the place of the board's search button above it. */
+/** A loading post. `hasSearchButton` reserves space for the board's search button above it. */
 export function PostSkeleton({ hasSearchButton = false }) {
   return (
     <SkeletonGroup>

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { useIsNarrow } from '../recommendations/hooks/useIsNarrow';
-import { Header, Text, Touchable } from '../ui';
+import { Header, Text, Touchable, useIsNarrow } from '../ui';
 import { ChatPicture } from './ChatPicture';
 import { useChatMenu } from './hooks/useChatMenu';
 import { getChatTitle } from './labels';

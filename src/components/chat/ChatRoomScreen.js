@@ -1,6 +1,5 @@
 import { useChatQuery } from '../../api/chats';
-import { Header, QueryView, Screen } from '../ui';
-import { hasQueryData } from '../ui/QueryView';
+import { hasQueryData, Header, QueryView, Screen } from '../ui';
 import { ChatHeader } from './ChatHeader';
 import { Conversation } from './Conversation';
 import { ConversationSkeleton } from './ConversationSkeleton';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Stack, Text } from '../ui';
 import { useLeaveChat } from './hooks/useLeaveChat';
 
-/** Takes the place of the composer in a chat that has ended. */
+/** Replaces the composer in a chat that has ended. */
 export function EndedNotice({ chat }) {
   const { t } = useTranslation('chat');
   const { leaveChat, isLeaving } = useLeaveChat(chat);

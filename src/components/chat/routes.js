@@ -1,4 +1,3 @@
 import { ChatRoomScreen } from './ChatRoomScreen';
 
-/** Stack screens as `{name, component, options}`. */
 export const chatRoutes = [{ name: 'ChatRoom', component: ChatRoomScreen }];

@@ -6,8 +6,7 @@ import { AlbumTab } from '../album/AlbumTab';
 import { BoardTab } from '../board/BoardTab';
 import { ClubChatTab } from '../chat/ClubChatTab';
 import { MeetupsTab } from '../meetups/MeetupsTab';
-import { Header, QueryView, Screen, SkeletonList, TabStrip } from '../ui';
-import { hasQueryData } from '../ui/QueryView';
+import { hasQueryData, Header, QueryView, Screen, SkeletonList, TabStrip } from '../ui';
 import { useClubMenu } from './hooks/useClubMenu';
 import { InfoTab } from './InfoTab';
 

@@ -5,9 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useClub, useJoinedClubs } from '../../api/clubs';
 import { limits } from '../../utils/limits';
 import { createLengthRules, createNumberRules } from '../../utils/validation';
-import { ChoiceGroup, FormTextField, NeighborhoodPicker, Notice, showToast } from '../ui';
+import {
+  ChoiceGroup,
+  EditorFrame,
+  EditorLoader,
+  FormTextField,
+  NeighborhoodPicker,
+  Notice,
+  showToast,
+} from '../ui';
 import { CoverField } from './CoverField';
-import { EditorFrame, EditorLoader } from './EditorFrame';
 import { useClubForm } from './hooks/useClubForm';
 import { CATEGORIES, getCategoryLabel, ICONS_BY_CATEGORY } from './labels';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useClub, useClubMembers } from '../../api/clubs';
 import { spacing } from '../../theme';
 import { Button, EmptyState, Header, QueryList, QueryView, Screen, Segments, Text } from '../ui';
-import { useMemberActions } from './hooks/useMemberActions';
+import { useHostActions } from './hooks/useHostActions';
 import { MemberCard } from './MemberRow';
 
 const getMemberId = ({ member }) => member.id;
@@ -16,7 +16,7 @@ function MemberList({ club }) {
   const [hostListName, setHostListName] = useState('roster');
   const listName = isHost ? hostListName : 'members';
   const query = useClubMembers(club.id, listName);
-  const { openMemberMenu, confirmAllow } = useMemberActions(club.id);
+  const { openMemberMenu, confirmAllow } = useHostActions(club.id);
 
   function renderMember({ item: { member, role } }) {
     return (

@@ -1,27 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useUnreadBoardClubIds } from '../../api/posts';
-import { spacing, useFontScale } from '../../theme';
+import { spacing } from '../../theme';
 import { NextMeetupCard } from '../meetups/NextMeetupCard';
-import { Button, QueryList, Screen, SkeletonList, TabHeader } from '../ui';
+import { Button, QueryList, Screen, SkeletonList, TabHeader, useIsNarrow } from '../ui';
 import { ClubCard, JoinedClubCard } from './ClubCard';
 import { ClubFilters, RADII_KM } from './ClubFilters';
 import { ClubsEmptyState } from './ClubsEmptyState';
 import { useClubList } from './hooks/useClubList';
 import { CATEGORIES } from './labels';
 
-// Up to this width, in Large text, the full title pushes Create onto a second line.
-const SHORT_TITLE_MAX_WIDTH = 320;
+// On a narrower line the full title pushes Create onto a second line.
+const FULL_TITLE_MIN_WIDTH = 321;
 
 export function ClubsScreen({ navigation }) {
   const { t } = useTranslation('clubs');
   const [filters, setFilters] = useState({ searchText: '', radiusKm: RADII_KM[0], scope: 'all' });
   const { query, items, search } = useClubList(filters);
   const unreadClubIds = useUnreadBoardClubIds();
-  const hasFullTitle = useWindowDimensions().width / useFontScale() > SHORT_TITLE_MAX_WIDTH;
-  const title = t(hasFullTitle ? 'list.title' : 'common:tabs.Clubs');
+  const title = t(useIsNarrow(FULL_TITLE_MIN_WIDTH) ? 'common:tabs.Clubs' : 'list.title');
   const isJoinedScope = filters.scope === 'joined';
   const category = CATEGORIES.find((value) => value === filters.scope);
 

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { radii } from '../../theme';
-import { usePhotoPicker } from '../album/hooks/usePhotoPicker';
-import { Button, ButtonRow, Field } from '../ui';
+import { Button, ButtonRow, Field, usePhotoPicker } from '../ui';
 import { ClubCover } from './ClubCover';
 
 /** `value` is a server photo, a local one, or null for the default cover of `category`. */

@@ -6,8 +6,18 @@ import { spacing } from '../../theme';
 import { formatMonth } from '../../utils/dates';
 import { formatPlaceName, joinLabels } from '../../utils/labels';
 import { getNeighborhood } from '../../utils/neighborhoods';
-import { Button, Card, Chip, Divider, Inline, Notice, Stack, Text, useBottomInset } from '../ui';
-import { AvatarStack } from './AvatarStack';
+import {
+  AvatarStack,
+  Button,
+  Card,
+  Chip,
+  Divider,
+  Inline,
+  Notice,
+  Stack,
+  Text,
+  useBottomInset,
+} from '../ui';
 import { ClubCover } from './ClubCover';
 import { InterestChip } from './InterestChip';
 import { JoinFooter } from './JoinFooter';

@@ -1,8 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '../../theme';
-import { useIsNarrow } from '../recommendations/hooks/useIsNarrow';
-import { Card, Inline, Photo, Text } from '../ui';
+import { Card, Inline, Photo, Text, useIsNarrow } from '../ui';
 
 const INLINE_FOOTER_MIN_WIDTH = 360;
 const PHOTO_WIDTH_RATIO = 0.26;

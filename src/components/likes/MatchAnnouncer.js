@@ -9,7 +9,7 @@ import { MatchDialog } from './MatchDialog';
 export function MatchAnnouncer() {
   const [matches, setMatches] = useState([]);
   const [announcedCount, setAnnouncedCount] = useState(0);
-  // iOS presents one modal at a time.
+  // A match waits for an open dialog, which it would otherwise cover.
   const isOtherDialogOpen = useDialogs(({ requests }) => requests.length > 0);
   useMatchEvents();
 
@@ -26,7 +26,7 @@ export function MatchAnnouncer() {
     <MatchDialog
       key={match.id}
       match={match}
-      onClosed={() => setAnnouncedCount(announcedCount + 1)}
+      onClose={() => setAnnouncedCount(announcedCount + 1)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -10,11 +10,11 @@ import { Avatar, Button, Dialog, Icon } from '../ui';
 
 const AVATAR_SIZE = 112;
 
-/** @param {{match: import('../../api/schema').Match, onClosed: () => void}} props */
-export function MatchDialog({ match, onClosed }) {
+/** @param {{match: import('../../api/schema').Match, onClose: () => void}} props */
+export function MatchDialog({ match, onClose }) {
   const { t } = useTranslation('likes');
   const me = useMe();
-  const [choice, setChoice] = useState(null);
+
   const { member } = match.profile;
 
   useEffect(() => {
@@ -22,34 +22,27 @@ export function MatchDialog({ match, onClosed }) {
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   }, []);
 
-  function handleClosed() {
-    if (choice === 'chat') navigate('ChatRoom', { channelId: match.channelId });
-    onClosed();
+  function openChat() {
+    onClose();
+    navigate('ChatRoom', { channelId: match.channelId });
   }
 
   return (
     <Dialog
-      isVisible={!choice}
-      artwork={<Couple members={[me, member]} />}
+      artwork={<AvatarPair members={[me, member]} />}
       title={t('match.title')}
       message={t('match.message', { nickname: member.nickname })}
-      onClose={() => setChoice('later')}
-      onClosed={handleClosed}
+      onClose={onClose}
     >
-      <Button label={t('match.openChat')} icon="chatbubbles" onPress={() => setChoice('chat')} />
-      <Button
-        label={t('match.later')}
-        variant="neutral"
-        size="medium"
-        onPress={() => setChoice('later')}
-      />
+      <Button label={t('match.openChat')} icon="chatbubbles" onPress={openChat} />
+      <Button label={t('match.later')} variant="neutral" size="medium" onPress={onClose} />
     </Dialog>
   );
 }
 
-function Couple({ members }) {
+function AvatarPair({ members }) {
   return (
-    <View aria-hidden style={styles.couple}>
+    <View aria-hidden style={styles.pair}>
       {members.map((member) => (
         <View key={member.id} style={styles.ring}>
           <Avatar member={member} size={AVATAR_SIZE} />
@@ -63,7 +56,7 @@ function Couple({ members }) {
 }
 
 const styles = StyleSheet.create({
-  couple: { flexDirection: 'row', justifyContent: 'center', paddingBottom: spacing.md },
+  pair: { flexDirection: 'row', justifyContent: 'center', paddingBottom: spacing.md },
   ring: {
     marginHorizontal: -6,
     padding: 5,

@@ -9,6 +9,7 @@ import { PlaceCard } from '../clubs/PlaceCard';
 import {
   Button,
   Card,
+  hasQueryData,
   Header,
   Inline,
   ProgressBar,
@@ -20,7 +21,6 @@ import {
   SkeletonList,
   Text,
 } from '../ui';
-import { hasQueryData } from '../ui/QueryView';
 import { AttendanceButtons } from './AttendanceButtons';
 import { useOrganizerActions } from './hooks/useOrganizerActions';
 import { formatSeats } from './labels';

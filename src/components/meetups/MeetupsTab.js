@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useClubMeetups } from '../../api/meetups';
 import { getItems } from '../../api/paging';
 import { spacing } from '../../theme';
-import { Button, EmptyState, Footer, Notice, QueryList, SkeletonList, Text } from '../ui';
+import { Button, EmptyState, Footer, Notice, QueryList, Text } from '../ui';
 import { MeetupCard } from './MeetupCard';
 import { hasStarted } from './schedule';
 
@@ -53,7 +53,6 @@ export function MeetupsTab({ club }) {
         renderItem={renderRow}
         getItemType={getRowType}
         contentContainerStyle={styles.content}
-        skeleton={<SkeletonList />}
         empty={
           <EmptyState
             illustration="picnic"

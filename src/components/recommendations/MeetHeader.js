@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import { NoticesButton } from '../notices/NoticesButton';
-import { HeaderButton, Inline, TabHeader, Text } from '../ui';
-import { useIsNarrow } from './hooks/useIsNarrow';
+import { HeaderButton, Inline, TabHeader, Text, useIsNarrow } from '../ui';
 
 // The Korean title, Undo and the counter need this much to share one line.
 const FULL_TITLE_MIN_WIDTH = 388;

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMemberSummary } from '../../utils/labels';
-import { Avatar, Inline, Stack, Text } from '../ui';
-import { useIsNarrow } from './hooks/useIsNarrow';
+import { Avatar, Inline, Stack, Text, useIsNarrow } from '../ui';
 
 const INLINE_SUMMARY_MIN_WIDTH = 350;
 const NARROW_AVATAR_SIZE = 52;

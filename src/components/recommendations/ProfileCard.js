@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme';
-import { Button, Card, Icon, Photo, Text, Touchable } from '../ui';
-import { useIsShortScreen } from '../voice/hooks/useIsShortScreen';
+import { Button, Card, Icon, Photo, Text, Touchable, useIsShortScreen } from '../ui';
 import { VoicePlayer } from '../voice/VoicePlayer';
 import { KeywordChips } from './KeywordChips';
 import { selectKeywords } from './keywords';

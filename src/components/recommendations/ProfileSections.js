@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Card, Icon, Photo, PhotoViewer, Text, Touchable } from '../ui';
-import { useIsShortScreen } from '../voice/hooks/useIsShortScreen';
+import { Card, Icon, Photo, PhotoViewer, Text, Touchable, useIsShortScreen } from '../ui';
 import { VoicePlayer } from '../voice/VoicePlayer';
 import { KeywordChips } from './KeywordChips';
 import { MemberHeading } from './MemberHeading';
@@ -62,7 +61,7 @@ export function ProfileSections({ detail: { profile, reasons, relation } }) {
       {isViewerOpen && (
         <PhotoViewer
           photos={[member.photo]}
-          initialIndex={0}
+
           onClose={() => setIsViewerOpen(false)}
         />
       )}

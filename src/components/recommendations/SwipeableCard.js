@@ -77,7 +77,12 @@ export function SwipeableCard({ profile, allowedActions, exitAction, onDecide, o
       <Animated.View testID="top-card" style={[styles.fill, cardStyle]}>
         <ProfileCard profile={profile} onOpen={handleOpen} style={styles.fill} />
         {allowedActions.map((action) => (
-          <Stamp key={action} action={action} dragX={dragX} isChosen={action === exitAction} />
+          <DecisionLabel
+            key={action}
+            action={action}
+            dragX={dragX}
+            isChosen={action === exitAction}
+          />
         ))}
       </Animated.View>
     </GestureDetector>
@@ -85,7 +90,7 @@ export function SwipeableCard({ profile, allowedActions, exitAction, onDecide, o
 }
 
 /** Names the decision that the current drag would make. */
-function Stamp({ action, dragX, isChosen }) {
+function DecisionLabel({ action, dragX, isChosen }) {
   const { t } = useTranslation('recommendations');
   const direction = DIRECTIONS[action];
   const fadeStyle = useAnimatedStyle(() => ({
@@ -93,7 +98,7 @@ function Stamp({ action, dragX, isChosen }) {
   }));
   const isLike = action === 'like';
   return (
-    <Animated.View aria-hidden style={[styles.stamp, styles[action], fadeStyle]}>
+    <Animated.View aria-hidden style={[styles.decisionLabel, styles[action], fadeStyle]}>
       <Chip
         label={t(`actions.${action}`)}
         icon={isLike ? 'heart' : 'close'}
@@ -105,7 +110,7 @@ function Stamp({ action, dragX, isChosen }) {
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  stamp: { position: 'absolute', top: 96, pointerEvents: 'none' },
+  decisionLabel: { position: 'absolute', top: 96, pointerEvents: 'none' },
   like: { left: spacing.xxl, transform: [{ rotate: '-10deg' }, { scale: 1.3 }] },
   pass: { right: spacing.xxl, transform: [{ rotate: '10deg' }, { scale: 1.3 }] },
 });

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -48,22 +47,14 @@ export function ReportSheet({ target: { context, targetRef }, onSent, onClose })
   const createReport = useCreateReport();
   const { control, handleSubmit } = useForm({ defaultValues: { reason: null, note: '' } });
   const [reason, note] = useWatch({ control, name: ['reason', 'note'] });
-  const isFinished = useRef(false);
-
-  function finish(onFinished) {
-    isFinished.current = true;
-    onFinished();
-  }
 
   function sendReport() {
     const report = { context, targetRef, reason, note: normalizeText(note) };
-    createReport.mutate(report, { onSuccess: () => finish(onSent) });
+    createReport.mutate(report, { onSuccess: onSent });
   }
 
   async function requestClose() {
-    // Unmounting the sheet dismisses it, which calls this again.
-    if (isFinished.current) return;
-    if (!note || (await confirmDiscard())) finish(onClose);
+    if (!note || (await confirmDiscard())) onClose();
   }
 
   return (

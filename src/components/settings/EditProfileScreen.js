@@ -8,10 +8,10 @@ import { Button, ErrorNotice, Header, Screen, showToast, useUnsavedChangesGuard 
 export function EditProfileScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const queryClient = useQueryClient();
-  const basicInfo = useBasicInfoForm({ onSaved: leaveScreen });
+  const basicInfo = useBasicInfoForm({ onSaved: closeScreen });
   const allowLeave = useUnsavedChangesGuard(basicInfo.form.formState.isDirty);
 
-  function leaveScreen() {
+  function closeScreen() {
     // Bylines show the name and photo, and distances depend on the neighborhood.
     queryClient.invalidateQueries();
     showToast(t('profile.saved'));

@@ -29,7 +29,7 @@ export function MyScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const me = useMe();
   const fontScale = usePreferences((preferences) => preferences.fontScale) ?? me.fontScale;
-  const linkTo = (name, params) => () => navigation.navigate(name, params);
+  const createOpenHandler = (name, params) => () => navigation.navigate(name, params);
 
   async function confirmSignOut() {
     const isConfirmed = await confirm({
@@ -42,11 +42,19 @@ export function MyScreen({ navigation }) {
 
   return (
     <Screen scroll header={<TabHeader title={t('common:tabs.My')} action={<NoticesButton />} />}>
-      <MyProfileCard onPress={linkTo('ProfileDetail', { userId: me.id })} />
+      <MyProfileCard onPress={createOpenHandler('ProfileDetail', { userId: me.id })} />
       <RowGroup>
-        <Row icon="create-outline" label={t('profile.title')} onPress={linkTo('EditProfile')} />
-        <Row icon="pricetags-outline" label={t('my.keywords')} onPress={linkTo('KeywordEdit')} />
-        <Row icon="mic-outline" label={t('my.record')} onPress={linkTo('VoiceRecord')} />
+        <Row
+          icon="create-outline"
+          label={t('profile.title')}
+          onPress={createOpenHandler('EditProfile')}
+        />
+        <Row
+          icon="pricetags-outline"
+          label={t('my.keywords')}
+          onPress={createOpenHandler('KeywordEdit')}
+        />
+        <Row icon="mic-outline" label={t('my.record')} onPress={createOpenHandler('VoiceRecord')} />
         <MeetPreferenceRow />
       </RowGroup>
       <RowGroup>
@@ -54,23 +62,27 @@ export function MyScreen({ navigation }) {
           icon="text-outline"
           label={t('fontSize.title')}
           value={t(`fontSize.${fontScale}`)}
-          onPress={linkTo('FontSize')}
+          onPress={createOpenHandler('FontSize')}
         />
         <LanguageRow />
         <Row
           icon="notifications-outline"
           label={t('notifications.title')}
-          onPress={linkTo('NotificationSettings')}
+          onPress={createOpenHandler('NotificationSettings')}
         />
       </RowGroup>
       <RowGroup>
-        <BlockedMembersRow onPress={linkTo('BlockedMembers')} />
+        <BlockedMembersRow onPress={createOpenHandler('BlockedMembers')} />
         <Row
           icon="shield-checkmark-outline"
           label={t('safety:guide.title')}
-          onPress={linkTo('SafetyGuide')}
+          onPress={createOpenHandler('SafetyGuide')}
         />
-        <Row icon="information-circle-outline" label={t('about.title')} onPress={linkTo('About')} />
+        <Row
+          icon="information-circle-outline"
+          label={t('about.title')}
+          onPress={createOpenHandler('About')}
+        />
       </RowGroup>
       <RowGroup>
         <Row icon="log-out-outline" label={t('common:actions.signOut')} onPress={confirmSignOut} />
@@ -78,7 +90,7 @@ export function MyScreen({ navigation }) {
           icon="trash-outline"
           label={t('deletion.title')}
           isDestructive
-          onPress={linkTo('DeleteAccount')}
+          onPress={createOpenHandler('DeleteAccount')}
         />
       </RowGroup>
     </Screen>

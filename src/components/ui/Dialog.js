@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,27 +40,12 @@ const Layer = Platform.OS === 'ios' ? IosLayer : ModalLayer;
 
 /**
  * A centered card over the app: `artwork`, `title`, `message`, and `children`, which scroll above
- * the buttons in `footer`. `onClose` answers Android's back button and VoiceOver's escape gesture;
- * `onClosed` runs once `isVisible` is false.
+ * the buttons in `footer`. `onClose` answers Android's back button and VoiceOver's escape gesture.
+ * Mount it to open it.
  */
-export function Dialog({
-  isVisible = true,
-  artwork,
-  title,
-  message,
-  onClose,
-  onClosed,
-  footer,
-  children,
-}) {
+export function Dialog({ artwork, title, message, onClose, footer, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const notifyClosed = useEffectEvent(() => onClosed?.());
 
-  useEffect(() => {
-    if (!isVisible) notifyClosed();
-  }, [isVisible]);
-
-  if (!isVisible) return null;
   return (
     <Layer title={title} onClose={onClose}>
       <View

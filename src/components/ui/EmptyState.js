@@ -1,23 +1,14 @@
-import { Image } from 'expo-image';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, illustrations, radii, shadows, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Button } from './Button';
+import { Illustration } from './Illustration';
 import { Text } from './Text';
 
 const MAX_ILLUSTRATION_SIZE = 220;
 const COMPACT_ILLUSTRATION_SIZE = 104;
 const SHORT_SCREEN_HEIGHT = 640;
 const ILLUSTRATION_HEIGHT_RATIO = 0.24;
-
-/** A round picture in a white ring; `name` is a key of `illustrations`. */
-export function Illustration({ name, size, style }) {
-  return (
-    <View aria-hidden style={[styles.ring, { width: size, height: size }, style]}>
-      <Image source={illustrations[name]} accessibilityLabel="" style={styles.image} />
-    </View>
-  );
-}
 
 /** `action` holds the props of its one `Button`. `isCompact` suits a section of a screen. */
 export function EmptyState({
@@ -54,7 +45,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.lg },
   illustration: { alignSelf: 'center', marginBottom: spacing.md },
-  ring: { padding: 6, borderRadius: radii.full, backgroundColor: colors.surface, ...shadows.card },
-  image: { flex: 1, borderRadius: radii.full },
   action: { marginTop: spacing.md },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { resolveUrl } from '../../api/client';
 import { useIsOnline } from '../../api/connection';
-import { renewMediaUrls } from '../../api/media';
+import { renewMediaUrls } from '../../api/mediaUrls';
 import { colors } from '../../theme';
 
 const TRANSITION_MS = 150;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
+import { Tab } from './Tab';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** A pill switch between `options` (`{value, label}`), which wraps when the labels do not fit. */
 export function Segments({ options, value, onChange, style }) {
@@ -11,18 +11,17 @@ export function Segments({ options, value, onChange, style }) {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Tab
             key={option.value}
-            role="tab"
-            aria-label={option.accessibilityLabel ?? option.label}
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            option={option}
+            isSelected={isSelected}
+            onChange={onChange}
             style={[styles.segment, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'} align="center">
               {option.label}
             </Text>
-          </Touchable>
+          </Tab>
         );
       })}
     </View>

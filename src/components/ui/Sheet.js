@@ -1,13 +1,14 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '../../context/adapters';
 import { colors, radii, spacing } from '../../theme';
 import { Button } from './Button';
 import { useAnnouncement } from './hooks/useAnnouncement';
+import { useHardwareBack } from './hooks/useHardwareBack';
 import { InputContext } from './Input';
 import { registerOpenSheet } from './SheetUnderlay';
 import { Inline } from './Stack';
@@ -28,7 +29,6 @@ export function Sheet({ isVisible, title, isDismissible = true, onClose, childre
   const { top, bottom } = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isPresented = useRef(false);
-  const requestClose = useEffectEvent(() => onClose());
 
   useEffect(() => {
     if (isVisible === isPresented.current) return;
@@ -37,17 +37,18 @@ export function Sheet({ isVisible, title, isDismissible = true, onClose, childre
     else modalRef.current.dismiss();
   }, [isVisible]);
 
+  // The library dismisses a sheet that unmounts, which must not call `onClose` again.
+  useEffect(
+    () => () => {
+      isPresented.current = false;
+    },
+    [],
+  );
+
   useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible]);
   useAnnouncement(isVisible ? title : null);
 
-  useEffect(() => {
-    if (!isVisible || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible]);
+  useHardwareBack({ isEnabled: isVisible, onBack: onClose });
 
   function handleDismiss() {
     if (!isPresented.current) return;
@@ -92,10 +93,11 @@ function DismissingBackdrop(props) {
     <BottomSheetBackdrop
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={1}
       accessible={false}
       accessibilityRole="none"
       {...props}
+      style={[props.style, styles.backdrop]}
     />
   );
 }
@@ -105,6 +107,7 @@ function StaticBackdrop(props) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.card,

@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme';
+import { Tab } from './Tab';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** Underlined tabs (`{value, label, hasBadge}`), which scroll when the labels do not fit. */
 export function TabStrip({ options, value, onChange }) {
@@ -27,12 +27,11 @@ export function TabStrip({ options, value, onChange }) {
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
-            <Touchable
+            <Tab
               key={option.value}
-              role="tab"
-              aria-label={option.accessibilityLabel ?? option.label}
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
+              option={option}
+              isSelected={isSelected}
+              onChange={onChange}
               onLayout={({ nativeEvent: { layout } }) =>
                 setOffsets((current) => ({ ...current, [option.value]: layout.x }))
               }
@@ -45,7 +44,7 @@ export function TabStrip({ options, value, onChange }) {
                 {option.label}
               </Text>
               {option.hasBadge && <View style={styles.dot} />}
-            </Touchable>
+            </Tab>
           );
         })}
       </ScrollView>

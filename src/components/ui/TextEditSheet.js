@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,27 +20,18 @@ export function TextEditSheet({ title, label, initialText, min, max, onSave, onC
   const { control, handleSubmit, formState } = useForm({ defaultValues: { text: initialText } });
   const { isDirty, isSubmitting } = formState;
 
-  const isClosed = useRef(false);
-
-  function closeSheet() {
-    isClosed.current = true;
-    onClose();
-  }
-
   async function saveText({ text }) {
     setError(null);
     try {
       await onSave(normalizeText(text));
-      closeSheet();
+      onClose();
     } catch (saveError) {
       setError(saveError);
     }
   }
 
   async function requestClose() {
-    // Unmounting the sheet dismisses it, which calls this again.
-    if (isClosed.current) return;
-    if (!isDirty || (await confirmDiscard())) closeSheet();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (

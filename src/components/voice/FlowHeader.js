@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../../api/me';
@@ -7,7 +8,7 @@ import { Header, StepIndicator, useHardwareBack } from '../ui';
 export function FlowHeader({ step, onBack }) {
   const { t } = useTranslation('voice');
   const isMember = useMe().status === 'active';
-  useHardwareBack(onBack);
+  useHardwareBack({ isEnabled: useIsFocused() && Boolean(onBack), onBack });
   if (isMember || onBack) return <Header title={t('headerTitle')} onBack={onBack} />;
   return <StepIndicator step={step} />;
 }

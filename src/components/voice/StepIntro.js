@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, tones } from '../../theme';
-import { Icon, Stack, Text, useAnnouncement } from '../ui';
-import { useIsShortScreen } from './hooks/useIsShortScreen';
+import { Icon, Stack, Text, useAnnouncement, useIsShortScreen } from '../ui';
 
 /** A centered `title` and `message` under a round badge that holds `icon` or `children`. */
 export function StepIntro({ icon, tone = 'primary', title, message, children }) {

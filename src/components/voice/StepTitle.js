@@ -1,5 +1,4 @@
-import { Text } from '../ui';
-import { useIsShortScreen } from './hooks/useIsShortScreen';
+import { Text, useIsShortScreen } from '../ui';
 
 export function StepTitle({ title }) {
   return (

@@ -3,8 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
-import { useIsNarrow } from '../recommendations/hooks/useIsNarrow';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Text, Touchable, useIsNarrow } from '../ui';
 import { usePlayer } from './hooks/usePlayer';
 import { Waveform } from './Waveform';
 
@@ -21,16 +20,16 @@ const APPEARANCES = {
  */
 export function VoicePlayer({ audio, label, variant = 'default', isInverse, style, ...props }) {
   const { t } = useTranslation('voice');
-  const { isLoading, isActive, shownSeconds, progress, toggle } = usePlayer(audio);
+  const { isLoading, isActive, displayedSeconds, progress, toggle } = usePlayer(audio);
   const appearance = APPEARANCES[isInverse ? 'inverse' : 'default'];
   const isCompact = variant === 'compact';
   const hasShortLabel = useIsNarrow(FULL_LABEL_MIN_WIDTH) || isCompact;
   const playLabel = label ?? t(hasShortLabel ? 'player.playShort' : 'player.play');
-  const shownLabel = isActive ? t('player.pause') : playLabel;
+  const displayedLabel = isActive ? t('player.pause') : playLabel;
 
   return (
     <Touchable
-      aria-label={shownLabel}
+      aria-label={displayedLabel}
       accessibilityHint={t('player.duration', { seconds: Math.floor(audio.durationSec) })}
       onPress={toggle}
       style={[styles.player, isCompact ? styles.compact : styles.pill, style]}
@@ -48,7 +47,7 @@ export function VoicePlayer({ audio, label, variant = 'default', isInverse, styl
         )}
       </View>
       <Text variant="label" color={appearance.text} style={styles.label}>
-        {shownLabel}
+        {displayedLabel}
       </Text>
       <Waveform
         peaks={audio.peaks}
@@ -58,7 +57,7 @@ export function VoicePlayer({ audio, label, variant = 'default', isInverse, styl
         style={styles.waveform}
       />
       <Text color={appearance.text} style={styles.time}>
-        {formatDuration(shownSeconds)}
+        {formatDuration(displayedSeconds)}
       </Text>
     </Touchable>
   );

@@ -22,7 +22,7 @@ export function VoiceRecordScreen() {
   const navigation = useNavigation();
   const isOnboarding = useMe().status !== 'active';
   const query = useVoiceState();
-  const local = useLocalRecording();
+  const localRecording = useLocalRecording();
   // What the member chose to do about the submitted recording: rerecord, pick or null.
   const [choice, setChoice] = useState(null);
   // Loaded ahead, so that suggestions appear together with the keywords.
@@ -54,12 +54,12 @@ export function VoiceRecordScreen() {
     setChoice('rerecord');
   }
 
-  if (!recording || local.recording || choice === 'rerecord') {
+  if (!recording || localRecording.recording || choice === 'rerecord') {
     return (
       <RecordStep
-        local={local}
+        localRecording={localRecording}
         onSubmitted={() => setChoice(null)}
-        onBack={recording && !local.recording ? () => setChoice(null) : undefined}
+        onBack={recording && !localRecording.recording ? () => setChoice(null) : undefined}
       />
     );
   }

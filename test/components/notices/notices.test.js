@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pushGateway } from '../../../src/adapters/pushGateway';
 import { viewedChatStore } from '../../../src/components/chat/viewedChat';
+import { DeviceRegistration } from '../../../src/components/notices/DeviceRegistration';
 import { NoticeBanners } from '../../../src/components/notices/NoticeBanners';
 import { NoticesScreen } from '../../../src/components/notices/NoticesScreen';
 import { emitEvent } from '../../../src/realtime/events';
@@ -31,13 +32,14 @@ function buildNotice(overrides) {
 const stubNotices = (results) =>
   stubApi({ 'GET /notices': () => ({ results, nextCursor: null, unreadCount: results.length }) });
 
+test('the device registers its token', async () => {
+  const { adapters } = await renderScreen(<DeviceRegistration />);
+
+  await waitFor(() => expect(adapters.pushGateway.registeredTokens).toHaveLength(1));
+});
+
 describe('banners', () => {
   const renderBanners = () => renderScreen(<NoticeBanners />, { routes: ROUTES });
-
-  test('the device registers its token', async () => {
-    const { adapters } = await renderBanners();
-    await waitFor(() => expect(adapters.pushGateway.registeredTokens).toHaveLength(1));
-  });
 
   test('a match notice opens its chat', async () => {
     const { adapters, navigation } = await renderBanners();

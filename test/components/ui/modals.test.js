@@ -88,6 +88,15 @@ test('a screen reader skips the screen exactly while a sheet covers it', async (
   expect(screen.getByText('Behind')).toBeOnTheScreen();
 });
 
+test('unmounting an open sheet does not call onClose', async () => {
+  const onClose = jest.fn();
+  await renderScreen(<Sheet isVisible title="Report" onClose={onClose} />);
+
+  await screen.unmountAsync();
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
 if (Platform.OS === 'android') {
   test('the back button closes a sheet', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');

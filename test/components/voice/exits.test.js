@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { useRecordingCleanup } from '../../../src/components/voice/hooks/useLocalRecording';
+import { useRecordingCleanup } from '../../../src/components/voice/hooks/useRecordingCleanup';
 import { saveDraft } from '../../../src/stores/drafts';
 import { clearSession } from '../../../src/stores/session';
 import { renderScreen } from '../../support';

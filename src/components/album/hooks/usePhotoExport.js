@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { resolveUrl } from '../../../api/client';
-import { renewMediaUrls } from '../../../api/media';
+import { renewMediaUrls } from '../../../api/mediaUrls';
 import { useAdapters } from '../../../context/adapters';
 import { confirm, showToast } from '../../ui';
 

@@ -11,10 +11,10 @@ import { confirm, showActionMenu } from '../../ui';
 export function useContentMenu() {
   const { t } = useTranslation('board');
   const me = useMe();
-  const { confirmBlock, openReport } = useSafetyActions();
+  const { getSafetyMenuActions } = useSafetyActions();
 
   return function showContentMenu(options) {
-    const { context, targetRef, author, isHost, actions } = options;
+    const { context, targetRef, author, isHost, actions, onBlocked } = options;
     const isOwn = author?.id === me.id;
 
     async function confirmDeletion() {
@@ -27,13 +27,16 @@ export function useContentMenu() {
       if (isConfirmed) options.onDelete();
     }
 
+    const { report, block } = getSafetyMenuActions({
+      context,
+      targetRef,
+      member: author,
+      onBlocked,
+    });
+
     function reportContent() {
       options.onBeforeReport?.();
-      openReport({ context, targetRef, member: author, onBlocked: options.onBlocked });
-    }
-
-    async function blockAuthor() {
-      if (await confirmBlock(author)) options.onBlocked?.();
+      report.onPress();
     }
 
     const allActions = [
@@ -44,8 +47,8 @@ export function useContentMenu() {
         isDestructive: true,
         onPress: confirmDeletion,
       },
-      !isOwn && { label: t('menu.report'), icon: 'flag-outline', onPress: reportContent },
-      author && !isOwn && { label: t('menu.block'), icon: 'ban-outline', onPress: blockAuthor },
+      !isOwn && { ...report, onPress: reportContent },
+      author && !isOwn && block,
     ];
     return showActionMenu({
       title: t(`menu.${context}.title`),

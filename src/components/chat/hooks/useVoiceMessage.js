@@ -10,7 +10,7 @@ import { confirm, showErrorToast, showToast } from '../../ui';
 import { useVoiceRecorder } from '../../voice/hooks/useVoiceRecorder';
 
 // Long enough that a slow tap is still a tap.
-export const HOLD_THRESHOLD_MS = 1000;
+const HOLD_THRESHOLD_MS = 1000;
 const MIN_DURATION_SECONDS = 0.7;
 
 /**

@@ -1,10 +1,7 @@
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const SEOUL_OFFSET_MS = 9 * 60 * MINUTE_MS;
+import { millisecondsInMinute } from 'date-fns/constants';
+import { isSameSeoulDay } from '../../../utils/dates';
 
-// Plain arithmetic, since every new message runs this over the whole loaded history.
-const getSeoulDay = (time) => Math.floor((time + SEOUL_OFFSET_MS) / DAY_MS);
-const getMinute = (time) => Math.floor(time / MINUTE_MS);
+const getMinute = (time) => Math.floor(time / millisecondsInMinute);
 
 /**
  * Returns one `{message, isOwn, hasDate, hasSender, hasTime, status}` for each message, the queued
@@ -35,7 +32,7 @@ export function buildMessageRows({
 
   return messages.map((message, index) => {
     const isOwn = !message.sequence || message.senderId === userId;
-    const hasDate = index === 0 || getSeoulDay(times[index - 1]) !== getSeoulDay(times[index]);
+    const hasDate = index === 0 || !isSameSeoulDay(times[index - 1], times[index]);
     const startsRun = hasDate || messages[index - 1].senderId !== message.senderId;
     const endsMinute =
       messages[index + 1]?.senderId !== message.senderId ||

@@ -4,15 +4,13 @@ import { useDebounce } from 'use-debounce';
 import { useClubSearch, useJoinedClubs } from '../../../api/clubs';
 import { useMe } from '../../../api/me';
 import { limits } from '../../../utils/limits';
+import { toSearchKey, trimComposingJamo } from '../../../utils/text';
 import { CATEGORIES } from '../labels';
 
 const SEARCH_DELAY_MS = 300;
 
-const toSearchKey = (text) => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
-
 function toSearchTerm(text) {
-  // A trailing jamo belongs to a syllable that is still being composed.
-  const term = text.replace(/[ㄱ-ㅣ]+$/, '').trim();
+  const term = trimComposingJamo(text).trim();
   return Array.from(term).slice(0, limits.club.searchMaxLength).join('');
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useExitClub } from '../../../api/clubs';
 import { navigate } from '../../../navigation/navigationRef';
-import { useSafetyActions } from '../../safety/hooks/useSafetyActions';
+import { openReport } from '../../safety/reportTarget';
 import { confirm, showActionMenu, showToast } from '../../ui';
 import { getHost } from '../labels';
 
@@ -11,7 +11,6 @@ import { getHost } from '../labels';
 export function useClubMenu(clubId) {
   const { t } = useTranslation('clubs');
   const navigation = useNavigation();
-  const { openReport } = useSafetyActions();
   const exitClub = useExitClub(clubId);
   const openMembers = () => navigation.navigate('ClubMembers', { clubId });
 
@@ -32,7 +31,7 @@ export function useClubMenu(clubId) {
     });
   }
 
-  async function explainHandOver() {
+  async function promptHostTransfer() {
     const shouldChoose = await confirm({
       title: t('leave.hostTitle'),
       message: t('leave.hostMessage'),
@@ -76,7 +75,7 @@ export function useClubMenu(clubId) {
           isDestructive: true,
           requiresConnection: true,
           onPress: () =>
-            isHost && exitAction === 'leave' ? explainHandOver() : confirmExit(exitAction),
+            isHost && exitAction === 'leave' ? promptHostTransfer() : confirmExit(exitAction),
         },
       ],
     });

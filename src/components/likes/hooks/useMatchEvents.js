@@ -1,27 +1,27 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getLikesQueryKey, LIKES_QUERY_KEY, removeMemberFromLikes } from '../../../api/likes';
 import { MATCHES_QUERY_KEY, removeMemberFromMatches } from '../../../api/matches';
 import { getProfileQueryKey, setProfileRelation } from '../../../api/profiles';
-import { subscribeToEvent } from '../../../realtime/events';
+import { queryClient } from '../../../api/queryClient';
+import { subscribeToEvents } from '../../../realtime/events';
 
-const CACHE_UPDATES = {
+const EVENT_HANDLERS = {
   // The socket has connected; events from before that are lost.
-  ready(queryClient) {
+  ready() {
     queryClient.invalidateQueries({ queryKey: LIKES_QUERY_KEY });
     queryClient.invalidateQueries({ queryKey: MATCHES_QUERY_KEY });
   },
-  'like.received'(queryClient, { userId }) {
+  'like.received'({ userId }) {
     queryClient.invalidateQueries({ queryKey: getLikesQueryKey('received') });
     queryClient.invalidateQueries({ queryKey: getProfileQueryKey(userId) });
   },
-  'match.created'(queryClient, { profile: { member }, channelId }) {
+  'match.created'({ profile: { member }, channelId }) {
     removeMemberFromLikes(queryClient, member.id);
     setProfileRelation(queryClient, member.id, { relation: 'matched', channelId });
     queryClient.invalidateQueries({ queryKey: MATCHES_QUERY_KEY });
   },
-  'match.ended'(queryClient, { userId }) {
+  'match.ended'({ userId }) {
     removeMemberFromMatches(queryClient, userId);
     setProfileRelation(queryClient, userId, { relation: 'ended' });
   },
@@ -29,11 +29,5 @@ const CACHE_UPDATES = {
 
 /** Keeps the cached Likes, matches and profiles current. */
 export function useMatchEvents() {
-  const queryClient = useQueryClient();
-  useEffect(() => {
-    const unsubscribers = Object.entries(CACHE_UPDATES).map(([type, updateCache]) =>
-      subscribeToEvent(type, (payload) => updateCache(queryClient, payload)),
-    );
-    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [queryClient]);
+  useEffect(() => subscribeToEvents(EVENT_HANDLERS), []);
 }

@@ -17,7 +17,7 @@ export function useSendLike({ hasConfirmation = true } = {}) {
       if (hasConfirmation) showToast(message);
       else AccessibilityInfo.announceForAccessibility(message);
     },
-    onRefused(error) {
+    onFailed(error) {
       if (error.code !== 'like_limit_reached') return showErrorToast(error);
       showAlert({
         title: t('limit.title'),

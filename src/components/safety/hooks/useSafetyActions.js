@@ -50,5 +50,5 @@ export function useSafetyActions() {
     };
   }
 
-  return { confirmBlock, openReport, getSafetyMenuActions };
+  return { confirmBlock, getSafetyMenuActions };
 }

@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is set and the screen is focused, Android's back button calls it instead. */
-export function useHardwareBack(onBack) {
-  const isEnabled = useIsFocused() && Boolean(onBack);
+/** While `isEnabled`, Android's back button calls `onBack` and does not leave the screen. */
+export function useHardwareBack({ isEnabled, onBack }) {
   const handleBack = useEffectEvent(() => {
     onBack();
     return true;

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { resolveUrl } from '../../../api/client';
-import { fetchRenewedUrl } from '../../../api/media';
+import { fetchRenewedUrl } from '../../../api/mediaUrls';
 import { AppError } from '../../../utils/AppError';
 import { showErrorToast } from '../../ui/toast';
 import { enterPlaybackMode } from './audioMode';
@@ -84,7 +84,7 @@ function startSession(audio, { isRetry }) {
   return playCurrentSession();
 }
 
-/** Plays `audio` in place of any other, or pauses it if it is playing. */
+/** Plays `audio` and stops any other, or pauses it if it is playing. */
 export async function togglePlayback(audio) {
   const { audioKey, phase } = usePlayback.getState();
   if (audioKey !== getAudioKey(audio)) {

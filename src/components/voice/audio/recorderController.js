@@ -56,19 +56,19 @@ export function createRecorderController({ recorder, maxSeconds }) {
   }
 
   function handleTick() {
-    if (!readMeter()) finish('interrupted');
-    else if (meter.getState().elapsedMs >= maxSeconds * 1000) finish('limit');
+    if (!readMeter()) endRecording('interrupted');
+    else if (meter.getState().elapsedMs >= maxSeconds * 1000) endRecording('limit');
   }
 
   function watchRecorder() {
     const timer = setInterval(handleTick, TICK_INTERVAL_MS);
     // A paused file is unreadable if the system ends the app, so backgrounding completes it.
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') finish('interrupted');
+      if (state === 'background') endRecording('interrupted');
     });
     // A voice message that starts playing would be recorded on Android.
     const unsubscribePlayback = usePlayback.subscribe(({ audioKey }) => {
-      if (audioKey) finish('interrupted');
+      if (audioKey) endRecording('interrupted');
     });
     activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreError);
     return () => {
@@ -79,7 +79,7 @@ export function createRecorderController({ recorder, maxSeconds }) {
     };
   }
 
-  async function start() {
+  async function startRecording() {
     if (meter.getState().phase !== 'idle') return;
     const startedId = ++attemptId;
     meter.setState({ phase: 'starting' });
@@ -97,10 +97,10 @@ export function createRecorderController({ recorder, maxSeconds }) {
     }
     stopWatching = watchRecorder();
     meter.setState({ phase: 'recording' });
-    if (attemptId !== startedId) await finish('cancelled');
+    if (attemptId !== startedId) await endRecording('cancelled');
   }
 
-  async function finish(endReason) {
+  async function endRecording(endReason) {
     const { phase } = meter.getState();
     if (phase === 'starting') attemptId += 1;
     if (phase !== 'recording') return;
@@ -136,9 +136,15 @@ export function createRecorderController({ recorder, maxSeconds }) {
     listeners = newListeners;
     return () => {
       listeners = undefined;
-      finish('cancelled');
+      endRecording('cancelled');
     };
   }
 
-  return { meter, attach, start, stop: () => finish('stopped'), cancel: () => finish('cancelled') };
+  return {
+    meter,
+    attach,
+    start: startRecording,
+    stop: () => endRecording('stopped'),
+    cancel: () => endRecording('cancelled'),
+  };
 }

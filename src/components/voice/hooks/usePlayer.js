@@ -10,12 +10,12 @@ export function usePlayer(audio) {
   const positionSec = usePlayback((state) => (state.audioKey === audioKey ? state.positionSec : 0));
   useFocusEffect(useCallback(() => () => stopPlayback(audioKey), [audioKey]));
 
-  const shownSeconds = phase === 'idle' ? audio.durationSec : positionSec;
+  const displayedSeconds = phase === 'idle' ? audio.durationSec : positionSec;
   return {
     isLoading: phase === 'loading',
     isActive: phase === 'playing' || phase === 'loading',
-    shownSeconds,
-    progress: shownSeconds / audio.durationSec,
+    displayedSeconds,
+    progress: displayedSeconds / audio.durationSec,
     toggle: () => togglePlayback(audio),
   };
 }

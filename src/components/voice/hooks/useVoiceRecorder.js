@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useAdapters } from '../../../context/adapters';
+import { deleteLocalFile } from '../../../utils/files';
 import { showErrorToast } from '../../ui/toast';
 import { createRecorderController, RECORDING_OPTIONS } from '../audio/recorderController';
-import { deleteRecordingFile } from '../audio/recordingFiles';
 
 /**
  * Records from the microphone. The caller re-renders only when `phase` (idle, starting, recording
@@ -30,7 +30,7 @@ export function useVoiceRecorder({ maxSeconds, onFinish, onError = showErrorToas
     () =>
       attach({
         onFinish: (result) => handleFinish(result),
-        onCancel: (uri) => deleteRecordingFile(localFiles, uri),
+        onCancel: (uri) => deleteLocalFile(localFiles, uri),
         onError: (error) => handleError(error),
       }),
     [attach, localFiles],

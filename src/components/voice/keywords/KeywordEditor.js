@@ -9,9 +9,9 @@ import { hasKeyword, isFull, MAX_KEYWORD_COUNT } from './selection';
 
 /**
  * Both sides of `editor`, a result of `useKeywordSelection`. `original` is the selection before any
- * edit; `wasHeard` says that it comes from a transcript.
+ * edit; `hasTranscript` says that it comes from a transcript.
  */
-export function KeywordEditor({ editor, original, wasHeard = false }) {
+export function KeywordEditor({ editor, original, hasTranscript = false }) {
   const { t } = useTranslation('voice');
   const [pickerSide, setPickerSide] = useState(null);
   const { selection } = editor;
@@ -27,7 +27,7 @@ export function KeywordEditor({ editor, original, wasHeard = false }) {
     );
   const idealNote = isSuggesting && (
     <Text color="textMuted">
-      {t(wasHeard ? 'keywords.idealNotHeard' : 'keywords.idealSuggestions')}
+      {t(hasTranscript ? 'keywords.idealNotHeard' : 'keywords.idealSuggestions')}
     </Text>
   );
 

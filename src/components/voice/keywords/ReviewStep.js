@@ -4,10 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import { deleteDraft, getDraft, saveDraft } from '../../../stores/drafts';
 import { spacing } from '../../../theme';
-import { Button, ButtonRow, ErrorNotice, RowGroup, Screen, Text, useAnnouncement } from '../../ui';
+import {
+  Button,
+  ButtonRow,
+  ErrorNotice,
+  RowGroup,
+  Screen,
+  Text,
+  useAnnouncement,
+  useIsShortScreen,
+} from '../../ui';
 import { KeepCurrentButton, NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useKeywordSelection } from '../hooks/useKeywordSelection';
 import { StepTitle } from '../StepTitle';
 import { VoicePlayer } from '../VoicePlayer';
@@ -36,8 +44,8 @@ export function ReviewStep({ recording, confirmation, onRerecord }) {
   const original = useMemo(() => createSelection(recording.keywords), [recording.keywords]);
   const editor = useReviewedSelection(recording, original);
   const { selection } = editor;
-  const wasHeard = recording.state === 'ready';
-  const title = t(wasHeard ? 'review.title' : 'review.pickTitle');
+  const hasTranscript = recording.state === 'ready';
+  const title = t(hasTranscript ? 'review.title' : 'review.pickTitle');
   const isBusy = confirmation.isPending || confirmation.isSuccess;
   useAnnouncement(title);
 
@@ -74,14 +82,14 @@ export function ReviewStep({ recording, confirmation, onRerecord }) {
       contentStyle={styles.content}
     >
       <StepTitle title={title} />
-      {wasHeard && <TranscriptCard recording={recording} selection={selection} />}
-      <KeywordEditor editor={editor} original={original} wasHeard={wasHeard} />
+      {hasTranscript && <TranscriptCard recording={recording} selection={selection} />}
+      <KeywordEditor editor={editor} original={original} hasTranscript={hasTranscript} />
       <RowGroup style={styles.preview}>
         <CardPreviewRow audio={recording.audio} selection={selection} />
       </RowGroup>
       <VoicePlayer audio={recording.audio} label={t('player.playOwn')} />
       {isShortScreen && rerecordButton}
-      {wasHeard && (
+      {hasTranscript && (
         <Text color="textMuted" align="center">
           {t('review.private')}
         </Text>

@@ -1,9 +1,8 @@
+import { toSearchKey } from '../../../utils/text';
 import { hasKeyword } from './selection';
 
 // What members most often look for when they describe the person they hope to meet.
 const IDEAL_FIRST_GROUPS = ['personality', 'relationship'];
-
-const normalizeLabel = (text) => text.normalize('NFC').toLowerCase().replace(/\s/g, '');
 
 /**
  * Returns the `{name, keywords}` groups of the picker for `side` that match `searchText` in either
@@ -12,11 +11,11 @@ const normalizeLabel = (text) => text.normalize('NFC').toLowerCase().replace(/\s
 export function groupKeywords({ vocabulary, ownKeywords, side, searchText }) {
   const groups = new Map([['own', []]]);
   if (side === 'ideal') IDEAL_FIRST_GROUPS.forEach((name) => groups.set(name, []));
-  const query = normalizeLabel(searchText);
+  const query = toSearchKey(searchText);
   const listedKeywords = [];
 
   for (const keyword of [...ownKeywords.map((own) => ({ ...own, group: 'own' })), ...vocabulary]) {
-    const labels = [keyword.labelKo, keyword.labelEn].map(normalizeLabel);
+    const labels = [keyword.labelKo, keyword.labelEn].map(toSearchKey);
     if (!labels.some((label) => label.includes(query))) continue;
     if (hasKeyword(listedKeywords, keyword)) continue;
     listedKeywords.push(keyword);

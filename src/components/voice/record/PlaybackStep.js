@@ -17,10 +17,10 @@ import {
   Stack,
   Text,
   useAnnouncement,
+  useIsShortScreen,
 } from '../../ui';
 import { NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { usePlayer } from '../hooks/usePlayer';
 import { useRecordingUpload } from '../hooks/useRecordingUpload';
 import { StepTitle } from '../StepTitle';
@@ -35,7 +35,7 @@ function RecordingCard({ recording }) {
   return (
     <Card style={!isShortScreen && styles.tallCard}>
       <Text variant="display" align="center" isScalable={false} style={styles.time}>
-        {formatDuration(player.shownSeconds)}
+        {formatDuration(player.displayedSeconds)}
       </Text>
       <Waveform
         peaks={recording.peaks}

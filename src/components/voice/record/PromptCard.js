@@ -2,11 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconTile, Inline, Text } from '../../ui';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { Card, IconTile, Inline, Text, useIsShortScreen } from '../../ui';
 import { SIDE_TONES } from '../keywords/selection';
 
-export const PROMPT_INTERVAL_MS = 7000;
+const PROMPT_INTERVAL_MS = 7000;
 const ICONS = { self: 'person', ideal: 'heart' };
 
 function Prompt({ side, kind, index }) {
@@ -26,19 +25,19 @@ function Prompt({ side, kind, index }) {
 
 /** What to talk about: examples before the recording, and questions during it. */
 export function PromptCard({ isRecording }) {
-  const [turn, setTurn] = useState(0);
+  const [rotationCount, setRotationCount] = useState(0);
   const kind = isRecording ? 'questions' : 'examples';
 
   useEffect(() => {
-    const timer = setInterval(() => setTurn((current) => current + 1), PROMPT_INTERVAL_MS);
+    const timer = setInterval(() => setRotationCount((current) => current + 1), PROMPT_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 
-  // The two lines take turns, so that only one changes at a time.
+  // The two lines alternate, so that only one changes at a time.
   return (
     <Card>
-      <Prompt side="self" kind={kind} index={Math.ceil(turn / 2)} />
-      <Prompt side="ideal" kind={kind} index={Math.floor(turn / 2)} />
+      <Prompt side="self" kind={kind} index={Math.ceil(rotationCount / 2)} />
+      <Prompt side="ideal" kind={kind} index={Math.floor(rotationCount / 2)} />
     </Card>
   );
 }

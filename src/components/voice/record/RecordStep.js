@@ -5,10 +5,17 @@ import { StyleSheet } from 'react-native';
 import { hasConsent, useMe } from '../../../api/me';
 import { spacing } from '../../../theme';
 import { limits } from '../../../utils/limits';
-import { ErrorNotice, Icon, Inline, Screen, Text, useUnsavedChangesGuard } from '../../ui';
+import {
+  ErrorNotice,
+  Icon,
+  Inline,
+  Screen,
+  Text,
+  useIsShortScreen,
+  useUnsavedChangesGuard,
+} from '../../ui';
 import { NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useMicrophonePermission } from '../hooks/useMicrophonePermission';
 import { useVoiceRecorder } from '../hooks/useVoiceRecorder';
 import { StepTitle } from '../StepTitle';
@@ -18,8 +25,8 @@ import { PlaybackStep } from './PlaybackStep';
 import { PromptCard } from './PromptCard';
 import { RecorderPanel } from './RecorderPanel';
 
-/** Records, then plays back and submits. `local` is the result of `useLocalRecording`. */
-export function RecordStep({ local, onSubmitted, onBack }) {
+/** Records, then plays back and submits. `localRecording` is the result of `useLocalRecording`. */
+export function RecordStep({ localRecording, onSubmitted, onBack }) {
   const { t } = useTranslation('voice');
   const me = useMe();
   const isShortScreen = useIsShortScreen();
@@ -28,7 +35,7 @@ export function RecordStep({ local, onSubmitted, onBack }) {
   const [recorderError, setRecorderError] = useState(null);
   const recorder = useVoiceRecorder({
     maxSeconds: limits.voice.maxSeconds,
-    onFinish: local.save,
+    onFinish: localRecording.save,
     onError: (error) =>
       error.code === 'microphone_denied' ? permission.refresh() : setRecorderError(error),
   });
@@ -46,15 +53,15 @@ export function RecordStep({ local, onSubmitted, onBack }) {
   }
 
   function handleSubmitted() {
-    local.discard();
+    localRecording.discard();
     onSubmitted();
   }
 
-  if (local.recording) {
+  if (localRecording.recording) {
     return (
       <PlaybackStep
-        recording={local.recording}
-        onRerecord={local.discard}
+        recording={localRecording.recording}
+        onRerecord={localRecording.discard}
         onSubmitted={handleSubmitted}
       />
     );

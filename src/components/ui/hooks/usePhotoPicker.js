@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { pickPhotos } from '../../../utils/photos';
-import { showErrorToast } from '../../ui';
+import { showErrorToast } from '../toast';
 
 /**
  * Returns the `Button` props that pick up to `limit` photos and pass a non-empty choice to

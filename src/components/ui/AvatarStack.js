@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../theme';
-import { Avatar } from '../ui';
+import { Avatar } from './Avatar';
 
 /** The overlapping, decorative faces of `rows` (`{member}`). */
 export function AvatarStack({ rows, size = 36 }) {

@@ -2,22 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import {
-  Button,
-  ErrorNotice,
-  Header,
-  QueryView,
-  Screen,
-  showToast,
-  useUnsavedChangesGuard,
-} from '../ui';
+import { Button } from './Button';
+import { Header } from './Header';
+import { useUnsavedChangesGuard } from './hooks/useUnsavedChangesGuard';
+import { ErrorNotice } from './Notice';
+import { Screen } from './Screen';
+import { showToast } from './toast';
 
 /**
  * The screen around a react-hook-form `form`. Its button validates, runs the mutation `save` with
  * the values, and calls `onSaved(result)`. Leaving with changes asks first.
  */
 export function EditorFrame({ title, submitLabel, form, save, onSaved, children }) {
-  const { t } = useTranslation('clubs');
+  const { t } = useTranslation();
   const allowLeave = useUnsavedChangesGuard(form.formState.isDirty);
 
   function saveValues(values) {
@@ -31,7 +28,7 @@ export function EditorFrame({ title, submitLabel, form, save, onSaved, children 
   }
 
   // The invalid field may be scrolled out of view.
-  const announceErrors = () => showToast(t('editor.invalid'), { tone: 'error' });
+  const announceErrors = () => showToast(t('validation.invalidForm'), { tone: 'error' });
 
   const footer = (
     <>
@@ -54,17 +51,6 @@ export function EditorFrame({ title, submitLabel, form, save, onSaved, children 
       contentStyle={styles.content}
     >
       {children}
-    </Screen>
-  );
-}
-
-/** Renders `children(data)`, a whole screen, once `query` has data, and a frame until then. */
-export function EditorLoader({ title, query, children }) {
-  // A failed refetch must not unmount a form with typed text.
-  if (query.data) return children(query.data);
-  return (
-    <Screen header={<Header title={title} />}>
-      <QueryView query={query} />
     </Screen>
   );
 }

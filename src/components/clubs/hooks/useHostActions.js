@@ -5,7 +5,7 @@ import { useAllowRejoin, useRemoveClubMember, useTransferHost } from '../../../a
 import { confirm, showActionMenu, showToast } from '../../ui';
 
 /** The host's actions on a member. Each asks first and names its consequence. */
-export function useMemberActions(clubId) {
+export function useHostActions(clubId) {
   const { t } = useTranslation('clubs');
   const navigation = useNavigation();
   const mutations = {

@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { MeetupServices } from '../../../src/components/meetups/MeetupServices';
+import { ClubEventSync } from '../../../src/components/clubs/ClubEventSync';
+import { MeetupReminders } from '../../../src/components/meetups/MeetupReminders';
 import { emitEvent } from '../../../src/realtime/events';
 import { clearSession } from '../../../src/stores/session';
 import { buildMe, createFakeReminders, renderScreen, stubApi } from '../../support';
@@ -8,17 +9,23 @@ import { buildMeetup, buildPage } from '../../support/clubBuilders';
 
 const EmptyScreen = () => null;
 
-async function renderServices({ me, isGranted } = {}) {
+async function renderReminders({ me, isGranted } = {}) {
   stubApi({ 'GET /me/meetups': buildPage([buildMeetup({ isAttending: true })]) });
   const reminders = createFakeReminders({ isGranted });
   const routes = [{ name: 'MeetupDetail', component: EmptyScreen }];
-  const view = await renderScreen(<MeetupServices />, { me, adapters: { reminders }, routes });
+  const services = (
+    <>
+      <ClubEventSync />
+      <MeetupReminders />
+    </>
+  );
+  const view = await renderScreen(services, { me, adapters: { reminders }, routes });
   await waitFor(() => expect(reminders.replaceAll).toHaveBeenCalled());
   return { ...view, reminders, getScheduled: () => reminders.replaceAll.mock.lastCall[0] };
 }
 
 test('an attended meetup gets its reminders', async () => {
-  const { getScheduled } = await renderServices();
+  const { getScheduled } = await renderReminders();
 
   expect(getScheduled().map(({ title }) => title)).toEqual([
     'Tomorrow: 둘레길 걷기',
@@ -30,13 +37,13 @@ test.each([
   ['the meetup switch is off', { me: buildMe({ notifyMeetups: false }) }],
   ['the permission is denied', { isGranted: false }],
 ])('nothing is scheduled when %s', async (_name, options) => {
-  const { getScheduled } = await renderServices(options);
+  const { getScheduled } = await renderReminders(options);
 
   expect(getScheduled()).toEqual([]);
 });
 
 test.each(['meetup.cancelled', 'club.left'])('%s removes the reminders', async (eventType) => {
-  const { getScheduled } = await renderServices();
+  const { getScheduled } = await renderReminders();
   stubApi({ 'GET /me/meetups': buildPage([]) });
 
   act(() => emitEvent(eventType, {}));
@@ -45,7 +52,7 @@ test.each(['meetup.cancelled', 'club.left'])('%s removes the reminders', async (
 });
 
 test('signing out removes the reminders', async () => {
-  const { getScheduled } = await renderServices();
+  const { getScheduled } = await renderReminders();
 
   await act(clearSession);
 
@@ -53,7 +60,7 @@ test('signing out removes the reminders', async () => {
 });
 
 test('a tapped reminder opens its meetup', async () => {
-  const { reminders, navigation } = await renderServices();
+  const { reminders, navigation } = await renderReminders();
 
   act(() => reminders.onPress.mock.lastCall[0]('meetup-1'));
 
