@@ -18,7 +18,7 @@ from rest_framework.exceptions import ValidationError
 
 from doran.chat import socket_actions
 from doran.chat.events import get_channel_group
-from doran.chat.restart_watcher import restart_watcher
+from doran.chat.socket_registry import open_sockets
 from doran.chat.tickets import Ticket, redeem_ticket
 from doran.core.errors import ApiError, UnauthorizedError
 from doran.core.exception_handler import describe_validation_error
@@ -32,8 +32,6 @@ Result = TypeVar("Result")
 MAX_FRAME_LENGTH = 65_536
 # The layer drops a socket from its groups after `group_expiry`, even while it is connected.
 RENEWALS_PER_GROUP_EXPIRY = 3
-
-open_consumers: set["ChatConsumer"] = set()
 
 
 class CloseCode(IntEnum):
@@ -62,28 +60,26 @@ class ChatConsumer(AsyncWebsocketConsumer):
             await super().__call__(*args, **kwargs)
         except OUTAGE_ERRORS as error:
             log_outage(error)
+            await self.request_reconnect()
             # A restart of Redis empties every group, but only the one consumer that was reading
             # for the process gets an error. The others would stay open and receive nothing.
-            affected_consumers = open_consumers if isinstance(error, RedisError) else {self}
-            for consumer in list(affected_consumers):
-                await consumer.request_reconnect()
+            if isinstance(error, RedisError):
+                await open_sockets.reconnect_sockets()
         finally:
-            open_consumers.discard(self)
-            restart_watcher.remove_handler(self.request_reconnect)
+            open_sockets.remove_socket(self)
             if self.renewal_task:
                 self.renewal_task.cancel()
 
     async def connect(self) -> None:
         # A refusal before `accept` would reach the client as HTTP 403, without a close code.
         await self.accept()
-        open_consumers.add(self)
         token = QueryDict(self.scope["query_string"]).get("token", "")
         ticket = await run_in_thread(redeem_ticket, token)
         if ticket is None:
             await self.close_once(CloseCode.UNAUTHORIZED)
             return
         self.ticket, self.user_id = ticket, str(ticket.user_id)
-        await restart_watcher.add_handler(self.request_reconnect)
+        await open_sockets.add_socket(self)
         await self.subscribe()
         await self.send_event("ready", {})
         self.renewal_task = asyncio.create_task(self.renew_subscriptions())

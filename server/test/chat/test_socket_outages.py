@@ -10,7 +10,7 @@ from django.core.cache import cache
 from django.db import OperationalError
 from redis import ConnectionError as RedisConnectionError
 
-from doran.chat import restart_watcher, socket_actions
+from doran.chat import consumer, socket_actions, socket_registry
 from doran.chat.consumer import CloseCode
 from doran.chat.tickets import issue_ticket
 from doran.notifications.events import get_user_group
@@ -34,7 +34,7 @@ async def test_a_redis_error_in_one_socket_closes_the_others(connect, member, pa
 
 
 async def test_a_redis_restart_without_an_error_closes_the_socket(connect, member, monkeypatch):
-    monkeypatch.setattr(restart_watcher, "POLL_INTERVAL_SECONDS", 0.01)
+    monkeypatch.setattr(socket_registry, "POLL_INTERVAL_SECONDS", 0.01)
     socket = await connect(member)
 
     cache.clear()
@@ -43,7 +43,7 @@ async def test_a_redis_restart_without_an_error_closes_the_socket(connect, membe
 
 
 async def test_a_socket_stays_open_while_redis_keeps_its_data(connect, member, monkeypatch):
-    monkeypatch.setattr(restart_watcher, "POLL_INTERVAL_SECONDS", 0.01)
+    monkeypatch.setattr(socket_registry, "POLL_INTERVAL_SECONDS", 0.01)
 
     socket = await connect(member)
 
@@ -85,3 +85,19 @@ async def test_a_send_that_waits_for_postgres_stalls_no_other_socket(
         assert (await other_socket.receive_frame())["type"] == "pong"
     finally:
         is_released.set()
+
+
+async def test_a_closed_socket_leaves_the_registry(connect, member):
+    socket = await connect(member)
+
+    await socket.disconnect()
+
+    assert socket_registry.open_sockets.epochs_by_socket == {}
+
+
+async def test_a_redis_error_before_the_subscription_closes_the_socket(open_socket, monkeypatch):
+    monkeypatch.setattr(consumer, "redeem_ticket", Mock(side_effect=RedisConnectionError))
+
+    socket = await open_socket("ticket")
+
+    assert await socket.receive_close_code() == CloseCode.RECONNECT

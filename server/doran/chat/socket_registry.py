@@ -1,12 +1,12 @@
-"""Detects that Redis has lost its data, and with it the groups of every open socket.
+"""The subscribed sockets of this process, which must reconnect when Redis loses their groups.
 
 The Redis client reconnects silently after a quick restart, so no socket gets an error. A key with a
 random value, the epoch, disappears along with the groups, and one task a process polls it.
 """
 
 import asyncio
-from collections.abc import Awaitable, Callable
 from contextlib import suppress
+from typing import Protocol
 from uuid import uuid4
 
 from asgiref.sync import sync_to_async
@@ -16,7 +16,9 @@ from redis import RedisError
 EPOCH_KEY = "socket-epoch"
 POLL_INTERVAL_SECONDS = 2.0
 
-RestartHandler = Callable[[], Awaitable[None]]
+
+class Socket(Protocol):
+    async def request_reconnect(self) -> None: ...
 
 
 async def fetch_epoch() -> str:
@@ -24,29 +26,31 @@ async def fetch_epoch() -> str:
     return str(await get_or_set(EPOCH_KEY, uuid4().hex, timeout=None))
 
 
-class RestartWatcher:
+class SocketRegistry:
     def __init__(self) -> None:
-        self.epochs_by_handler: dict[RestartHandler, str] = {}
+        self.epochs_by_socket: dict[Socket, str] = {}
         self.poll_task: asyncio.Task | None = None
 
-    async def add_handler(self, handler: RestartHandler) -> None:
-        """Calls `handler` once Redis has lost what is written to it from now on."""
-        self.epochs_by_handler[handler] = await fetch_epoch()
+    async def add_socket(self, socket: Socket) -> None:
+        """Must precede the subscriptions of `socket`, so that its epoch is not newer than they."""
+        self.epochs_by_socket[socket] = await fetch_epoch()
         if self.poll_task is None or self.poll_task.done():
             self.poll_task = asyncio.create_task(self.poll_epoch())
 
-    def remove_handler(self, handler: RestartHandler) -> None:
-        self.epochs_by_handler.pop(handler, None)
+    def remove_socket(self, socket: Socket) -> None:
+        self.epochs_by_socket.pop(socket, None)
+
+    async def reconnect_sockets(self, *, except_epoch: str | None = None) -> None:
+        for socket, epoch in list(self.epochs_by_socket.items()):
+            if epoch != except_epoch:
+                await socket.request_reconnect()
 
     async def poll_epoch(self) -> None:
-        while self.epochs_by_handler:
+        while self.epochs_by_socket:
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
             # During an outage, the first poll after it compares the epoch.
             with suppress(RedisError):
-                current_epoch = await fetch_epoch()
-                for handler, epoch in list(self.epochs_by_handler.items()):
-                    if epoch != current_epoch:
-                        await handler()
+                await self.reconnect_sockets(except_epoch=await fetch_epoch())
 
 
-restart_watcher = RestartWatcher()
+open_sockets = SocketRegistry()
