@@ -38,7 +38,7 @@
   min-width: 0;
 }
 .console-page,
-.entrance {
+.login-page {
   font-size: 15px;
   line-height: 1.5;
 }
@@ -285,7 +285,7 @@
 }
 
 /* Login */
-.entrance {
+.login-page {
   display: flex;
   flex-direction: column;
   align-items: center;
@@ -295,19 +295,19 @@
   padding: 20px;
   background: radial-gradient(circle at 50% 0, var(--primary-soft), var(--background) 70%);
 }
-.entrance .card {
+.login-page .card {
   width: 100%;
   max-width: 420px;
   padding: 36px;
   text-align: center;
 }
-.entrance img {
+.login-page img {
   margin: 0 auto 12px;
 }
-.entrance h1 {
+.login-page h1 {
   font-size: 26px;
   font-weight: 700;
 }
-.entrance .form {
+.login-page .form {
   margin-top: 24px;
 }

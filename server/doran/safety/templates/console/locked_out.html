@@ -1,4 +1,4 @@
-{% extends "console/entrance.html" %}
+{% extends "console/login_base.html" %}
 {% load i18n static %}
 
 {# django-axes renders this page without the admin site's context, which lists the styles. #}

@@ -1,4 +1,4 @@
-{% extends "console/entrance.html" %}
+{% extends "console/login_base.html" %}
 {% load i18n %}
 
 {% block card %}

@@ -4,7 +4,7 @@
 {% block title %}{% translate "Doran console" %}{% endblock %}
 
 {% block base %}
-  <main class="entrance">
+  <main class="login-page">
     <div class="card">
       <img src="{% static 'safety/logo.svg' %}" alt="" width="64" height="64">
       {% block card %}{% endblock %}
