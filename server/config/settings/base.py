@@ -161,6 +161,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "doran.boards.tasks.delete_closed_club_content",
         "schedule": timedelta(hours=6),
     },
+    "delete-expired-location-uses": {
+        "task": "doran.accounts.tasks.delete_expired_location_uses",
+        "schedule": timedelta(hours=6),
+    },
+    "send-pending-mails": {
+        "task": "doran.safety.tasks.send_pending_mails",
+        "schedule": timedelta(minutes=5),
+    },
     "retry-kakao-unlinks": {
         "task": "doran.safety.tasks.retry_kakao_unlinks",
         "schedule": timedelta(minutes=15),

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import transaction
 
 from doran.accounts.consents import require_consents
+from doran.accounts.location_uses import end_location_use, start_location_use
 from doran.accounts.locks import lock_caller
 from doran.accounts.models import ConsentKind, Session, User
 from doran.core.neighborhoods import Neighborhood
@@ -36,8 +37,10 @@ def update_profile(
         user.photo = get_own_media(user, photo_id, kind=MediaKind.PHOTO)
     if neighborhood:
         user.set_neighborhood(neighborhood)
+        end_location_use(user=user)
     if lat is not None and lng is not None:
         require_consents(user, ConsentKind.LOCATION)
+        start_location_use(user=user)
         user.lat = round(lat, POSITION_DECIMAL_COUNT)
         user.lng = round(lng, POSITION_DECIMAL_COUNT)
     user.save()

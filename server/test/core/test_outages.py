@@ -102,7 +102,7 @@ def test_a_write_and_its_notice_are_stored_without_redis(client, commit, redis_o
 def test_a_recording_is_accepted_when_its_task_cannot_be_queued(
     client, member, commit, monkeypatch
 ):
-    monkeypatch.setattr(analyze_recording, "delay", Mock(side_effect=BrokerError))
+    monkeypatch.setattr(analyze_recording, "apply_async", Mock(side_effect=BrokerError))
 
     with commit():
         response = submit_audio(client, AudioFactory(owner=member))
