@@ -100,7 +100,7 @@ def list_messages(
     messages = select_unblocked_messages(viewer).filter(
         channel_id=channel_id,
         sequence__gt=max(membership.joined_sequence, after or 0),
-        sequence__lt=before or last_sequence + 1,
+        sequence__lt=last_sequence + 1 if before is None else before,
     )
     senders = Prefetch("sender", User.objects.select_related("photo"))
     messages = messages.select_related("media").prefetch_related(senders)

@@ -88,6 +88,12 @@ def test_history_pages_backwards_from_the_newest(client, partner, match_channel)
     assert (newest_page["hasMore"], older_page["hasMore"]) == (True, False)
 
 
+def test_no_message_precedes_sequence_zero(client, partner, match_channel):
+    MessageFactory(channel=match_channel, sender=partner)
+
+    assert get_history(client, match_channel, before=0)["results"] == []
+
+
 def test_catch_up_returns_a_page_and_one_missed_messages(client, partner, match_channel):
     MessageFactory.create_batch(MESSAGE_PAGE_SIZE + 1, channel=match_channel, sender=partner)
 
