@@ -68,6 +68,26 @@ def test_like_of_a_hidden_member_is_not_announced(db, commit, get_published_even
     assert get_published_events(recipient, "notice.new") == []
 
 
+class TestHiddenMemberLikingBack:
+    @pytest.fixture
+    def like(self, db):
+        return LikeFactory(recipient=create_member(is_hidden=True))
+
+    def test_is_refused(self, like):
+        response = send_like(create_client(like.recipient), like.sender)
+
+        assert get_error(response) == (404, "not_found")
+        assert create_client(like.sender).get("/chats").json()["results"] == []
+
+    def test_matches_once_the_hiding_has_ended(self, like):
+        client = create_client(like.recipient)
+        send_like(client, like.sender)
+        like.recipient.is_hidden = False
+        like.recipient.save()
+
+        assert send_like(client, like.sender).json()["match"] is not None
+
+
 class TestDailyLimit:
     def test_31st_like_is_refused(self, client, member):
         set_like_count(member, 29)

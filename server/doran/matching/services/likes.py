@@ -6,7 +6,7 @@ from django.utils import timezone
 from doran.accounts.locks import lock_caller
 from doran.accounts.models import User
 from doran.accounts.selectors import exclude_undiscoverable
-from doran.core.errors import ConflictError, LimitReachedError
+from doran.core.errors import ConflictError, LimitReachedError, NotFoundError
 from doran.core.selectors import get_first_or_404
 from doran.matching import selectors
 from doran.matching.models import Like, LikeUsage, Match, MatchState, RecommendationAction
@@ -30,6 +30,9 @@ def create_like(*, sender: User, recipient_id: UUID) -> Match | None:
     )
     if sender.id in sender_ids:
         return match
+    if sender.is_hidden and recipient.id in sender_ids:
+        # A match would put `sender` in front of the recipient. The received Like stays open.
+        raise NotFoundError("User")
 
     use_daily_like(sender)
     Like.objects.create(sender=sender, recipient=recipient)
