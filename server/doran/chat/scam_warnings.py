@@ -14,7 +14,7 @@ DATE_PATTERN = re.compile(r"20\d\d[-. ]+[01]?\d[-. ]+[0-3]?\d\b")
 BANK_PATTERN = re.compile(
     r"계좌|은행|뱅크|예금주|입금|농협|신협|수협|우체국|새마을|국민|신한|토스|bank|account|iban"
 )
-PARCEL_PATTERN = re.compile(r"송장|택배|주문 ?번호|예약 ?번호|tracking|order|booking")
+PARCEL_PATTERN = re.compile(r"송장|택배|주문 ?번호|예약 ?번호|tracking|(?<!\bin )\border|booking")
 
 AMOUNT = r"(?:[\d일이삼사오육칠팔구십백천만] ?[만천백억]? ?(?:원|달러)|\d ?[백천]?[만억])"
 MONEY = rf"(?:(?<![가-힣])돈(?![가까독])|현금|목돈|자금|[병원술료활관]비|보증금|수수료|{AMOUNT})"
@@ -76,7 +76,8 @@ def detect_scam_warning(body: str) -> str:
 
 def contains_account_number(text: str) -> bool:
     """Finds a run of 10 to 16 digits that is not a phone number, a date or a parcel number."""
-    if PARCEL_PATTERN.search(text) and "계좌" not in text:
+    # The post office, 우체국, is both a bank and a carrier.
+    if PARCEL_PATTERN.search(text) and not BANK_PATTERN.search(text.replace("우체국", "")):
         return False
     # Digits that spaces or dots separate count only beside the name of a bank.
     pattern = SPACED_NUMBER_PATTERN if BANK_PATTERN.search(text) else NUMBER_PATTERN
