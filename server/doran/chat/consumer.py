@@ -1,11 +1,11 @@
 """The socket at `/ws?token=`. docs/chat.md describes its frames and close codes."""
 
 import asyncio
-import json
 import logging
 from collections.abc import Callable
 from contextlib import suppress
 from enum import IntEnum
+from io import BytesIO
 from typing import Any, TypeVar
 
 from channels.db import database_sync_to_async
@@ -14,7 +14,7 @@ from django.conf import settings
 from django.db import DatabaseError
 from django.http import QueryDict
 from redis import RedisError
-from rest_framework.exceptions import ValidationError
+from rest_framework.exceptions import ParseError, ValidationError
 
 from doran.chat import socket_actions
 from doran.chat.events import get_channel_group
@@ -23,6 +23,7 @@ from doran.chat.tickets import Ticket, redeem_ticket
 from doran.core.errors import ApiError, UnauthorizedError
 from doran.core.exception_handler import describe_validation_error
 from doran.core.outages import OUTAGE_ERRORS, log_outage
+from doran.core.parsers import StrictJsonParser
 from doran.notifications.events import encode_event, get_user_group
 
 logger = logging.getLogger(__name__)
@@ -211,10 +212,8 @@ async def run_in_thread(function: Callable[..., Result], *arguments: Any) -> Res
 
 
 def parse_frame(text: str | None) -> Any:
+    """Returns None unless `text` is JSON that the HTTP API would accept too."""
     try:
-        frame = json.loads(text or "")
-        # An escaped lone surrogate parses, but could be neither stored nor quoted in an error.
-        json.dumps(frame, ensure_ascii=False).encode()
-    except (ValueError, RecursionError):
+        return StrictJsonParser().parse(BytesIO((text or "").encode()))
+    except ParseError:
         return None
-    return frame
