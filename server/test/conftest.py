@@ -3,9 +3,13 @@ import json
 import pytest
 from django.core.cache import cache
 
+from config import celery_app
 from doran.notifications import events
 from test.factories.accounts import UserFactory
 from test.support import create_client
+
+# Eager mode runs a task by name only once it is registered.
+celery_app.autodiscover_tasks(force=True)
 
 
 @pytest.fixture(autouse=True)

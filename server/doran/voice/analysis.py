@@ -37,9 +37,9 @@ logger = logging.getLogger(__name__)
 
 def run_analysis(*, recording_id: UUID) -> None:
     """Analyzes the recording, unless another task has claimed it or it has been replaced."""
-    waiting = VoiceRecording.objects.filter(id=recording_id, state=RecordingState.UPLOADED)
-    recording = waiting.first()
-    is_claimed = waiting.update(
+    unclaimed_rows = VoiceRecording.objects.filter(id=recording_id, state=RecordingState.UPLOADED)
+    recording = unclaimed_rows.first()
+    is_claimed = unclaimed_rows.update(
         state=RecordingState.ANALYZING,
         stage=AnalysisStage.DETECTING_SPEECH,
         attempt_count=F("attempt_count") + 1,
@@ -53,7 +53,7 @@ def run_analysis(*, recording_id: UUID) -> None:
         logger.warning("Recording %s was not transcribed: %s", recording_id, error)
         failure_reason = FailureReason.NOT_UNDERSTOOD
     except Exception:
-        # The member can retry at once, which is better than waiting for the sweep.
+        # The member can retry at once, which is better than waiting for `retry_stalled_analyses`.
         logger.exception("The analysis of recording %s raised an error", recording_id)
         failure_reason = FailureReason.UNAVAILABLE
     if failure_reason:

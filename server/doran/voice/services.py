@@ -10,13 +10,13 @@ from doran.accounts.locks import lock_caller
 from doran.accounts.models import ConsentKind, User, UserStatus
 from doran.core.errors import ConflictError, InvalidInputError, NotFoundError
 from doran.core.limits import LIMITS
+from doran.core.task_queue import queue_on_commit
 from doran.uploads.models import Media, MediaKind
 from doran.uploads.selectors import get_own_media
 from doran.uploads.services import release_media
 from doran.voice.keywords import is_vocabulary_id
 from doran.voice.models import FailureReason, RecordingState, VoiceProfile, VoiceRecording
 from doran.voice.selectors import get_voice_state
-from doran.voice.tasks import queue_analysis
 
 MIN_SECONDS = LIMITS["voice"]["minSeconds"]
 MAX_KEYWORD_COUNT = LIMITS["voice"]["maxKeywordCount"]
@@ -38,21 +38,25 @@ def submit_recording(*, user: User, audio_id: UUID, language: str) -> None:
             f"The audio lasts {audio.duration_seconds:.1f} seconds; the minimum is {MIN_SECONDS}",
         )
 
-    previous = get_voice_state(user).recording
+    previous_recording = get_voice_state(user).recording
     # A repeated request changes nothing, unless it retries an analysis that could not run.
-    is_repeated = previous and (previous.audio_id, previous.language) == (audio_id, language)
-    if previous and is_repeated and previous.failure_reason != FailureReason.UNAVAILABLE:
+    if (
+        previous_recording
+        and (previous_recording.audio_id, previous_recording.language) == (audio_id, language)
+        and previous_recording.failure_reason != FailureReason.UNAVAILABLE
+    ):
         return
     delete_recording(user)
     recording = VoiceRecording.objects.create(
         user=user,
         audio=audio,
         language=language,
-        failure_count=previous.failure_count if previous else 0,
+        failure_count=previous_recording.failure_count if previous_recording else 0,
     )
     if user.status == UserStatus.ONBOARDING:
         set_status(user, UserStatus.ANALYZING)
-    queue_analysis(recording.id)
+    # If Redis loses the task, `retry_stalled_analyses` queues it again.
+    queue_on_commit("doran.voice.tasks.analyze_recording", str(recording.id))
 
 
 @transaction.atomic

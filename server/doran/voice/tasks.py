@@ -5,7 +5,6 @@ from uuid import UUID
 from celery import shared_task
 from celery.signals import celeryd_after_setup
 from django.conf import settings
-from django.db import transaction
 from django.utils import timezone
 
 from doran.voice import analysis
@@ -26,11 +25,6 @@ def analyze_recording(recording_id: str) -> None:
     analysis.run_analysis(recording_id=UUID(recording_id))
 
 
-def queue_analysis(recording_id: UUID) -> None:
-    # `robust` lets the submission succeed while Redis is down; the sweep queues it later.
-    transaction.on_commit(lambda: analyze_recording.delay(str(recording_id)), robust=True)
-
-
 @shared_task
 def retry_stalled_analyses() -> None:
     now = timezone.now()
@@ -40,7 +34,7 @@ def retry_stalled_analyses() -> None:
         if is_expired or recording.attempt_count >= MAX_ATTEMPT_COUNT:
             analysis.fail_recording(recording=recording, reason=FailureReason.UNAVAILABLE)
         elif analysis.reset_recording(recording=recording):
-            queue_analysis(recording.id)
+            analyze_recording.delay(str(recording.id))
 
 
 @celeryd_after_setup.connect

@@ -7,7 +7,6 @@ from django.utils import translation
 from werkzeug import Request, Response
 from werkzeug.serving import make_server
 
-import doran.safety.tasks  # noqa: F401  Eager mode runs a task by name only once it is registered.
 from dev.kakao import FakeKakaoAdapter
 from dev.moderator import get_or_create_moderator
 from test.factories.clubs import ClubFactory, ClubMemberFactory

@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from doran.accounts.models import ConsentKind
@@ -79,7 +81,7 @@ def test_repeated_submission_retries_an_analysis_that_could_not_run(member, clie
 
 @pytest.mark.django_db(transaction=True)
 def test_simultaneous_submissions_leave_one_recording(member, monkeypatch):
-    monkeypatch.setattr(tasks.analyze_recording, "delay", lambda recording_id: None)
+    monkeypatch.setattr(tasks.analyze_recording, "apply_async", Mock())
     requests = [(create_client(member), AudioFactory(owner=member)) for _ in range(2)]
 
     responses = run_concurrently([lambda pair=pair: submit_audio(*pair) for pair in requests])
@@ -89,10 +91,7 @@ def test_simultaneous_submissions_leave_one_recording(member, monkeypatch):
 
 
 def test_submission_succeeds_while_the_queue_is_down(member, client, commit, monkeypatch):
-    def raise_connection_error(recording_id):
-        raise ConnectionError
-
-    monkeypatch.setattr(tasks.analyze_recording, "delay", raise_connection_error)
+    monkeypatch.setattr(tasks.analyze_recording, "apply_async", Mock(side_effect=ConnectionError))
 
     with commit():
         submit_audio(client, AudioFactory(owner=member))
@@ -110,7 +109,7 @@ def test_rerecording_leaves_the_profile_live(member, client):
 
 
 def test_new_submission_deletes_the_replaced_audio(member, client, commit, monkeypatch):
-    monkeypatch.setattr(tasks.analyze_recording, "delay", lambda recording_id: None)
+    monkeypatch.setattr(tasks.analyze_recording, "apply_async", Mock())
     replaced = VoiceRecordingFactory(user=member)
 
     with commit():
