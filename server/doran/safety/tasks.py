@@ -5,7 +5,7 @@ from celery import shared_task
 from doran.accounts.models import AgeRejection, User
 from doran.safety import kakao, mail
 from doran.safety.models import AccountDeletion, PendingMail
-from doran.safety.services import deletion, reports
+from doran.safety.services import deletion, purge, reports
 
 
 @shared_task
@@ -32,17 +32,17 @@ def retry_kakao_unlinks() -> None:
 @shared_task
 def purge_expired_data() -> None:
     """Queues one task an account, so that a failure holds up no other purge."""
-    for user_id in deletion.list_purgeable_user_ids():
+    for user_id in purge.list_purgeable_user_ids():
         purge_account.delay(str(user_id))
     # Sign-in queues this task too, but the broker can lose it.
     delete_under_age_accounts.delay()
-    deletion.delete_abandoned_chats()
+    purge.delete_abandoned_chats()
     reports.delete_expired_reports()
 
 
 @shared_task
 def purge_account(user_id: str) -> None:
-    deletion.purge_account(user_id=UUID(user_id))
+    purge.purge_account(user_id=UUID(user_id))
 
 
 @shared_task

@@ -1,7 +1,7 @@
 """Reads for the queue and the case page. A case is all the reports about one member."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -54,7 +54,7 @@ def select_queue_rows() -> QuerySet[Report, Any]:
     )
 
 
-def describe_queue_rows(rows: Iterable[dict[str, Any]]) -> list[dict[str, Any]]:
+def describe_queue_rows(rows: Sequence[dict[str, Any]]) -> list[dict[str, Any]]:
     members = User.objects.select_related("photo").in_bulk([row["target_user_id"] for row in rows])
     return [
         {

@@ -1,33 +1,27 @@
-"""Account deletion: what goes at once, and the purge of the emptied `User` row."""
-
-from datetime import timedelta
-from uuid import UUID
+"""Erases an account's data at once. `purge` deletes the emptied `User` row later."""
 
 from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
 from doran.accounts.locks import lock_members
-from doran.accounts.models import Block, Session, SuspendedIdentity, User, UserStatus
+from doran.accounts.models import Block, User, UserStatus
 from doran.accounts.services import hash_kakao_id
 from doran.albums.services import delete_album_data
 from doran.boards.services import delete_board_data
-from doran.chat.models import Channel, ChannelKind, Message
+from doran.chat.models import Channel
 from doran.chat.services import delete_chat_data
 from doran.core.task_queue import queue_on_commit
-from doran.matching.models import Match
 from doran.matching.selectors import select_matches
 from doran.matching.services import delete_matching_data
 from doran.meetups.services import delete_club_data
-from doran.notifications.events import close_sockets
 from doran.notifications.services import delete_notice_data
 from doran.safety.models import AccountDeletion
+from doran.safety.services.sessions import end_sessions
+from doran.safety.services.suspension import suspend_identity
 from doran.uploads.models import Media
 from doran.uploads.services import release_media
 from doran.voice.services import delete_voice_data
-
-# Leaves two days for a late or failed run before the 30 days of the privacy notice end.
-PURGE_DELAY = timedelta(days=28)
 
 
 @transaction.atomic
@@ -61,17 +55,6 @@ def delete_account(*, user: User, is_unlinked: bool = False) -> None:
         queue_on_commit("doran.safety.tasks.unlink_kakao_account", str(user.id))
 
 
-def suspend_identity(deletion: AccountDeletion, *, reason: str) -> None:
-    SuspendedIdentity.objects.update_or_create(
-        kakao_id_hash=deletion.kakao_id_hash, defaults={"suspension_reason": reason}
-    )
-
-
-def end_sessions(user: User) -> None:
-    Session.objects.filter(user=user).delete()
-    close_sockets(user_id=user.id)
-
-
 def delete_member_data(user: User) -> None:
     """Matches and clubs come before chats, since they end their own channel memberships."""
     end_sessions(user)
@@ -86,28 +69,3 @@ def delete_member_data(user: User) -> None:
     user.location_uses.all().delete()
     Block.objects.filter(Q(blocker=user) | Q(blocked=user)).delete()
     release_media(media_ids=Media.objects.filter(owner=user).values_list("id", flat=True))
-
-
-def list_purgeable_user_ids() -> list[UUID]:
-    deletions = AccountDeletion.objects.filter(user__deleted_at__lt=timezone.now() - PURGE_DELAY)
-    return list(deletions.values_list("user_id", flat=True))
-
-
-@transaction.atomic
-def purge_account(*, user_id: UUID) -> None:
-    for user in User.objects.select_for_update().filter(id=user_id, status=UserStatus.DELETED):
-        # An upload, notice or card that was being stored during the deletion may be left.
-        delete_member_data(user)
-        user.audit_records.update(note="")
-        user.delete()
-
-
-@transaction.atomic
-def delete_abandoned_chats() -> None:
-    """Deletes the chats of deleted matches once the remaining member has left them too."""
-    channels = Channel.objects.filter(kind=ChannelKind.MATCH, members=None).exclude(
-        id__in=Match.objects.values("channel")
-    )
-    messages = Message.objects.filter(channel__in=channels)
-    release_media(media_ids=messages.values_list("media_id", flat=True))
-    channels.delete()

@@ -33,7 +33,7 @@ class Decision:
     moderator: Moderator
     note: str = ""
 
-    def record(
+    def record_action(
         self, action: AuditAction, *, member_id: UUID | None = None, report_count: int = 0
     ) -> None:
         AuditRecord.objects.create(
@@ -50,7 +50,7 @@ def dismiss_reports(*, decision: Decision, reports: QuerySet[Report]) -> None:
     """`reports` concern one member, as in the other functions that take them."""
     open_reports = require_open_reports(reports)
     close_reports(open_reports, ReportState.DISMISSED)
-    decision.record(
+    decision.record_action(
         AuditAction.DISMISS,
         member_id=open_reports[0].target_user_id,
         report_count=len(open_reports),
@@ -85,7 +85,7 @@ def suspend_member(
         remove_targets(content_reports, decision)
     suspension.apply_suspension(user, reason=reason, explanation=explanation)
     close_reports(open_reports, ReportState.ACTIONED)
-    decision.record(AuditAction.SUSPEND, member_id=user.id, report_count=len(open_reports))
+    decision.record_action(AuditAction.SUSPEND, member_id=user.id, report_count=len(open_reports))
     return user
 
 
@@ -95,7 +95,7 @@ def reinstate_member(*, decision: Decision, user_id: UUID) -> None:
     if suspension.find_suspension_reason(user) is None:
         raise AlreadyHandledError(f"User {user_id} is not suspended")
     suspension.lift_suspension(user)
-    decision.record(AuditAction.REINSTATE, member_id=user_id)
+    decision.record_action(AuditAction.REINSTATE, member_id=user_id)
 
 
 @transaction.atomic
@@ -103,7 +103,7 @@ def delete_account_on_request(*, decision: Decision, user: User) -> None:
     if user.status == UserStatus.DELETED:
         raise AlreadyHandledError(f"User {user.id} is already deleted")
     delete_account(user=user)
-    decision.record(AuditAction.DELETE_ACCOUNT, member_id=user.id)
+    decision.record_action(AuditAction.DELETE_ACCOUNT, member_id=user.id)
 
 
 @transaction.atomic
@@ -113,7 +113,7 @@ def clear_age_rejection(*, decision: Decision, kakao_id: str) -> None:
     if not deleted_count:
         raise AlreadyHandledError("kakao_id has no age rejection")
     note = f"…{kakao_id[-AUDITED_KAKAO_DIGIT_COUNT:]} {decision.note}".strip()
-    Decision(decision.moderator, note).record(AuditAction.CLEAR_AGE_REJECTION)
+    Decision(decision.moderator, note).record_action(AuditAction.CLEAR_AGE_REJECTION)
 
 
 def lock_open_reports(reports: QuerySet[Report]) -> list[Report]:
@@ -132,7 +132,7 @@ def require_open_reports(reports: QuerySet[Report]) -> list[Report]:
 def remove_targets(reports: list[Report], decision: Decision) -> None:
     for context, target_ref in {report.target_key for report in reports}:
         REMOVERS_BY_CONTEXT[context](target_ref)
-    decision.record(
+    decision.record_action(
         AuditAction.REMOVE_CONTENT, member_id=reports[0].target_user_id, report_count=len(reports)
     )
 

@@ -5,8 +5,8 @@ from django.utils import translation
 from doran.accounts.locks import lock_members
 from doran.accounts.models import SuspendedIdentity, User, UserStatus
 from doran.accounts.services import hash_kakao_id
-from doran.safety.models import ReportReason
-from doran.safety.services.deletion import end_sessions, suspend_identity
+from doran.safety.models import AccountDeletion, ReportReason
+from doran.safety.services.sessions import end_sessions
 from doran.voice.selectors import get_voice_state
 
 
@@ -49,3 +49,9 @@ def lift_suspension(user: User) -> None:
     user.status = UserStatus.ACTIVE if has_voice_profile else UserStatus.ONBOARDING
     user.suspension_reason = ""
     user.save(update_fields=["status", "suspension_reason"])
+
+
+def suspend_identity(deletion: AccountDeletion, *, reason: str) -> None:
+    SuspendedIdentity.objects.update_or_create(
+        kakao_id_hash=deletion.kakao_id_hash, defaults={"suspension_reason": reason}
+    )
