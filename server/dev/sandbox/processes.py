@@ -44,7 +44,7 @@ def find_free_port() -> int:
 
 @contextmanager
 def run_command(*command: str) -> Iterator[subprocess.Popen[bytes]]:
-    """Run `command` with its output on stderr, and stop it on exit."""
+    """Runs `command` with its output on stderr, and stops it on exit."""
     process = subprocess.Popen(
         command,
         cwd=SERVER_DIRECTORY,
@@ -71,7 +71,7 @@ def run_module(*arguments: str) -> AbstractContextManager[subprocess.Popen[bytes
 def run_api_server(
     *, worker_count: int = 1, wait: bool = True, port: int | None = None
 ) -> Iterator[ApiServer]:
-    """Run the production command on the loopback `port`, or on a free one."""
+    """Runs the production command on the loopback `port`, or on a free one."""
     port = port or find_free_port()
     options = [
         "--host=127.0.0.1",
@@ -89,7 +89,7 @@ def run_api_server(
 
 
 def run_celery_worker(queue: str) -> AbstractContextManager[subprocess.Popen[bytes]]:
-    """Run a one-process worker. Tasks sent before it is ready wait in Redis."""
+    """Runs a one-process worker. Tasks sent before it is ready wait in Redis."""
     return run_module(
         *("celery", "--app=config.celery", "--quiet", "worker"),
         *(f"--queues={queue}", f"--hostname={queue}@%h", "--pool=solo", "--loglevel=warning"),

@@ -1,4 +1,4 @@
-"""Run the API and both workers in a sandbox: print the API's URL, then serve until stdin closes.
+"""Runs the API and both workers in a sandbox until stdin closes, and prints the API's URL.
 
 Stdin also closes when the parent process is killed, so nothing outlives a test run.
 """

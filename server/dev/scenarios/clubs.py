@@ -5,16 +5,13 @@ from typing import Any
 
 from django.utils import timezone
 
-from dev.seed import clubs as club_seed
-from dev.seed import meetups as meetup_seed
-from dev.seed import members as member_seed
-from dev.seed.files import (
-    load_seed_data,
-)
+from dev.seed.clubs import seed_clubs
+from dev.seed.files import load_seed_data
+from dev.seed.meetups import seed_meetups
+from dev.seed.members import create_member
 from doran.accounts.models import User, UserStatus
 from doran.clubs import services
 from doran.clubs.models import Club, ClubCategory
-from doran.clubs.services import join_club
 from doran.core.neighborhoods import load_neighborhoods
 from doran.meetups.models import Meetup, MeetupKind
 from doran.meetups.services import attend_meetup
@@ -33,7 +30,7 @@ def create_club(
         **defaults | fields,
     )
     for member_id in member_ids:
-        join_club(user=User.objects.get(id=member_id), club_id=club.id)
+        services.join_club(user=User.objects.get(id=member_id), club_id=club.id)
     return {"id": str(club.id), "name": club.name, "chatChannelId": str(club.chat_channel_id)}
 
 
@@ -65,14 +62,14 @@ def create_meetup(
 def create_demo_clubs() -> dict[str, str]:
     """Seeds the demo clubs and meetups, and returns their ids by name or title.
 
-    An existing member with a demo nickname takes that demo member's place.
+    An existing member with a demo nickname replaces that demo member.
     """
     for row in load_seed_data("members"):
         if not User.objects.filter(nickname=row["nickname"]).exists():
-            member_seed.create_member(row)
+            create_member(row)
     User.objects.update(status=UserStatus.ACTIVE)
-    club_seed.seed()
-    meetup_seed.seed()
+    seed_clubs()
+    seed_meetups()
     rows = [*Club.objects.values_list("name", "id"), *Meetup.objects.values_list("title", "id")]
     return {name: str(row_id) for name, row_id in rows}
 

@@ -1,10 +1,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from dev.seed.files import (
-    create_portrait_media,
-    create_voice_media,
-)
+from dev.seed.files import create_portrait_media, create_voice_media
 from dev.seed.members import create_recording
 from doran.accounts.consents import record_consents
 from doran.accounts.models import ConsentKind, Gender, User, UserStatus

@@ -32,5 +32,6 @@ urlpatterns = [
     path("scenarios/<slug:area>.<slug:function_name>", run_scenario),
     path("", include(release_urls)),
 ]
+handler400 = release_urls.handler400
 handler404 = release_urls.handler404
 handler500 = release_urls.handler500

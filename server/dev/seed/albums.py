@@ -5,9 +5,7 @@ from datetime import datetime, timedelta
 
 from django.utils import timezone
 
-from dev.seed.files import (
-    create_illustration_media,
-)
+from dev.seed.files import create_illustration_media
 from doran.accounts.models import User
 from doran.albums.models import AlbumPhoto
 from doran.clubs.models import Club
@@ -35,11 +33,12 @@ CAPTIONS_BY_ILLUSTRATION = {
 ALBUM_AGE = timedelta(days=80)
 
 
-def seed() -> None:
+def seed_albums() -> None:
     generator = random.Random(0)
     for club in Club.objects.order_by("name"):
         users = list_club_users(club)
-        names = generator.sample(list(CAPTIONS_BY_ILLUSTRATION), k=min(len(users) + 3, 18))
+        photo_count = min(len(users) + 3, len(CAPTIONS_BY_ILLUSTRATION))
+        names = generator.sample(list(CAPTIONS_BY_ILLUSTRATION), k=photo_count)
         for index, name in enumerate(names, start=1):
             created_at = timezone.now() - ALBUM_AGE * index / len(names)
             add_illustration(club, generator.choice(users), name=name, created_at=created_at)

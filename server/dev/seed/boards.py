@@ -7,10 +7,7 @@ from django.utils import timezone
 
 from dev.seed.albums import list_club_users
 from dev.seed.clubs import get_club
-from dev.seed.files import (
-    create_illustration_media,
-    load_seed_data,
-)
+from dev.seed.files import create_illustration_media, load_seed_data
 from dev.seed.members import get_member
 from doran.boards.models import BoardVisit, Comment, Post, PostHeart, PostPhoto
 from doran.clubs.models import Club, ClubMember
@@ -20,7 +17,7 @@ LAST_VISIT_AGE = timedelta(hours=12)
 COMMENT_INTERVAL = timedelta(minutes=11)
 
 
-def seed() -> None:
+def seed_boards() -> None:
     boards = load_seed_data("boards")
     for club_name, rows in boards.items():
         club = get_club(club_name)

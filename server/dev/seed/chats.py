@@ -1,16 +1,13 @@
 """Conversations in the seeded matches and clubs."""
 
 import uuid
+from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
 
 from django.utils import timezone
 
-from dev.seed.files import (
-    create_illustration_media,
-    create_voice_media,
-    load_seed_data,
-)
+from dev.seed.files import create_illustration_media, create_voice_media, load_seed_data
 from dev.seed.members import get_member
 from doran.accounts.models import User
 from doran.chat.models import Channel, Message, MessageKind
@@ -19,7 +16,7 @@ from doran.chat.services import send_message
 LINE_INTERVAL = timedelta(minutes=2)
 
 
-def seed() -> None:
+def seed_chats() -> None:
     for row in load_seed_data("chats"):
         channel = find_channel(row)
         lines = [(get_member(nickname), content) for nickname, content in row["lines"]]
@@ -36,7 +33,7 @@ def find_channel(row: dict[str, Any]) -> Channel:
     )
 
 
-def send_lines(channel: Channel, lines: list[tuple[User, Any]], *, hours_ago: float) -> None:
+def send_lines(channel: Channel, lines: Sequence[tuple[User, Any]], *, hours_ago: float) -> None:
     """Sends each `(sender, content)`, dated so that the last one is `hours_ago` old."""
     last_time = timezone.now() - timedelta(hours=hours_ago)
     for index, (sender, content) in enumerate(lines, start=1):

@@ -6,10 +6,7 @@ from typing import Any
 
 from django.utils import timezone
 
-from dev.seed.files import (
-    create_illustration_media,
-    load_seed_data,
-)
+from dev.seed.files import create_illustration_media, load_seed_data
 from dev.seed.members import get_member
 from doran.clubs.models import Club
 from doran.clubs.services import create_club, join_club
@@ -19,7 +16,7 @@ CLUB_AGE = timedelta(days=400)
 JOIN_INTERVAL = timedelta(days=12)
 
 
-def seed() -> None:
+def seed_clubs() -> None:
     for row in load_seed_data("clubs"):
         seed_club(row)
 

@@ -15,7 +15,7 @@ UNANSWERED_LIKES = [
 ]
 
 
-def seed() -> None:
+def seed_likes() -> None:
     replies = [(recipient, sender) for sender, recipient in MUTUAL_LIKES]
     for sender, recipient in MUTUAL_LIKES + replies + UNANSWERED_LIKES:
         create_like(sender=get_member(sender), recipient_id=get_member(recipient).id)

@@ -6,15 +6,13 @@ from typing import Any
 from django.utils import timezone
 
 from dev.seed.clubs import get_club
-from dev.seed.files import (
-    load_seed_data,
-)
+from dev.seed.files import load_seed_data
 from dev.seed.members import get_member
 from doran.clubs.models import Club
 from doran.meetups.models import Attendance, Meetup
 
 
-def seed() -> None:
+def seed_meetups() -> None:
     rows_by_club = load_seed_data("meetups")
     for club_name, rows in rows_by_club.items():
         for row in rows:

@@ -2,11 +2,7 @@
 
 from typing import Any
 
-from dev.seed.files import (
-    create_portrait_media,
-    create_voice_media,
-    load_seed_data,
-)
+from dev.seed.files import create_portrait_media, create_voice_media, load_seed_data
 from doran.accounts.consents import record_consents
 from doran.accounts.models import ConsentKind, Gender, Language, User, UserStatus
 from doran.core.neighborhoods import load_neighborhoods
@@ -17,7 +13,7 @@ from doran.voice.services import confirm_recording
 DISTRICT = "은평구"
 
 
-def seed() -> None:
+def seed_members() -> None:
     rows = load_seed_data("members")
     for index, row in enumerate(rows):
         user = create_member(row)
@@ -62,7 +58,7 @@ def create_member(row: dict[str, Any]) -> User:
 
 
 def create_recording(user: User, introduction: str, *, clip_name: str) -> VoiceRecording:
-    """Creates an analyzed recording. `introduction` takes the place of the recognizer's output."""
+    """Creates an analyzed recording. `introduction` replaces the recognizer's output."""
     transcript, keywords = extract_from_transcript(introduction, Language.KOREAN)
     return VoiceRecording.objects.create(
         user=user,

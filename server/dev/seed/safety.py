@@ -1,21 +1,15 @@
 """The development moderator, and a queue with a romance scam, an advertisement and a profile."""
 
 from datetime import timedelta
-from uuid import UUID, uuid4
 
 from django.db.models import F
 
 from dev.moderator import get_or_create_moderator
 from dev.seed.boards import seed_post
+from dev.seed.chats import send_lines
 from dev.seed.clubs import get_club
-from dev.seed.files import (
-    create_illustration_media,
-    create_voice_media,
-)
 from dev.seed.members import get_member
 from doran.accounts.models import AgeRejection, User
-from doran.chat.models import Message, MessageKind
-from doran.chat.services import send_message
 from doran.clubs.models import Club
 from doran.matching.selectors import find_match
 from doran.matching.services import create_like
@@ -26,7 +20,7 @@ MONEY_REQUEST = "급하게 병원비가 필요해서요. 300만 원만 보내 �
 ADVERTISEMENT = "무릎에 좋은 건강식품을 반값에 드려요. 이번 주까지만 주문받으니 연락 주세요."
 
 
-def seed() -> None:
+def seed_safety() -> None:
     get_or_create_moderator()
     AgeRejection.objects.bulk_create(
         AgeRejection(kakao_id=kakao_id) for kakao_id in ("3184029571", "3407716240")
@@ -46,29 +40,19 @@ def report_money_request(*, reporter: User, target: User) -> None:
     create_like(sender=target, recipient_id=reporter.id)
     match = find_match(reporter, target)
     assert match is not None
-
-    def send_as(sender: User, kind: MessageKind, content: str | UUID) -> Message:
-        return send_message(
-            sender=sender,
-            message_id=uuid4(),
-            channel_id=match.channel_id,
-            kind=kind,
-            body=content if isinstance(content, str) else "",
-            media_id=content if isinstance(content, UUID) else None,
-        )
-
-    audio = create_voice_media(target, "man-1")
-    photo = create_illustration_media(target, "lighthouse-at-sunset")
-    send_as(target, MessageKind.TEXT, "지금은 일 때문에 외국에 나와 있어요.")
-    send_as(target, MessageKind.PHOTO, photo.id)
-    send_as(reporter, MessageKind.TEXT, "멀리 계시는군요. 언제 들어오세요?")
-    send_as(target, MessageKind.VOICE, audio.id)
-    request = send_as(target, MessageKind.TEXT, MONEY_REQUEST)
-    send_as(reporter, MessageKind.TEXT, "돈 이야기는 곤란해요.")
+    lines = [
+        (target, "지금은 일 때문에 외국에 나와 있어요."),
+        (target, {"photo": "lighthouse-at-sunset"}),
+        (reporter, "멀리 계시는군요. 언제 들어오세요?"),
+        (target, {"voice": "man-1"}),
+        (target, MONEY_REQUEST),
+        (reporter, "돈 이야기는 곤란해요."),
+    ]
+    send_lines(match.channel, lines, hours_ago=0)
     create_report(
         reporter=reporter,
         context=ReportContext.CHAT,
-        target_ref=request.id,
+        target_ref=match.channel.messages.get(body=MONEY_REQUEST).id,
         reason=ReportReason.MONEY_REQUEST,
         note="만난 적도 없는데 돈을 빌려 달라고 해요.",
     )
