@@ -1,11 +1,10 @@
 import json
-from threading import Thread
 
 import pytest
-from werkzeug import Request, Response
-from werkzeug.serving import make_server
+from werkzeug import Response
 
 from dev.kakao import FakeKakaoAdapter
+from test.http_stub import serve_http
 
 
 class KakaoStub:
@@ -32,10 +31,7 @@ class KakaoStub:
 @pytest.fixture
 def kakao(db, monkeypatch):
     stub = KakaoStub()
-    stub.server = make_server("127.0.0.1", 0, Request.application(stub.respond))
-    Thread(target=stub.server.serve_forever, args=(0.01,)).start()
-    base_url = f"http://127.0.0.1:{stub.server.port}"
-    monkeypatch.setattr(FakeKakaoAdapter, "access_token_url", f"{base_url}/oauth/token")
-    monkeypatch.setattr(FakeKakaoAdapter, "profile_url", f"{base_url}/v2/user/me")
-    yield stub
-    stub.server.shutdown()
+    with serve_http(stub.respond) as base_url:
+        monkeypatch.setattr(FakeKakaoAdapter, "access_token_url", f"{base_url}/oauth/token")
+        monkeypatch.setattr(FakeKakaoAdapter, "profile_url", f"{base_url}/v2/user/me")
+        yield stub

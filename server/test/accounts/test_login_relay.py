@@ -1,6 +1,10 @@
+from unittest.mock import Mock
+
 import pytest
 
+from dev.kakao import FakeKakaoAdapter
 from test.accounts import login_flow
+from test.http_stub import serve_http
 from test.support import create_client, get_error
 
 pytestmark = pytest.mark.usefixtures("kakao")
@@ -78,8 +82,8 @@ def test_refusal_by_kakao_does_not_echo_the_code(kakao):
     }
 
 
-def test_unreachable_kakao_is_reported_as_unavailable(kakao):
-    kakao.server.shutdown()
-    kakao.server.server_close()
+def test_unreachable_kakao_is_reported_as_unavailable(monkeypatch):
+    with serve_http(Mock()) as stopped_url:
+        monkeypatch.setattr(FakeKakaoAdapter, "access_token_url", stopped_url)
 
     assert get_error(login_flow.sign_in()) == (503, "kakao_unavailable")

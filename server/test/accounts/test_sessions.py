@@ -81,7 +81,7 @@ def test_session_ended_by_suspension_names_the_reason(tokens):
     assert fetch_me(tokens.access_token).json()["details"] == {"reason": "scam"}
 
 
-def test_sweep_deletes_only_sessions_that_were_not_refreshed(member, tokens):
+def test_the_periodic_task_deletes_only_sessions_that_were_not_refreshed(member, tokens):
     start_session(user=member)
     with travel_days(100):
         refresh_tokens(tokens.refresh_token)

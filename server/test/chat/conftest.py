@@ -27,11 +27,10 @@ class Socket(WebsocketCommunicator):
         return frame["payload"]
 
     async def receive_close_code(self):
-        while (output := await self.receive_output(RECEIVE_TIMEOUT_SECONDS))["type"] != (
-            "websocket.close"
-        ):
-            pass
-        return output["code"]
+        while True:
+            output = await self.receive_output(RECEIVE_TIMEOUT_SECONDS)
+            if output["type"] == "websocket.close":
+                return output["code"]
 
     async def send_message(self, channel, body="안녕", **overrides):
         """Sends a text and returns the frame that answers it: `message.ack` or `error`."""

@@ -93,9 +93,9 @@ async def test_closing_a_chat_tells_its_members(connect, partner, match_channel)
 
 
 async def test_a_member_who_joins_receives_on_the_open_socket(connect, member, club_channel):
-    newcomer = await sync_to_async(UserFactory)()
-    socket = await connect(newcomer)
-    await sync_to_async(services.add_channel_member)(channel=club_channel, user=newcomer)
+    new_member = await sync_to_async(UserFactory)()
+    socket = await connect(new_member)
+    await sync_to_async(services.add_channel_member)(channel=club_channel, user=new_member)
     await socket.receive_event("chat.changed")
 
     await (await connect(member)).send_message(club_channel, "환영해요")

@@ -1,16 +1,15 @@
 import json
-from threading import Thread
 
 import pytest
 from django.test import Client
 from django.utils import translation
-from werkzeug import Request, Response
-from werkzeug.serving import make_server
+from werkzeug import Response
 
 from dev.kakao import FakeKakaoAdapter
 from dev.moderator import get_or_create_moderator
 from test.factories.clubs import ClubFactory, ClubMemberFactory
 from test.factories.matching import create_member
+from test.http_stub import serve_http
 from test.safety.support import log_in
 
 
@@ -29,11 +28,9 @@ class UnlinkStub:
 @pytest.fixture(autouse=True)
 def kakao_unlink(monkeypatch):
     stub = UnlinkStub()
-    server = make_server("127.0.0.1", 0, Request.application(stub.respond))
-    Thread(target=server.serve_forever, args=(0.001,)).start()
-    monkeypatch.setattr(FakeKakaoAdapter, "unlink_url", f"http://127.0.0.1:{server.port}/unlink")
-    yield stub
-    server.shutdown()
+    with serve_http(stub.respond) as base_url:
+        monkeypatch.setattr(FakeKakaoAdapter, "unlink_url", f"{base_url}/unlink")
+        yield stub
 
 
 @pytest.fixture(autouse=True)

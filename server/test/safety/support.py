@@ -4,6 +4,7 @@ from dev.moderator import LOGIN, compute_current_code
 from doran.accounts.kakao import KakaoIdentity
 from doran.accounts.models import User
 from doran.accounts.services import sign_in
+from doran.safety.models import AuditRecord
 from doran.uploads.services import create_audio, create_photo
 from test.factories.albums import AlbumPhotoFactory
 from test.factories.boards import CommentFactory, PostFactory
@@ -68,3 +69,11 @@ def submit_action(console, path, **fields):
 
 def suspend_member(console, user, **fields):
     return submit_action(console, f"members/{user.id}/suspend", reason="money_request", **fields)
+
+
+def is_logged_in(browser):
+    return browser.get("/console/").status_code == 200
+
+
+def list_audit_actions():
+    return list(AuditRecord.objects.order_by("id").values_list("action", flat=True))

@@ -83,12 +83,16 @@ def test_a_block_ends_the_match(client, member, author):
     assert reload_row(match).state == MatchState.ENDED
 
 
-def test_the_blocked_member_can_neither_open_nor_like_the_blocker(client, member, author):
+def test_the_blocked_member_cannot_open_the_blockers_profile(client, member, author):
     post_block(client, author)
-    blocked_client = create_client(author)
 
-    assert blocked_client.get(f"/users/{member.id}").status_code == 404
-    assert blocked_client.post("/likes", {"toId": member.id}).status_code == 404
+    assert create_client(author).get(f"/users/{member.id}").status_code == 404
+
+
+def test_the_blocked_member_cannot_like_the_blocker(client, member, author):
+    post_block(client, author)
+
+    assert create_client(author).post("/likes", {"toId": member.id}).status_code == 404
 
 
 def test_the_list_names_only_the_members_whom_the_caller_blocked(client, member):

@@ -130,51 +130,61 @@ def fill_clubs(user):
 
 
 @pytest.fixture
-def leaver(db):
+def departing_member(db):
     return UserFactory(nickname=PRIVATE, kakao_id="771234567890123", lat=37.123456789)
 
 
 @pytest.fixture
-def shared_photos(leaver, moderator):
-    """Gives `leaver` a row behind every reference to `User`."""
-    fill_profile(leaver)
-    fill_connections(leaver)
-    open_report(UserFactory(), reporter=leaver, note=SHARED)
-    AuditRecord.objects.create(moderator=moderator, action="dismiss", member=leaver, note=PRIVATE)
-    return fill_clubs(leaver)
+def shared_photos(departing_member, moderator):
+    """Gives `departing_member` a row behind every reference to `User`."""
+    fill_profile(departing_member)
+    fill_connections(departing_member)
+    open_report(UserFactory(), reporter=departing_member, note=SHARED)
+    AuditRecord.objects.create(
+        moderator=moderator, action="dismiss", member=departing_member, note=PRIVATE
+    )
+    return fill_clubs(departing_member)
 
 
 def test_every_reference_to_a_user_has_a_deletion_rule():
     assert list_user_references().keys() == REFERENCES_ENDED_AT_DELETION | REFERENCES_ENDED_AT_PURGE
 
 
-def test_the_test_account_fills_every_reference(leaver, shared_photos):
-    unfilled_references = list_user_references().keys() - list_filled_references(leaver.id)
+def test_the_test_account_fills_every_reference(departing_member, shared_photos):
+    unfilled_references = list_user_references().keys() - list_filled_references(
+        departing_member.id
+    )
 
     assert unfilled_references == {"AccountDeletion.user"}
 
 
 def test_deletion_erases_all_but_the_records_of_moderation(
-    leaver, shared_photos, commit, media_directory
+    departing_member, shared_photos, commit, media_directory
 ):
     with commit():
-        delete_account(user=leaver)
+        delete_account(user=departing_member)
 
-    assert list_filled_references(leaver.id) == REFERENCES_ENDED_AT_PURGE
-    assert list_models_containing(PRIVATE, leaver.kakao_id, leaver.lat) == {"AuditRecord"}
+    assert list_filled_references(departing_member.id) == REFERENCES_ENDED_AT_PURGE
+    assert list_models_containing(PRIVATE, departing_member.kakao_id, departing_member.lat) == {
+        "AuditRecord"
+    }
     assert list_stored_media_ids(media_directory) == {str(photo.id) for photo in shared_photos}
 
 
 def test_the_purge_leaves_only_what_the_privacy_notice_lists(
-    leaver, shared_photos, commit, media_directory
+    departing_member, shared_photos, commit, media_directory
 ):
     # Without the commit, neither the unlink nor the deletion of files runs before the purge.
-    delete_account(user=leaver)
+    delete_account(user=departing_member)
 
     run_purge(commit, day_count=29)
 
-    identifiers = (leaver.id, leaver.kakao_id, hash_kakao_id(leaver.kakao_id))
-    assert list_models_containing(PRIVATE, leaver.lat, *identifiers) == set()
+    identifiers = (
+        departing_member.id,
+        departing_member.kakao_id,
+        hash_kakao_id(departing_member.kakao_id),
+    )
+    assert list_models_containing(PRIVATE, departing_member.lat, *identifiers) == set()
     assert list_models_containing(SHARED) == {
         *("Post", "Comment", "AlbumPhoto", "Message", "Club", "Meetup"),
         *("Report", "Evidence"),

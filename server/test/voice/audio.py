@@ -26,7 +26,7 @@ def make_noise(seconds=20):
 
 
 def make_melody(seconds=20):
-    """Return two plucked notes a second, each with six harmonics."""
+    """Returns two plucked notes a second, each with six harmonics."""
     times = np.arange(SAMPLE_RATE // 2) / SAMPLE_RATE
     pitches = np.random.default_rng(0).choice([220, 247, 262, 294, 330, 392, 440], seconds * 2)
     notes = [

@@ -15,11 +15,11 @@ def transcriber():
 
 
 @pytest.fixture
-def newcomer(db):
+def new_member(db):
     """A member who has completed Basic info and has no voice profile."""
     return UserFactory(status=UserStatus.ONBOARDING)
 
 
 @pytest.fixture
-def newcomer_client(newcomer):
-    return create_client(newcomer)
+def new_member_client(new_member):
+    return create_client(new_member)

@@ -15,7 +15,7 @@ WITHOUT_ITN_ID = 15
 
 
 def write_sense_voice_model(model_directory):
-    """Write a model that emits one word chosen by `language`, and "." when `text_norm` is on."""
+    """Writes a model that emits one word chosen by `language`, and "." when `text_norm` is on."""
     tag_count, frame_count = 4, 6
     # Each table holds the logits that one value of its input selects; the graph adds them.
     language_logits = np.zeros((16, frame_count, len(TOKENS)), np.float32)

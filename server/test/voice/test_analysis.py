@@ -17,23 +17,23 @@ KOREAN_INTRODUCTION = "주말마다 산에 다녀요. 골프는 이제 못 쳐�
 
 
 @pytest.fixture
-def analyze_samples(newcomer, newcomer_client, transcriber, commit):
+def analyze_samples(new_member, new_member_client, transcriber, commit):
     """Submits samples, runs the task and returns the recording as the API shows it."""
 
     def submit_and_analyze(samples=None, *, text=""):
         transcriber.texts = [text]
         with commit():
-            submit_audio(newcomer_client, store_audio(newcomer, samples))
-        return get_recording(newcomer_client)
+            submit_audio(new_member_client, store_audio(new_member, samples))
+        return get_recording(new_member_client)
 
     return submit_and_analyze
 
 
 @pytest.fixture
-def queued_recording_id(newcomer, newcomer_client, transcriber):
+def queued_recording_id(new_member, new_member_client, transcriber):
     """A submitted recording whose task has not run."""
     transcriber.texts = [KOREAN_INTRODUCTION]
-    submit_audio(newcomer_client, store_audio(newcomer))
+    submit_audio(new_member_client, store_audio(new_member))
     return str(VoiceRecording.objects.get().id)
 
 
@@ -72,15 +72,15 @@ def test_speech_without_keywords_is_not_understood(analyze_samples):
     assert (recording["state"], recording["failureReason"]) == ("failed", "not_understood")
 
 
-def test_failure_returns_a_new_member_to_onboarding(analyze_samples, newcomer_client):
+def test_failure_returns_a_new_member_to_onboarding(analyze_samples, new_member_client):
     analyze_samples()
 
-    assert get_status(newcomer_client) == "onboarding"
+    assert get_status(new_member_client) == "onboarding"
 
 
-def test_second_failure_of_speech_allows_picked_keywords(analyze_samples, newcomer_client):
+def test_second_failure_of_speech_allows_picked_keywords(analyze_samples, new_member_client):
     assert [analyze_samples()["canPickKeywords"] for _ in range(2)] == [False, True]
-    assert confirm_audio(newcomer_client, VoiceRecording.objects.get().audio).status_code == 200
+    assert confirm_audio(new_member_client, VoiceRecording.objects.get().audio).status_code == 200
 
 
 def test_silence_does_not_count_toward_picked_keywords(analyze_samples):
@@ -105,9 +105,11 @@ def test_recognizer_error_ends_the_analysis(analyze_samples, transcriber):
     assert analyze_samples()["failureReason"] == "unavailable"
 
 
-def test_stage_is_visible_while_the_recognizer_runs(analyze_samples, newcomer_client, transcriber):
+def test_stage_is_visible_while_the_recognizer_runs(
+    analyze_samples, new_member_client, transcriber
+):
     observed = []
-    transcriber.on_segment = lambda: observed.append(get_recording(newcomer_client))
+    transcriber.on_segment = lambda: observed.append(get_recording(new_member_client))
 
     analyze_samples()
 
@@ -125,13 +127,13 @@ def test_duplicate_task_does_not_run_the_recognizer(queued_recording_id, transcr
 
 
 def test_slow_analysis_does_not_overwrite_a_newer_recording(
-    queued_recording_id, newcomer, newcomer_client, transcriber
+    queued_recording_id, new_member, new_member_client, transcriber
 ):
-    newer_audio = AudioFactory(owner=newcomer)
-    transcriber.on_segment = lambda: submit_audio(newcomer_client, newer_audio)
+    newer_audio = AudioFactory(owner=new_member)
+    transcriber.on_segment = lambda: submit_audio(new_member_client, newer_audio)
 
     analyze_recording(queued_recording_id)
 
-    recording = get_recording(newcomer_client)
+    recording = get_recording(new_member_client)
     assert recording["audio"]["id"] == str(newer_audio.id)
     assert (recording["state"], recording["keywords"]) == ("uploaded", [])

@@ -12,26 +12,21 @@ from test.voice.support import confirm_audio, get_status, list_ids
 
 
 @pytest.fixture
-def recording(newcomer):
-    return VoiceRecordingFactory(user=newcomer)
+def recording(new_member):
+    return VoiceRecordingFactory(user=new_member)
 
 
-def put_keywords(client, self_keywords, ideal_keywords=()):
-    body = {"selfKeywords": self_keywords, "idealKeywords": ideal_keywords}
-    return client.put("/me/voice/keywords", body)
-
-
-def test_confirmation_makes_the_member_active(newcomer_client, recording):
-    state = confirm_audio(newcomer_client, recording.audio).json()
+def test_confirmation_makes_the_member_active(new_member_client, recording):
+    state = confirm_audio(new_member_client, recording.audio).json()
 
     assert state["recording"] is None
     assert state["profile"]["audio"]["id"] == str(recording.audio_id)
-    assert get_status(newcomer_client) == "active"
+    assert get_status(new_member_client) == "active"
 
 
-def test_confirmation_keeps_moved_and_added_keywords_in_order(newcomer_client, recording):
+def test_confirmation_keeps_moved_and_added_keywords_in_order(new_member_client, recording):
     response = confirm_audio(
-        newcomer_client,
+        new_member_client,
         recording.audio,
         selfKeywords=["kind", "travel", "kind"],
         idealKeywords=["free:분재", "travel"],
@@ -54,8 +49,8 @@ ELEVEN_IDS = [keyword.id for keyword in list_vocabulary()[:11]]
         ({"selfKeywords": ["free:아무말"]}, "unknown_keyword"),
     ],
 )
-def test_invalid_keywords_are_refused(newcomer_client, recording, keywords, expected_code):
-    response = confirm_audio(newcomer_client, recording.audio, **keywords)
+def test_invalid_keywords_are_refused(new_member_client, recording, keywords, expected_code):
+    response = confirm_audio(new_member_client, recording.audio, **keywords)
 
     assert get_error(response) == (400, expected_code)
 
@@ -67,26 +62,28 @@ def test_unanalyzed_recording_cannot_be_confirmed(member, client, state):
     assert get_error(confirm_audio(client, recording.audio)) == (409, "recording_not_ready")
 
 
-def test_review_of_a_replaced_recording_cannot_be_confirmed(newcomer, newcomer_client, recording):
-    response = confirm_audio(newcomer_client, AudioFactory(owner=newcomer))
+def test_review_of_a_replaced_recording_cannot_be_confirmed(
+    new_member, new_member_client, recording
+):
+    response = confirm_audio(new_member_client, AudioFactory(owner=new_member))
 
     assert get_error(response) == (409, "recording_changed")
 
 
-def test_repeated_confirmation_succeeds(newcomer_client, recording):
-    first = confirm_audio(newcomer_client, recording.audio)
+def test_repeated_confirmation_succeeds(new_member_client, recording):
+    first = confirm_audio(new_member_client, recording.audio)
 
-    second = confirm_audio(newcomer_client, recording.audio)
+    second = confirm_audio(new_member_client, recording.audio)
 
     assert second.status_code == 200
     assert second.json()["profile"]["selfKeywords"] == first.json()["profile"]["selfKeywords"]
 
 
-def test_suspended_member_cannot_become_active(newcomer, newcomer_client, recording):
-    newcomer.status = UserStatus.SUSPENDED
-    newcomer.save()
+def test_suspended_member_cannot_become_active(new_member, new_member_client, recording):
+    new_member.status = UserStatus.SUSPENDED
+    new_member.save()
 
-    assert confirm_audio(newcomer_client, recording.audio).status_code == 403
+    assert confirm_audio(new_member_client, recording.audio).status_code == 403
 
 
 def test_confirming_a_rerecording_deletes_the_former_audio(member, client, commit):
@@ -98,33 +95,6 @@ def test_confirming_a_rerecording_deletes_the_former_audio(member, client, commi
 
     assert not Media.objects.filter(id=former_audio_id).exists()
     assert VoiceProfile.objects.get(user=member).audio_id == recording.audio_id
-
-
-def test_keywords_can_be_edited_later(member, client):
-    VoiceProfileFactory(user=member, self_keywords=["free:분재"])
-
-    profile = put_keywords(client, ["yoga"], ["free:분재"]).json()["profile"]
-
-    assert profile["selfKeywords"] == [{"id": "yoga", "labelKo": "요가", "labelEn": "Yoga"}]
-    assert list_ids(profile["idealKeywords"]) == ["free:분재"]
-
-
-def test_editing_cannot_introduce_a_free_keyword(member, client):
-    VoiceProfileFactory(user=member)
-
-    assert get_error(put_keywords(client, ["free:아무말"])) == (400, "unknown_keyword")
-
-
-def test_editing_requires_a_profile(newcomer_client):
-    assert put_keywords(newcomer_client, ["yoga"]).status_code == 404
-
-
-def test_vocabulary_is_available_during_onboarding(newcomer_client):
-    vocabulary = newcomer_client.get("/keywords").json()
-
-    expected = {"id": "hiking", "labelKo": "등산", "labelEn": "Hiking", "group": "outdoor"}
-    assert expected in vocabulary["keywords"]
-    assert "kind" in list_ids(vocabulary["idealSuggestions"])
 
 
 def test_deleting_voice_data_removes_both_recordings(member, commit):

@@ -14,22 +14,22 @@ from test.voice.support import store_audio, submit_audio
 
 
 @pytest.fixture
-def recording(newcomer, newcomer_client, transcriber):
+def recording(new_member, new_member_client, transcriber):
     """A submitted recording whose task was never delivered."""
     transcriber.texts = ["등산을 좋아해요."]
-    submit_audio(newcomer_client, store_audio(newcomer))
+    submit_audio(new_member_client, store_audio(new_member))
     return VoiceRecording.objects.get()
 
 
 @pytest.fixture
-def sweep_after(recording, commit, time_machine):
-    def run_sweep(delay):
+def run_retry_after(recording, commit, time_machine):
+    def run_retry(delay):
         time_machine.move_to(timezone.now() + delay)
         with commit():
             tasks.retry_stalled_analyses()
         recording.refresh_from_db()
 
-    return run_sweep
+    return run_retry
 
 
 def kill_worker_during(recording, transcriber):
@@ -39,45 +39,45 @@ def kill_worker_during(recording, transcriber):
     transcriber.on_segment = lambda: None
 
 
-def test_lost_task_is_queued_again(recording, sweep_after):
-    sweep_after(tasks.STALL_TIMEOUT)
+def test_lost_task_is_queued_again(recording, run_retry_after):
+    run_retry_after(tasks.STALL_TIMEOUT)
 
     assert recording.state == RecordingState.READY
 
 
-def test_analysis_of_a_killed_worker_is_repeated(recording, sweep_after, transcriber):
+def test_analysis_of_a_killed_worker_is_repeated(recording, run_retry_after, transcriber):
     kill_worker_during(recording, transcriber)
 
-    sweep_after(tasks.STALL_TIMEOUT)
+    run_retry_after(tasks.STALL_TIMEOUT)
 
     assert (recording.state, recording.attempt_count) == (RecordingState.READY, 2)
 
 
-def test_running_analysis_is_left_alone(recording, sweep_after, transcriber):
+def test_running_analysis_is_not_repeated(recording, run_retry_after, transcriber):
     kill_worker_during(recording, transcriber)
 
-    sweep_after(tasks.STALL_TIMEOUT / 2)
+    run_retry_after(tasks.STALL_TIMEOUT / 2)
 
     assert recording.state == RecordingState.ANALYZING
 
 
-def test_recording_that_keeps_killing_workers_fails(recording, sweep_after):
+def test_recording_that_keeps_killing_workers_fails(recording, run_retry_after):
     VoiceRecording.objects.update(
         state=RecordingState.ANALYZING, attempt_count=tasks.MAX_ATTEMPT_COUNT
     )
 
-    sweep_after(tasks.STALL_TIMEOUT)
+    run_retry_after(tasks.STALL_TIMEOUT)
 
     assert (recording.state, recording.failure_reason) == (RecordingState.FAILED, "unavailable")
 
 
-def test_recording_that_no_worker_takes_fails(recording, sweep_after):
-    sweep_after(tasks.ANALYSIS_TIMEOUT)
+def test_recording_that_no_worker_takes_fails(recording, run_retry_after):
+    run_retry_after(tasks.ANALYSIS_TIMEOUT)
 
     assert (recording.state, recording.failure_reason) == (RecordingState.FAILED, "unavailable")
 
 
-def test_beat_schedules_the_sweep(settings):
+def test_beat_schedules_the_retry(settings):
     task_names = [entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()]
 
     assert tasks.retry_stalled_analyses.name in task_names

@@ -12,55 +12,55 @@ from test.support import create_client, get_error, run_concurrently
 from test.voice.support import get_recording, get_status, list_ids, submit_audio
 
 
-def test_new_member_has_neither_profile_nor_recording(newcomer_client):
-    assert newcomer_client.get("/me/voice").json() == {"profile": None, "recording": None}
+def test_new_member_has_neither_profile_nor_recording(new_member_client):
+    assert new_member_client.get("/me/voice").json() == {"profile": None, "recording": None}
 
 
-def test_submission_makes_a_new_member_analyzing(newcomer, newcomer_client):
-    response = submit_audio(newcomer_client, AudioFactory(owner=newcomer))
+def test_submission_makes_a_new_member_analyzing(new_member, new_member_client):
+    response = submit_audio(new_member_client, AudioFactory(owner=new_member))
 
     assert response.status_code == 202
     assert response.json()["recording"]["state"] == "uploaded"
-    assert get_status(newcomer_client) == "analyzing"
+    assert get_status(new_member_client) == "analyzing"
 
 
 @pytest.mark.parametrize("duration_seconds", [14.5, 15, 121.5])
-def test_duration_within_the_tolerance_is_accepted(newcomer, newcomer_client, duration_seconds):
-    audio = AudioFactory(owner=newcomer, duration_seconds=duration_seconds)
+def test_duration_within_the_tolerance_is_accepted(new_member, new_member_client, duration_seconds):
+    audio = AudioFactory(owner=new_member, duration_seconds=duration_seconds)
 
-    assert submit_audio(newcomer_client, audio).status_code == 202
+    assert submit_audio(new_member_client, audio).status_code == 202
 
 
 @pytest.mark.parametrize("duration_seconds", [0.1, 10, 14])
-def test_short_audio_is_refused(newcomer, newcomer_client, duration_seconds):
-    audio = AudioFactory(owner=newcomer, duration_seconds=duration_seconds)
+def test_short_audio_is_refused(new_member, new_member_client, duration_seconds):
+    audio = AudioFactory(owner=new_member, duration_seconds=duration_seconds)
 
-    assert get_error(submit_audio(newcomer_client, audio)) == (400, "audio_too_short")
-
-
-def test_audio_of_another_member_is_refused(newcomer_client):
-    assert get_error(submit_audio(newcomer_client, AudioFactory())) == (400, "media_not_found")
+    assert get_error(submit_audio(new_member_client, audio)) == (400, "audio_too_short")
 
 
-def test_photo_is_refused(newcomer, newcomer_client):
-    response = submit_audio(newcomer_client, PhotoFactory(owner=newcomer))
+def test_audio_of_another_member_is_refused(new_member_client):
+    assert get_error(submit_audio(new_member_client, AudioFactory())) == (400, "media_not_found")
+
+
+def test_photo_is_refused(new_member, new_member_client):
+    response = submit_audio(new_member_client, PhotoFactory(owner=new_member))
 
     assert get_error(response) == (400, "media_not_found")
 
 
-def test_submission_requires_the_voice_consent(newcomer, newcomer_client):
-    newcomer.consents.filter(kind=ConsentKind.VOICE).delete()
+def test_submission_requires_the_voice_consent(new_member, new_member_client):
+    new_member.consents.filter(kind=ConsentKind.VOICE).delete()
 
-    response = submit_audio(newcomer_client, AudioFactory(owner=newcomer))
+    response = submit_audio(new_member_client, AudioFactory(owner=new_member))
 
     assert get_error(response) == (403, "consent_required")
 
 
-def test_submission_requires_basic_info(newcomer, newcomer_client):
-    newcomer.nickname = ""
-    newcomer.save()
+def test_submission_requires_basic_info(new_member, new_member_client):
+    new_member.nickname = ""
+    new_member.save()
 
-    response = submit_audio(newcomer_client, AudioFactory(owner=newcomer))
+    response = submit_audio(new_member_client, AudioFactory(owner=new_member))
 
     assert get_error(response) == (409, "basic_info_required")
 
@@ -128,9 +128,9 @@ def test_discarding_a_recording_keeps_the_profile(member, client):
     assert state["profile"]["audio"]["id"] == str(profile.audio_id)
 
 
-def test_discarding_the_first_recording_returns_to_onboarding(newcomer, newcomer_client):
-    submit_audio(newcomer_client, AudioFactory(owner=newcomer))
+def test_discarding_the_first_recording_returns_to_onboarding(new_member, new_member_client):
+    submit_audio(new_member_client, AudioFactory(owner=new_member))
 
-    newcomer_client.delete("/me/voice/recording")
+    new_member_client.delete("/me/voice/recording")
 
-    assert get_status(newcomer_client) == "onboarding"
+    assert get_status(new_member_client) == "onboarding"

@@ -1,12 +1,10 @@
 import hashlib
 import tarfile
-from functools import partial
-from http.server import HTTPServer, SimpleHTTPRequestHandler
 from io import StringIO
-from threading import Thread
 
 import pytest
 from django.core.management import CommandError, call_command
+from werkzeug.utils import send_from_directory
 
 from doran.voice.speech.model_files import (
     MODEL_NAME,
@@ -14,6 +12,7 @@ from doran.voice.speech.model_files import (
     download_model,
     has_model_files,
 )
+from test.http_stub import serve_http
 
 
 @pytest.fixture
@@ -29,11 +28,11 @@ def archive_path(tmp_path):
 
 @pytest.fixture
 def archive_url(archive_path):
-    handler = partial(SimpleHTTPRequestHandler, directory=archive_path.parent)
-    with HTTPServer(("127.0.0.1", 0), handler) as server:
-        Thread(target=server.serve_forever, args=(0.01,)).start()
-        yield f"http://127.0.0.1:{server.server_port}/{archive_path.name}"
-        server.shutdown()
+    def send_file(request):
+        return send_from_directory(archive_path.parent, request.path.lstrip("/"), request.environ)
+
+    with serve_http(send_file) as base_url:
+        yield f"{base_url}/{archive_path.name}"
 
 
 @pytest.fixture

@@ -39,13 +39,9 @@ def test_tap_on_the_microphone_does_not_keep_quiet_speech_quiet():
     assert level == pytest.approx(normalize_level(quiet_samples)[SAMPLE_RATE:].std(), rel=0.05)
 
 
-def test_texts_of_segments_are_joined_by_single_spaces():
-    class SequenceTranscriber:
-        texts = iter([" I hike. ", "", "I  cook."])
+def test_texts_of_segments_are_joined_by_single_spaces(transcriber):
+    transcriber.texts = [" I hike. ", "", "I  cook."]
 
-        def transcribe_segment(self, samples, language):
-            return next(self.texts)
-
-    transcript = transcribe_segments([make_silence(1)] * 3, SequenceTranscriber(), "en")
+    transcript = transcribe_segments([make_silence(1)] * 3, transcriber, "en")
 
     assert transcript == "I hike. I cook."

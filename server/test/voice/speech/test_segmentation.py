@@ -57,7 +57,7 @@ def test_long_pause_is_left_out():
     assert second.start - first.end == 300 - 2 * PADDING_FRAMES
 
 
-def test_long_sentence_is_cut_at_its_clearest_breath():
+def test_long_sentence_is_cut_at_its_clearest_pause():
     first, _ = plan_runs((1, 300), (0, 2), (1, 300), (0, 8), (1, 600))
 
     assert 602 <= first.end < 610
