@@ -108,7 +108,9 @@ class RemoveContentPage(ActionPage):
 
     @property
     def consequence(self) -> Any:
-        return REMOVAL_CONSEQUENCES[cast(Report, self.report).context]
+        effect = REMOVAL_CONSEQUENCES[cast(Report, self.report).context]
+        notice = _("The author gets a notice, which names no reporter.")
+        return f"{effect} {notice}"
 
     def perform_action(self, decision: moderation.Decision, values: dict[str, Any]) -> None:
         moderation.remove_content(decision=decision, reports=self.select_reports(values))
