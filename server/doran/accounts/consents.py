@@ -5,8 +5,8 @@ from collections.abc import Iterable
 from doran.accounts.models import Consent, ConsentKind, User
 from doran.core.errors import ForbiddenError
 
-# The effective date of the terms and the privacy notice in the app.
-CONSENT_VERSION = "2027-01-11"
+# The effective date of the terms and the privacy notice in the app, and that day's revision.
+CONSENT_VERSION = "2027-01-11.2"
 
 
 def record_consents(*, user: User, kinds: Iterable[str]) -> None:
