@@ -76,7 +76,7 @@ export default {
     await capture(page, 'profile');
   },
   profile: async ({ createMember, createApiClient, openApp, capture }) => {
-    const member = await createMember({ ...VIEWER, notifyMatches: false });
+    const member = await createMember(VIEWER);
     const stranger = await createMember(CANDIDATE);
     const sender = await createMember(LONG_CANDIDATE);
     await sendLike(createApiClient, sender, member);

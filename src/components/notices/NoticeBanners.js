@@ -6,6 +6,7 @@ import { findListedChat } from '../../api/chats';
 import { NOTICES_KEY, useMarkNoticesRead } from '../../api/notices';
 import { useAdapters } from '../../context/adapters';
 import { navigate, navigationRef } from '../../navigation/navigationRef';
+import { subscribeToEvent } from '../../realtime/events';
 import { viewedChatStore } from '../chat/viewedChat';
 import { showToast } from '../ui';
 import { formatNotice, getNoticeRoute } from './noticeKinds';
@@ -27,6 +28,8 @@ export function NoticeBanners() {
   const queryClient = useQueryClient();
   const { mutate: markRead } = useMarkNoticesRead();
   const chatBannerTimes = useRef(new Map());
+  // The server publishes `match.created`, which opens the match dialog, before its notice.
+  const announcedMatchChannelIds = useRef(new Set());
 
   function showMessageBanner(notice) {
     const channelId = notice.subjectId;
@@ -42,6 +45,7 @@ export function NoticeBanners() {
 
   function showStoredNoticeBanner(notice) {
     queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
+    if (notice.kind === 'match' && announcedMatchChannelIds.current.has(notice.subjectId)) return;
     showToast(formatNotice(notice), {
       tone: 'info',
       onPress() {
@@ -55,6 +59,14 @@ export function NoticeBanners() {
     notice.kind === 'message' ? showMessageBanner(notice) : showStoredNoticeBanner(notice),
   );
   useEffect(() => pushGateway.onNotice((notice) => showBanner(notice)), [pushGateway]);
+
+  useEffect(
+    () =>
+      subscribeToEvent('match.created', ({ channelId }) =>
+        announcedMatchChannelIds.current.add(channelId),
+      ),
+    [],
+  );
 
   return null;
 }

@@ -8,6 +8,7 @@ import { NoticeBanners } from '../../../src/components/notices/NoticeBanners';
 import { NoticesScreen } from '../../../src/components/notices/NoticesScreen';
 import { emitEvent } from '../../../src/realtime/events';
 import { renderScreen, stubApi } from '../../support';
+import { buildMatch } from '../../support/matching';
 
 const ACTOR = { id: 'member-1', nickname: '솔바람' };
 const EmptyScreen = () => null;
@@ -51,6 +52,18 @@ describe('banners', () => {
       name: 'ChatRoom',
       params: { channelId: 'c1' },
     });
+  });
+
+  test('a match that has opened its dialog shows no banner', async () => {
+    const { adapters } = await renderBanners();
+    const match = buildMatch('솔바람');
+
+    await act(async () => {
+      emitEvent('match.created', match);
+      adapters.pushGateway.fireMatchNotice({ actor: ACTOR, channelId: match.channelId });
+    });
+
+    expect(screen.queryByTestId('toast')).toBeNull();
   });
 
   test('a meetup notice opens its meetup', async () => {
