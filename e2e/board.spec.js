@@ -1,5 +1,11 @@
 import { expect, failRequests, goOffline, navigateTo, test as base } from './support';
-import { choosePhotos, createClubWithMember, listPhotoFiles, pressButton } from './support/boards';
+import {
+  choosePhotos,
+  CORRUPT_PHOTO,
+  createClubWithMember,
+  listPhotoFiles,
+  pressButton,
+} from './support/boards';
 import { submitReport } from './support/safety';
 
 const test = base.extend({
@@ -40,6 +46,18 @@ test('a post with reordered photos appears on the board and in the album', async
   expect(results[0].photos.map(({ id }) => id)).toEqual(expectedIds);
   await page.getByRole('tab', { name: 'Album' }).click();
   await expect(page.getByRole('button', { name: /^Photo by 은하수/ })).toHaveCount(2);
+});
+
+test('Post scrolls to a photo whose upload failed', async ({ club }) => {
+  const page = await club.openTab('board');
+  await pressButton(page, 'Write a post');
+  await choosePhotos(page, 'Choose photos', [...listPhotoFiles(3), CORRUPT_PHOTO]);
+  await expect(page.getByText('Ready')).toHaveCount(3);
+  await getPostField(page).fill('정상에서 찍었어요');
+
+  await pressButton(page, 'Post');
+
+  await expect(page.getByRole('group', { name: 'Photo 4' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a retry after a lost response posts once', async ({ club, createApiClient }) => {

@@ -5,17 +5,19 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useDeleteAlbumPhoto, useUpdateCaption } from '../../api/albumPhotos';
 import { useMe } from '../../api/me';
 import { getItems } from '../../api/paging';
+import { radii } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
 import { getMemberName } from '../../utils/labels';
 import { limits } from '../../utils/limits';
 import { useContentMenu } from '../board/hooks/useContentMenu';
-import { Inline, PhotoViewer, Text, TextEditSheet } from '../ui';
+import { Inline, Photo, PhotoViewer, Text, TextEditSheet } from '../ui';
 import { usePhotoExport } from './hooks/usePhotoExport';
 import { PhotoExportButtons } from './PhotoExportButtons';
 
 /** The next page loads when this many photos remain. */
 const PREFETCH_DISTANCE = 5;
 const CAPTION_HEIGHT_RATIO = 0.12;
+const PREVIEW_HEIGHT_RATIO = 0.18;
 /** On a shorter screen the bar would cover the photo, so Save and Share move into the menu. */
 const EXPORT_BUTTONS_MIN_HEIGHT = 700;
 
@@ -65,7 +67,8 @@ export function AlbumViewer({ query, initialPhotoId, isHost, onClose }) {
   const deletePhoto = useDeleteAlbumPhoto();
   const showContentMenu = useContentMenu();
   const listExportActions = usePhotoExport();
-  const hasExportButtons = useWindowDimensions().height >= EXPORT_BUTTONS_MIN_HEIGHT;
+  const { height } = useWindowDimensions();
+  const hasExportButtons = height >= EXPORT_BUTTONS_MIN_HEIGHT;
 
   const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const isNearEnd = hasNextPage && index >= photos.length - PREFETCH_DISTANCE;
@@ -113,7 +116,13 @@ export function AlbumViewer({ query, initialPhotoId, isHost, onClose }) {
         max={limits.album.captionMaxLength}
         onSave={(caption) => updateCaption.mutateAsync({ id: editedPhoto.id, caption })}
         onClose={() => setEditedPhoto(null)}
-      />
+      >
+        <Photo
+          photo={editedPhoto.photo}
+          label={t('caption.photo')}
+          style={[styles.preview, { height: height * PREVIEW_HEIGHT_RATIO }]}
+        />
+      </TextEditSheet>
     );
   }
   return (
@@ -133,4 +142,5 @@ export function AlbumViewer({ query, initialPhotoId, isHost, onClose }) {
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
+  preview: { alignSelf: 'center', aspectRatio: 4 / 3, borderRadius: radii.button },
 });

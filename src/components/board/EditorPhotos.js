@@ -10,10 +10,14 @@ function swapWithNext(items, index) {
   return [...items.slice(0, index), items[index + 1], items[index], ...items.slice(index + 2)];
 }
 
-/** The photos of the post editor: add, reorder, remove, and the progress of each. */
-export function EditorPhotos({ queue, uploads, disabled }) {
+/**
+ * The photos of the post editor: add, reorder, remove, and the progress of each. `failedPhotoRef`
+ * receives the card of the first failed upload.
+ */
+export function EditorPhotos({ queue, uploads, failedPhotoRef, disabled }) {
   const { t } = useTranslation('board');
   const freeCount = postMaxPhotoCount - uploads.length;
+  const failedUpload = uploads.find(({ status }) => status === 'failed');
   const pickerProps = usePhotoPicker({
     limit: freeCount,
     onPicked: (photos) => queue.addUploads(photos.map(({ uri }) => ({ uri }))),
@@ -33,7 +37,7 @@ export function EditorPhotos({ queue, uploads, disabled }) {
       };
     }
     return (
-      <Card key={upload.id}>
+      <Card key={upload.id} ref={upload === failedUpload ? failedPhotoRef : undefined}>
         <UploadRow
           upload={upload}
           name={t('album:upload.photoName', { photoNumber: index + 1 })}

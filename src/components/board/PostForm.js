@@ -19,6 +19,7 @@ import {
   showToast,
 } from '../ui';
 import { EditorPhotos } from './EditorPhotos';
+import { useFailedPhotoReveal } from './hooks/useFailedPhotoReveal';
 import { usePostForm } from './hooks/usePostForm';
 import { createPostDraft, getDraftKey } from './postDrafts';
 
@@ -44,6 +45,7 @@ export function PostForm({ clubId, post, onDiscard }) {
     },
   });
   const { isSubmitting } = form.formState;
+  const { scrollRef, failedPhotoRef } = useFailedPhotoReveal(error);
 
   // The event also covers Android's back button and the iOS swipe.
   useEffect(
@@ -71,6 +73,7 @@ export function PostForm({ clubId, post, onDiscard }) {
       header={<Header title={t(post ? 'editor.editTitle' : 'editor.title')} />}
       footer={footer}
       isFooterRaised
+      scrollRef={scrollRef}
     >
       {storedDraft && (
         <Notice
@@ -90,7 +93,12 @@ export function PostForm({ clubId, post, onDiscard }) {
         readOnly={isSubmitting}
         inputStyle={styles.body}
       />
-      <EditorPhotos queue={queue} uploads={uploads} disabled={isSubmitting} />
+      <EditorPhotos
+        queue={queue}
+        uploads={uploads}
+        failedPhotoRef={failedPhotoRef}
+        disabled={isSubmitting}
+      />
       {uploads.length > 0 && (
         <RowGroup>
           <Controller

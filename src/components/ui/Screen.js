@@ -28,7 +28,7 @@ export function Screen({
   isFooterRaised = false,
   hasOfflineBanner = true,
   contentStyle,
-  scrollProps,
+  scrollRef,
   children,
   ...props
 }) {
@@ -73,11 +73,11 @@ export function Screen({
     <View style={styles.screen} {...props}>
       {topArea}
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={(footer ? footerHeight - keyboardOverlap : 0) + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
         contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentStyle]}
-        {...scrollProps}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -12,9 +12,10 @@ import { FormTextField } from './TextField';
 
 /**
  * A sheet that edits one text of `min` to `max` graphemes; mount it to open it. It calls `onClose`
- * once `onSave(text)` has resolved, and shows the error if that rejects.
+ * once `onSave(text)` has resolved, and shows the error if that rejects. `children` precede
+ * the field.
  */
-export function TextEditSheet({ title, label, initialText, min, max, onSave, onClose }) {
+export function TextEditSheet({ title, label, initialText, min, max, onSave, onClose, children }) {
   const { t } = useTranslation();
   const [error, setError] = useState(null);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { text: initialText } });
@@ -36,6 +37,7 @@ export function TextEditSheet({ title, label, initialText, min, max, onSave, onC
 
   return (
     <Sheet isVisible title={title} isDismissible={false} onClose={requestClose}>
+      {children}
       <FormTextField
         control={control}
         name="text"

@@ -4,7 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { addAlbumPhoto, removeMemberFromAlbums } from '../../../src/api/albumPhotos';
 import { AlbumTab } from '../../../src/components/album/AlbumTab';
 import { AppError } from '../../../src/utils/AppError';
-import { pressButton, renderScreen, stubApi } from '../../support';
+import { buildMember, pressButton, renderScreen, stubApi } from '../../support';
 import { buildAlbumPhoto, buildPage } from '../../support/boardBuilders';
 
 jest.mock('expo-image-picker');
@@ -71,4 +71,14 @@ test('a second tap does not open the picker while the first choice is being prep
   await pressButton('Add photos');
 
   expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the caption sheet shows its photo', async () => {
+  await openViewer({ albumPhoto: buildAlbumPhoto({ uploader: buildMember({ id: 'me' }) }) });
+
+  await pressButton('More');
+  await pressButton('Add a caption');
+
+  const photo = await screen.findByLabelText('The photo to caption');
+  expect(photo.props.source).toMatchObject([{ cacheKey: 'album-photo-1-media-full.jpg' }]);
 });
