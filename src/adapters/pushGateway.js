@@ -34,12 +34,15 @@ async function readDeliveredUntil() {
 function onNotice(handler) {
   const deliveredIds = new Set();
   const startTime = readDeliveredUntil();
+  let newestTime = 0;
   let isSubscribed = true;
 
   function deliverStoredNotice(notice) {
     if (!isSubscribed || deliveredIds.has(notice.id)) return;
     deliveredIds.add(notice.id);
-    AsyncStorage.setItem(DELIVERED_UNTIL_KEY, String(Date.parse(notice.createdAt)));
+    // A missed notice can be older than one that the socket has delivered.
+    newestTime = Math.max(newestTime, Date.parse(notice.createdAt));
+    AsyncStorage.setItem(DELIVERED_UNTIL_KEY, String(newestTime));
     handler(notice);
   }
 

@@ -88,3 +88,8 @@ export function refuseWith(status, code, details) {
     throw new ApiRefusal(status, code, details);
   };
 }
+
+/** Returns the bodies of those of `requests` that went to `route`. */
+export function listBodies(requests, route) {
+  return requests.filter((request) => request.route === route).map(({ body }) => body);
+}

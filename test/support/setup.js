@@ -5,7 +5,6 @@ import 'react-native-worklets';
 
 import { configureApi } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
-import { useDialogs } from '../../src/components/ui/dialogs';
 import { setPreferences } from '../../src/stores/preferences';
 import { clearSession, restoreSession } from '../../src/stores/session';
 import { createFakeAdapters } from './adapters';
@@ -38,7 +37,6 @@ afterEach(async () => {
   await clearSession();
   onlineManager.setOnline(true);
   focusManager.setFocused(undefined);
-  useDialogs.setState({ requests: [] });
   setPreferences({ language: null, fontScale: null });
   expect(getContractErrors()).toEqual([]);
 });

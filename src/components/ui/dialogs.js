@@ -2,6 +2,7 @@ import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { i18n } from '../../i18n';
+import { onSignOut } from '../../stores/session';
 
 /** The queue that `DialogHost` shows. */
 export const useDialogs = create(() => ({ requests: [] }));
@@ -24,6 +25,9 @@ export function finishDialog(request, value) {
   }));
   request.resolve(value);
 }
+
+// A session can end at any moment, and its dialogs name other members and act on its account.
+onSignOut(() => useDialogs.getState().requests.forEach((request) => finishDialog(request)));
 
 /** Asks a question; resolves to true when the member confirms. */
 export async function confirm({

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { removeMemberFromChats } from '../../../src/api/chats';
@@ -10,7 +10,7 @@ import * as bubbleModule from '../../../src/components/chat/messages/MessageBubb
 import { RealtimeConnection } from '../../../src/components/chat/RealtimeConnection';
 import { useReportTarget } from '../../../src/components/safety/reportTarget';
 import { getDraft } from '../../../src/stores/drafts';
-import { renderScreen } from '../../support';
+import { pressButton, renderScreen } from '../../support';
 import { buildChat, CHANNEL_ID, PARTNER, stubChatServer } from '../../support/chat';
 
 jest.mock('../../../src/components/voice/hooks/useVoiceRecorder', () => {
@@ -36,8 +36,6 @@ function renderConnected(element, server) {
 
 const typeText = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Message'), text);
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 afterEach(() => jest.restoreAllMocks());
 

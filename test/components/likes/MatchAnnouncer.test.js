@@ -1,14 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { HeartsScreen } from '../../../src/components/likes/HeartsScreen';
 import { MatchAnnouncer } from '../../../src/components/likes/MatchAnnouncer';
 import { emitEvent } from '../../../src/realtime/events';
-import { renderScreen, stubApi } from '../../support';
+import { pressButton, renderScreen, stubApi } from '../../support';
 import { buildMatch, buildProfileSummary } from '../../support/matching';
 
 const announceMatch = (nickname) =>
   act(async () => emitEvent('match.created', buildMatch(nickname)));
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('a match that is reported twice is shown once', async () => {
   await renderScreen(MatchAnnouncer);
@@ -16,7 +15,7 @@ test('a match that is reported twice is shown once', async () => {
   await announceMatch('봄날');
   await announceMatch('한결');
 
-  pressButton('Later');
+  await pressButton('Later');
 
   expect(await screen.findByText('You and 한결 like each other.')).toBeOnTheScreen();
 });
@@ -28,7 +27,7 @@ test('Say hello opens the chat of the match', async () => {
   const { navigation } = await renderScreen(MatchAnnouncer, { routes });
   await announceMatch('봄날');
 
-  pressButton('Say hello');
+  await pressButton('Say hello');
 
   await waitFor(() =>
     expect(navigation.getCurrentRoute().params).toEqual({ channelId: 'channel-봄날' }),
@@ -51,7 +50,7 @@ test('a new match leaves the received Likes', async () => {
   await screen.findByText('봄날');
 
   await announceMatch('봄날');
-  pressButton('Later');
+  await pressButton('Later');
 
   expect(await screen.findByText('No Likes yet')).toBeOnTheScreen();
 });

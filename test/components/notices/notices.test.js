@@ -161,4 +161,18 @@ describe('the release PushGateway', () => {
 
     await waitFor(() => expect(getDeliveredIds()).toEqual(['live', 'missed']));
   });
+
+  test('a restart does not repeat a notice that was delivered before an older one', async () => {
+    const getTimeIn = (seconds) => new Date(Date.now() + seconds * 1000).toISOString();
+    const liveNotice = buildNotice({ id: 'live', createdAt: getTimeIn(20) });
+    emitEvent('notice.new', liveNotice);
+    emitEvent('notice.new', buildNotice({ id: 'older', createdAt: getTimeIn(10) }));
+    stubNotices([buildNotice({ id: 'missed', createdAt: getTimeIn(30) }), liveNotice]);
+
+    unsubscribe();
+    unsubscribe = pushGateway.onNotice(handler);
+    emitEvent('ready');
+
+    await waitFor(() => expect(getDeliveredIds()).toEqual(['live', 'older', 'missed']));
+  });
 });

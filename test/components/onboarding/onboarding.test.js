@@ -5,8 +5,7 @@ import { BasicInfoScreen } from '../../../src/components/onboarding/BasicInfoScr
 import { ConsentScreen } from '../../../src/components/onboarding/ConsentScreen';
 import { getDraft } from '../../../src/stores/drafts';
 import { useSession } from '../../../src/stores/session';
-import { buildMe, refuseWith, renderScreen, stubApi } from '../../support';
-import { listBodies, pressButton } from '../voice/support';
+import { buildMe, listBodies, pressButton, refuseWith, renderScreen, stubApi } from '../../support';
 
 const NEWCOMER = buildMe({
   status: 'onboarding',

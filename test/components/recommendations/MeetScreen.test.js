@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { removeMemberFromRecommendations } from '../../../src/api/recommendations';
 import { MeetScreen } from '../../../src/components/recommendations/MeetScreen';
-import { renderScreen, seedApi, stubApi } from '../../support';
+import { pressButton, renderScreen, seedApi, stubApi } from '../../support';
 import { buildRecommendationList } from '../../support/matching';
 
 const EXIT_WAIT = { timeout: 5000 };
@@ -21,8 +21,6 @@ async function renderMeet(actionsByNickname, { sentLikeCount = 0 } = {}) {
   await screen.findByRole('button', { name: 'Pass' });
   return { state, queryClient, requests, listRoutes: () => requests.map(({ route }) => route) };
 }
-
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('the stack resumes at the first undecided card', async () => {
   await renderMeet({ 봄날: 'like', 한결: 'none', 목련: 'none' });
@@ -44,8 +42,8 @@ test('only the top card is reported as shown', async () => {
 test('two quick presses send one Like', async () => {
   const { requests } = await renderMeet({ 봄날: 'none', 한결: 'none' });
 
-  pressButton('Like');
-  pressButton('Like');
+  await pressButton('Like');
+  await pressButton('Like');
 
   await screen.findByText('한결', {}, EXIT_WAIT);
   const likes = requests.filter(({ route }) => route === 'POST /likes');
@@ -66,7 +64,7 @@ test('a long drag to the left passes', async () => {
 test('Undo brings back the last passed card', async () => {
   await renderMeet({ 목련: 'pass', 봄날: 'pass', 한결: 'none' });
 
-  pressButton('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('봄날')).toBeOnTheScreen();
 });
@@ -83,7 +81,7 @@ test('a refusal at the daily limit is explained and keeps the card', async () =>
   // Another device has used the Likes.
   state.sentLikeCount = 30;
 
-  pressButton('Like');
+  await pressButton('Like');
 
   expect(await screen.findByText("That's all your Likes for today")).toBeOnTheScreen();
   expect(queryClient.getQueryData(['recommendations']).results[0].action).toBe('none');

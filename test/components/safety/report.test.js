@@ -2,12 +2,10 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { ReportSheetHost } from '../../../src/components/safety/ReportSheetHost';
 import { closeReport, openReport } from '../../../src/components/safety/reportTarget';
-import { buildMember, renderScreen, seedApi, stubApi } from '../../support';
+import { buildMember, pressButton, renderScreen, seedApi, stubApi } from '../../support';
 import { refuseWith } from '../../support/api';
 
 const author = buildMember({ id: 'author', nickname: '청산' });
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function fillReport({ member = author, note = '' } = {}) {
   await renderScreen(ReportSheetHost);

@@ -2,8 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DeleteAccountScreen } from '../../../src/components/settings/DeleteAccountScreen';
 import { useSession } from '../../../src/stores/session';
-import { buildMe, refuseWith, renderScreen, seedApi, stubApi } from '../../support';
-import { pressButton } from '../voice/support';
+import { buildMe, pressButton, refuseWith, renderScreen, seedApi, stubApi } from '../../support';
 
 async function deleteAccount() {
   await renderScreen(DeleteAccountScreen);

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   Button,
@@ -10,9 +10,7 @@ import {
   useUnsavedChangesGuard,
 } from '../../../src/components/ui';
 import { setPreferences } from '../../../src/stores/preferences';
-import { renderScreen } from '../../support';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+import { pressButton, renderScreen } from '../../support';
 
 test('Extra large scales text by 1.2', async () => {
   await renderScreen(<Text>안녕</Text>);

@@ -1,9 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { confirm, showActionMenu, Text } from '../../../src/components/ui';
-import { renderScreen } from '../../support';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+import { clearSession } from '../../../src/stores/session';
+import { pressButton, renderScreen } from '../../support';
 
 beforeEach(() => renderScreen(<Text>Screen</Text>));
 
@@ -42,4 +41,15 @@ test('a second dialog waits for the first', async () => {
   await pressButton('OK');
 
   await waitFor(() => expect(screen.getByText('Second')).toBeOnTheScreen());
+});
+
+test('the end of the session closes every dialog', async () => {
+  act(() => {
+    confirm({ title: 'Block 솔바람?' });
+    confirm({ title: 'Delete it?' });
+  });
+
+  await act(clearSession);
+
+  expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -14,9 +14,7 @@ import {
   Text,
   useBottomInset,
 } from '../../../src/components/ui';
-import { renderScreen } from '../../support';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+import { pressButton, renderScreen } from '../../support';
 
 function ModalFromMenu() {
   const [isOpen, setIsOpen] = useState(false);

@@ -4,10 +4,9 @@ import { AppState, View } from 'react-native';
 
 import { queryClient } from '../../../src/api/queryClient';
 import { VoicePlayer } from '../../../src/components/voice/VoicePlayer';
-import { renderScreen } from '../../support';
+import { pressButton, renderScreen } from '../../support';
 import { fakeAudio } from '../../support/expoAudio';
 import { buildAudio } from './builders';
-import { pressButton } from './support';
 
 async function playFirstOfTwo() {
   const rendered = await renderScreen(

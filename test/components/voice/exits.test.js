@@ -4,9 +4,9 @@ import { BackHandler, Platform } from 'react-native';
 import { useRecordingCleanup } from '../../../src/components/voice/hooks/useRecordingCleanup';
 import { saveDraft } from '../../../src/stores/drafts';
 import { clearSession } from '../../../src/stores/session';
-import { renderScreen } from '../../support';
+import { pressButton, renderScreen } from '../../support';
 import { fakeAudio } from '../../support/expoAudio';
-import { pressButton, renderFlow } from './support';
+import { renderFlow } from './support';
 
 function RecordingCleanup() {
   useRecordingCleanup();

@@ -82,7 +82,7 @@ describe('groupKeywords', () => {
     return groups.map(({ name, keywords }) => [name, ...keywords.map(({ id }) => id)]);
   }
 
-  test.each([' 등 산', 'HIK'])('finds hiking by %j', (searchText) => {
+  test.each([' 등 산', '등ㅅ', 'HIK'])('finds hiking by %j', (searchText) => {
     expect(listGroups({ searchText })).toEqual([['outdoor', 'hiking']]);
   });
 

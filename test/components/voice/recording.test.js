@@ -2,10 +2,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { saveDraft } from '../../../src/stores/drafts';
-import { ApiRefusal, buildMe, stubApi } from '../../support';
+import { advanceSeconds, ApiRefusal, buildMe, pressButton, stubApi } from '../../support';
 import { fakeAudio } from '../../support/expoAudio';
 import { buildAudio, buildUnanalyzedRecording } from './builders';
-import { advanceSeconds, pressButton, renderFlow } from './support';
+import { renderFlow } from './support';
 
 const QUEUED_STATE = {
   profile: null,

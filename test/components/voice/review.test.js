@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { KeywordEditScreen } from '../../../src/components/voice/KeywordEditScreen';
-import { ApiRefusal, buildMe, renderScreen, stubApi } from '../../support';
+import { ApiRefusal, buildMe, listBodies, pressButton, renderScreen, stubApi } from '../../support';
 import {
   buildAudio,
   buildKeyword,
@@ -9,7 +9,7 @@ import {
   buildUnanalyzedRecording,
   VOCABULARY,
 } from './builders';
-import { listBodies, pressButton, renderFlow } from './support';
+import { renderFlow } from './support';
 
 const CONFIRM_ROUTE = 'POST /me/voice/recording/confirm';
 const PROFILE = { audio: buildAudio(), selfKeywords: [buildKeyword('hiking')], idealKeywords: [] };

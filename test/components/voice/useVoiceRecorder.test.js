@@ -5,9 +5,8 @@ import { AppState } from 'react-native';
 import { stopPlayback, togglePlayback } from '../../../src/components/voice/audio/playback';
 import { useVoiceRecorder } from '../../../src/components/voice/hooks/useVoiceRecorder';
 import { AdaptersContext } from '../../../src/context/adapters';
-import { createFakeAdapters } from '../../support';
+import { advanceSeconds, createFakeAdapters } from '../../support';
 import { fakeAudio } from '../../support/expoAudio';
-import { advanceSeconds } from './support';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../context/adapters';
 import { getErrorMessage } from '../../../i18n';
 import { enqueueMessage } from '../../../realtime/outbox';
+import { deleteLocalFile } from '../../../utils/files';
 import { limits } from '../../../utils/limits';
 import { confirm, showErrorToast, showToast } from '../../ui';
 import { useVoiceRecorder } from '../../voice/hooks/useVoiceRecorder';
@@ -19,24 +20,28 @@ const MIN_DURATION_SECONDS = 0.7;
  */
 export function useVoiceMessage(channelId) {
   const { t } = useTranslation('chat');
-  const { openSettings } = useAdapters();
+  const { localFiles, openSettings } = useAdapters();
   const [isHeld, setIsHeld] = useState(false);
   /** When the current press started the recording; null for any other press. */
   const recordingPressTime = useRef(null);
 
-  async function sendRecording({ endReason, ...audio }) {
-    if (audio.durationSec < MIN_DURATION_SECONDS) {
+  async function confirmSending({ durationSec, endReason }) {
+    if (durationSec < MIN_DURATION_SECONDS) {
       showToast(t('voice.tooShort'), { tone: 'info' });
-      return;
+      return false;
     }
-    const isConfirmed =
-      endReason === 'stopped' ||
-      (await confirm({
-        title: t(`voice.ended.${endReason}`),
-        message: t('voice.ended.question'),
-        confirmLabel: t('composer.send'),
-      }));
-    if (isConfirmed) enqueueMessage({ channelId, kind: 'voice', audio });
+    if (endReason === 'stopped') return true;
+    return confirm({
+      title: t(`voice.ended.${endReason}`),
+      message: t('voice.ended.question'),
+      confirmLabel: t('composer.send'),
+    });
+  }
+
+  async function sendRecording(recording) {
+    const { endReason, ...audio } = recording;
+    if (await confirmSending(recording)) enqueueMessage({ channelId, kind: 'voice', audio });
+    else deleteLocalFile(localFiles, audio.uri);
   }
 
   async function showRecordingError(error) {

@@ -1,4 +1,4 @@
-import { toSearchKey } from '../../../utils/text';
+import { toSearchKey, trimComposingJamo } from '../../../utils/text';
 import { hasKeyword } from './selection';
 
 // What members most often look for when they describe the person they hope to meet.
@@ -11,7 +11,7 @@ const IDEAL_FIRST_GROUPS = ['personality', 'relationship'];
 export function groupKeywords({ vocabulary, ownKeywords, side, searchText }) {
   const groups = new Map([['own', []]]);
   if (side === 'ideal') IDEAL_FIRST_GROUPS.forEach((name) => groups.set(name, []));
-  const query = toSearchKey(searchText);
+  const query = toSearchKey(trimComposingJamo(searchText));
   const listedKeywords = [];
 
   for (const keyword of [...ownKeywords.map((own) => ({ ...own, group: 'own' })), ...vocabulary]) {
