@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../../theme';
 import { getKeywordLabel } from '../../utils/labels';
-import { Avatar, EmptyState, Icon, Stack, Text, Touchable } from '../ui';
+import { Avatar, EmptyState, Icon, Stack, Text, Touchable, useIsShortScreen } from '../ui';
 
 const KEYWORD_OPENER_NAMES = ['common', 'story'];
 // On a shorter screen the portrait would push the openers out of view.
@@ -34,7 +34,7 @@ function Openers({ sharedKeywords, onChoose }) {
 /** What a chat shows before its first message. An opener fills the text box and sends nothing. */
 export function ConversationStart({ chat, onChooseOpener }) {
   const { t } = useTranslation('chat');
-  const hasPortrait = useWindowDimensions().height >= MIN_HEIGHT_FOR_PORTRAIT;
+  const hasPortrait = !useIsShortScreen(MIN_HEIGHT_FOR_PORTRAIT);
   const variant = chat.isClosed ? 'ended' : chat.kind;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
 import { useDiscardRecording } from '../../api/voice';
 import { ExitButton } from '../onboarding/ExitButton';
@@ -35,7 +36,15 @@ export function KeepCurrentButton() {
   );
 }
 
-/** Sign-out and account deletion for a newcomer, who has no My tab yet. */
+/** Sign-out and account deletion for a newcomer, who has no My tab yet. It ends the screen. */
 export function NewcomerExitButton() {
-  return useMe().status === 'active' ? null : <ExitButton />;
+  return useMe().status === 'active' ? null : (
+    <View style={styles.bottom}>
+      <ExitButton />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  bottom: { marginTop: 'auto' },
+});

@@ -1,21 +1,15 @@
-import { StyleSheet } from 'react-native';
-
-import { Card, IconTile, Inline, Text } from '../ui';
+import { Card, Text } from '../ui';
+import { IconLine } from './IconLine';
 
 /** A card of short `items`, each `{icon, text}`. */
 export function IconList({ items }) {
   return (
     <Card>
       {items.map(({ icon, text }) => (
-        <Inline key={icon} gap="md">
-          <IconTile icon={icon} size={40} />
-          <Text style={styles.text}>{text}</Text>
-        </Inline>
+        <IconLine key={icon} icon={icon} size={40}>
+          <Text>{text}</Text>
+        </IconLine>
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});

@@ -39,7 +39,7 @@ export function VoiceRecordScreen() {
   if (!query.data) {
     return (
       <Screen scroll header={<FlowHeader step="voice" />}>
-        <QueryFallback query={query} skeleton={<SkeletonList variant="card" count={2} />} />
+        <QueryFallback query={query} skeleton={<SkeletonList count={2} />} />
         {query.isError && <NewcomerExitButton />}
       </Screen>
     );

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const SHORT_SCREEN_MAX_HEIGHT = 740;
+const DEFAULT_MIN_HEIGHT = 741;
 
-/** Returns whether artwork must shrink to leave room for the text. */
-export function useIsShortScreen() {
-  return useWindowDimensions().height <= SHORT_SCREEN_MAX_HEIGHT;
+/** Returns whether the window is lower than `minHeight`, so that artwork must give way to text. */
+export function useIsShortScreen(minHeight = DEFAULT_MIN_HEIGHT) {
+  return useWindowDimensions().height < minHeight;
 }

@@ -66,7 +66,7 @@ export function AnalyzingStep({ stage }) {
   }
 
   return (
-    <Screen scroll header={<FlowHeader step="keywords" />} contentStyle={styles.content}>
+    <Screen scroll header={<FlowHeader step="keywords" />}>
       <StepIntro title={t('analyzing.title')} message={t('analyzing.message')}>
         <ListeningBars />
       </StepIntro>
@@ -82,7 +82,6 @@ export function AnalyzingStep({ stage }) {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
   stages: { gap: spacing.lg, paddingVertical: spacing.xl },
   mark: { alignItems: 'center', justifyContent: 'center', width: 32, height: 32 },
   label: { flex: 1 },

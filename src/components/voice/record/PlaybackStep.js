@@ -19,7 +19,6 @@ import {
   useAnnouncement,
   useIsShortScreen,
 } from '../../ui';
-import { NewcomerExitButton } from '../ExitButtons';
 import { FlowHeader } from '../FlowHeader';
 import { usePlayer } from '../hooks/usePlayer';
 import { useRecordingUpload } from '../hooks/useRecordingUpload';
@@ -124,12 +123,11 @@ export function PlaybackStep({ recording, onRerecord, onSubmitted }) {
         <Notice message={t(`preview.${recording.endReason}`)} />
       )}
       <RecordingCard recording={recording} />
-      {!isTooShort && (
+      {!isTooShort && !upload.isPending && !upload.error && (
         <Text color="textMuted" align="center">
           {t('preview.message')}
         </Text>
       )}
-      {!upload.isPending && <NewcomerExitButton />}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, IconTile, Inline, Text, useIsShortScreen } from '../../ui';
+import { Card, Text, useIsShortScreen } from '../../ui';
+import { IconLine } from '../IconLine';
 import { SIDE_TONES } from '../keywords/selection';
 
 const PROMPT_INTERVAL_MS = 7000;
@@ -13,13 +13,10 @@ function Prompt({ side, kind, index }) {
   const isShortScreen = useIsShortScreen();
   const lines = t(`prompts.${side}.${kind}`, { returnObjects: true });
   return (
-    <Inline gap="md">
-      <IconTile icon={ICONS[side]} tone={SIDE_TONES[side]} size={isShortScreen ? 32 : 48} />
-      <View style={styles.texts}>
-        <Text variant="label">{t(`prompts.${side}.title`)}</Text>
-        <Text color="textMuted">{lines[index % lines.length]}</Text>
-      </View>
-    </Inline>
+    <IconLine icon={ICONS[side]} tone={SIDE_TONES[side]} size={isShortScreen ? 32 : 48}>
+      <Text variant="label">{t(`prompts.${side}.title`)}</Text>
+      <Text color="textMuted">{lines[index % lines.length]}</Text>
+    </IconLine>
   );
 }
 
@@ -41,7 +38,3 @@ export function PromptCard({ isRecording }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  texts: { flex: 1 },
-});

@@ -44,7 +44,7 @@ export function RecorderPanel({ recorder, onStart }) {
     <Inline wrap style={styles.time}>
       <RecordingTimer
         meter={meter}
-        variant={isShortScreen ? 'title' : 'display'}
+        variant={isShortScreen ? 'heading' : 'display'}
         isScalable={false}
       />
       <Text color="textMuted" isScalable={false}>
