@@ -4,7 +4,7 @@ import { auditPage } from './auditPage';
 import { translateOverlays } from './translateOverlays';
 import { OUTPUT_DIRECTORY, SETUP_VARIANT, VARIANTS } from './variants';
 
-/** Runs in the page. Gives up after maxFrameCount, because a timer or waveform never rests. */
+/** Runs in the page. Gives up after maxFrameCount, because a timer or waveform never stops changing. */
 async function waitForStableLayout({ stableFrameCount, maxFrameCount }) {
   await document.fonts.ready;
   let unchangedFrameCount = 0;
@@ -26,9 +26,13 @@ async function waitForStableLayout({ stableFrameCount, maxFrameCount }) {
 }
 
 async function applyVariant(page, { viewport, preferences }) {
-  await page.setViewportSize(viewport);
   await setPreferences(page, preferences);
-  await page.evaluate(waitForStableLayout, { stableFrameCount: 5, maxFrameCount: 40 });
+  // A sheet measures itself on a resize, with the safe-area inset from before that resize.
+  const hasSheet = (await page.getByTestId('sheet').count()) > 0;
+  for (const extraHeight of hasSheet ? [1, 0] : [0]) {
+    await page.setViewportSize({ ...viewport, height: viewport.height + extraHeight });
+    await page.evaluate(waitForStableLayout, { stableFrameCount: 5, maxFrameCount: 40 });
+  }
 }
 
 /** Saves and audits page in every variant. Returns one line for each distinct violation. */

@@ -23,7 +23,7 @@ function toReplacement([english, korean]) {
   const escapedText = english.replace(/[.*+?^$()|[\]\\]/g, '\\$&');
   return {
     pattern: `^${escapedText.replace(/{{(\w+)[^}]*}}/g, '(?<$1>.+)')}$`,
-    template: korean.replace(/{{(\w+)[^}]*}}/g, '$$<$1>'),
+    template: korean,
     literalLength: english.replace(/{{.*?}}/g, '').length,
   };
 }
@@ -40,7 +40,9 @@ function replaceTexts({ selector, replacements }) {
   function translateParagraph(text) {
     if (!/[a-z]{2}/i.test(text)) return text;
     const match = replacements.find(({ pattern }) => new RegExp(pattern).test(text));
-    return match ? text.replace(new RegExp(match.pattern), match.template) : text;
+    if (!match) return text;
+    const { groups } = new RegExp(match.pattern).exec(text);
+    return match.template.replace(/{{(\w+)[^}]*}}/g, (_, name) => translateParagraph(groups[name]));
   }
 
   const originalTexts = new Map();

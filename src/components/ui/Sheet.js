@@ -70,6 +70,7 @@ export function Sheet({ isVisible, title, isDismissible = true, onClose, childre
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
+        testID="sheet"
         role="dialog"
         aria-label={title}
         aria-modal
