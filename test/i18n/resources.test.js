@@ -1,3 +1,4 @@
+import openapi from '../../server/openapi.yaml';
 import { getErrorMessage, resources } from '../../src/i18n';
 import { setPreferences } from '../../src/stores/preferences';
 
@@ -28,4 +29,10 @@ test('an unknown error code gets the general message', () => {
 test('a chosen language overrides the device language', () => {
   setPreferences({ language: 'ko' });
   expect(getErrorMessage({ code: 'unauthorized' })).toBe('다시 로그인해 주세요.');
+});
+
+test('every notice kind of the API has a text', () => {
+  const { enum: kinds } = openapi.components.schemas.NoticeKindEnum;
+
+  expect(Object.keys(resources.en.notices.kinds)).toEqual(expect.arrayContaining(kinds));
 });

@@ -3,6 +3,7 @@ import { getMemberName } from '../../utils/labels';
 
 const CHAT = { route: 'ChatRoom', idParameter: 'channelId' };
 const MEETUP = { route: 'MeetupDetail', idParameter: 'meetupId' };
+const REMOVAL = { icon: 'shield', tone: 'warning' };
 
 /** The icon of each kind of notice, and the route that its `subjectId` opens. */
 const NOTICE_KINDS = {
@@ -16,6 +17,12 @@ const NOTICE_KINDS = {
   club_host: { icon: 'ribbon', tone: 'ideal', route: 'ClubDetail', idParameter: 'clubId' },
   report_actioned: { icon: 'shield-checkmark', tone: 'success' },
   report_dismissed: { icon: 'shield', tone: 'neutral' },
+  message_removed: REMOVAL,
+  post_removed: REMOVAL,
+  comment_removed: REMOVAL,
+  photo_removed: REMOVAL,
+  club_removed: REMOVAL,
+  profile_removed: REMOVAL,
 };
 
 // A newer server may send a kind that this version of the app does not know.
