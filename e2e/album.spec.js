@@ -1,21 +1,11 @@
-import { expect, failRequests, holdRequests, test as base } from './support';
-import {
-  choosePhotos,
-  CORRUPT_PHOTO,
-  createClubWithMember,
-  listPhotoFiles,
-  pressButton,
-} from './support/boards';
-import { submitReport } from './support/safety';
+import { expect, failRequests, holdRequests, pressButton } from './support';
+import { test } from './support/clubs';
+import { choosePhotos, CORRUPT_PHOTO, listPhotoFiles } from './support/photos';
+import { chooseMenuAction, submitReport } from './support/safety';
 
 const MEGABYTE = 1024 * 1024;
 // The browser resizes in JavaScript, which is slow for 12 megapixels.
 const RESIZE_TIMEOUT_MS = 90_000;
-
-const test = base.extend({
-  club: async ({ createMember, runScenario, openApp }, provide) =>
-    provide(await createClubWithMember({ createMember, runScenario, openApp })),
-});
 
 const getTiles = (page) => page.getByRole('button', { name: /^Photo by/ });
 
@@ -143,29 +133,49 @@ test('the viewer pages past the loaded grid', async ({ club, runScenario }) => {
   await expect(page.getByText('33 / 33')).toBeVisible();
 });
 
-test('the uploader captions, saves and deletes a photo', async ({ club, runScenario }) => {
-  await runScenario('boards.create_album_photos', { clubId: club.clubId, count: 2 });
-  const page = await club.openTab('album');
-  await page.getByRole('button', { name: /^Photo by 은하수/ }).click();
-  await pressButton(page, 'More');
-  await pressButton(page, 'Edit the caption');
-  await page.getByRole('textbox', { name: 'About this photo' }).fill('담양 죽녹원');
-  await pressButton(page, 'Save');
-  await expect(page.getByText('2 / 2')).toBeVisible();
-  await expect(page.getByRole('textbox')).toHaveCount(0);
-  await expect(page.getByText('담양 죽녹원')).toBeVisible();
+test.describe('the uploader', () => {
+  let page;
 
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Save');
-  expect((await download).suggestedFilename()).toMatch(/^doran-.*\.jpg$/);
+  test.beforeEach(async ({ club, runScenario }) => {
+    await runScenario('boards.create_album_photos', { clubId: club.clubId, count: 2 });
+    page = await club.openTab('album');
+    await page.getByRole('button', { name: /^Photo by 은하수/ }).click();
+  });
 
-  await pressButton(page, 'More');
-  await pressButton(page, 'Delete');
-  await page.getByText('Delete this photo?').waitFor();
-  await pressButton(page, 'Delete');
-  await expect(page.getByText('담양 죽녹원')).toBeHidden();
-  await pressButton(page, 'Close');
-  await expect(getTiles(page)).toHaveCount(1);
+  async function saveCaption(caption) {
+    await chooseMenuAction(page, 'Edit the caption');
+    await page.getByRole('textbox', { name: 'About this photo' }).fill(caption);
+    await pressButton(page, 'Save');
+  }
+
+  test('captions a photo and returns to it', async () => {
+    await saveCaption('담양 죽녹원');
+
+    await expect(page.getByText('2 / 2')).toBeVisible();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+    await expect(page.getByText('담양 죽녹원')).toBeVisible();
+  });
+
+  test('saves a photo to the phone', async () => {
+    const download = page.waitForEvent('download');
+
+    await pressButton(page, 'Save');
+
+    expect((await download).suggestedFilename()).toMatch(/^doran-.*\.jpg$/);
+  });
+
+  test('deletes a photo from the viewer and the grid', async () => {
+    await saveCaption('담양 죽녹원');
+    await page.getByText('2 / 2').waitFor();
+
+    await chooseMenuAction(page, 'Delete');
+    await page.getByText('Delete this photo?').waitFor();
+    await pressButton(page, 'Delete');
+
+    await expect(page.getByText('담양 죽녹원')).toBeHidden();
+    await pressButton(page, 'Close');
+    await expect(getTiles(page)).toHaveCount(1);
+  });
 });
 
 test('the mounted tiles stay bounded while scrolling through 5,000 photos', async ({

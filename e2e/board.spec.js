@@ -1,26 +1,10 @@
-import { expect, failRequests, goOffline, navigateTo, test as base } from './support';
-import {
-  choosePhotos,
-  CORRUPT_PHOTO,
-  createClubWithMember,
-  listPhotoFiles,
-  pressButton,
-} from './support/boards';
+import { expect, failRequests, goOffline, pressButton, restartAt } from './support';
+import { test } from './support/clubs';
+import { choosePhotos, CORRUPT_PHOTO, listPhotoFiles } from './support/photos';
 import { submitReport } from './support/safety';
-
-const test = base.extend({
-  club: async ({ createMember, runScenario, openApp }, provide) =>
-    provide(await createClubWithMember({ createMember, runScenario, openApp })),
-});
 
 const getPostField = (page) => page.getByRole('textbox', { name: 'Your post' });
 const getCommentField = (page) => page.getByRole('textbox', { name: 'Your comment' });
-
-async function restartAt(page, routeName, params) {
-  await page.reload();
-  await page.getByRole('tab').first().waitFor();
-  await navigateTo(page, routeName, params);
-}
 
 test('a post with reordered photos appears on the board and in the album', async ({
   club,
@@ -96,7 +80,7 @@ test('a draft with a photo survives a restart, and is gone once posted', async (
   await expect(getPostField(page)).toHaveValue('');
 });
 
-test('the author edits a post and then deletes it', async ({ club }) => {
+test('the author edits a post', async ({ club }) => {
   await club.createPost({ author: '은하수', body: '처음 쓴 글' });
   const page = await club.openTab('board');
   await page.getByText('처음 쓴 글').click();
@@ -105,6 +89,12 @@ test('the author edits a post and then deletes it', async ({ club }) => {
   await getPostField(page).fill('고친 글');
   await pressButton(page, 'Save');
   await expect(page.getByRole('article')).toContainText(/Edited.*고친 글/);
+});
+
+test('the author deletes an open post', async ({ club }) => {
+  await club.createPost({ author: '은하수', body: '처음 쓴 글' });
+  const page = await club.openTab('board');
+  await page.getByText('처음 쓴 글').click();
 
   await pressButton(page, 'More');
   await pressButton(page, 'Delete');

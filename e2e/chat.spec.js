@@ -1,8 +1,6 @@
-import path from 'node:path';
-import { disconnectApi, expect, goOffline, navigateTo, test as base } from './support';
+import { disconnectApi, expect, getButton, goOffline, restartAt, test as base } from './support';
 import { createMatchChat, sendText } from './support/chat';
-
-const PHOTO_PATH = path.join(__dirname, '../server/dev/assets/illustrations/cosmos-field.jpg');
+import { choosePhotos, listPhotoFiles } from './support/photos';
 
 const test = base.extend({
   chat: async ({ createMember, createApiClient }, provide) =>
@@ -28,7 +26,6 @@ const test = base.extend({
     }),
 });
 
-const findButton = (page, name) => page.getByRole('button', { name, exact: true });
 const findInList = (page, text) =>
   page.getByTestId('message-list').getByText(text, { exact: true });
 
@@ -41,7 +38,7 @@ test('an opener becomes a message that is announced, opened and read', async ({
   const page = await openRoom(chat.member);
 
   await page.getByRole('button', { name: /we both mentioned/ }).click();
-  await findButton(page, 'Send').click();
+  await getButton(page, 'Send').click();
   await expect(findInList(page, 'Sent')).toBeVisible();
 
   await expect(partnerPage.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
@@ -71,11 +68,7 @@ test('messages queued without a server survive a restart and arrive in order', a
   const page = await openRoom(chat.member);
   await page.getByText('How about one of these').waitFor();
   await page.waitForFunction(() => localStorage.getItem('doran.queryCache')?.includes('floor'));
-  const restartInRoom = async () => {
-    await page.reload();
-    await page.getByRole('tab').first().waitFor();
-    await navigateTo(page, 'ChatRoom', { channelId: chat.channelId });
-  };
+  const restartInRoom = () => restartAt(page, 'ChatRoom', { channelId: chat.channelId });
   const reconnect = await disconnectApi(page);
   await restartInRoom();
   for (const text of ['1', '2', '3']) await sendText(page, text);
@@ -112,16 +105,16 @@ test('a queued message stops when the partner ends the match', async ({ chat, op
   const partnerPage = await openRoom(chat.partner);
   const goOnline = await goOffline(page);
   await sendText(page, '계세요?');
-  await findButton(partnerPage, 'More').click();
-  await findButton(partnerPage, 'Leave chat').click();
+  await getButton(partnerPage, 'More').click();
+  await getButton(partnerPage, 'Leave chat').click();
   await partnerPage.getByText('This ends the match').waitFor();
-  await findButton(partnerPage, 'Leave chat').click();
+  await getButton(partnerPage, 'Leave chat').click();
   await expect(partnerPage.getByText('No chats yet')).toBeVisible();
 
   await goOnline();
 
   await expect(page.getByText('Not sent. The chat has ended.')).toBeVisible();
-  await expect(findButton(page, 'Remove chat')).toBeVisible();
+  await expect(getButton(page, 'Remove chat')).toBeVisible();
   await expect(page.getByRole('textbox')).toBeHidden();
 });
 
@@ -129,43 +122,55 @@ test('a photo reaches the partner and opens in the viewer', async ({ chat, openR
   const page = await openRoom(chat.member);
   const partnerPage = await openRoom(chat.partner);
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await findButton(page, 'Photo').click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await choosePhotos(page, 'Photo', listPhotoFiles(1));
 
-  await findButton(partnerPage, '은하수: Photo').click();
-  await expect(findButton(partnerPage, 'Close')).toBeVisible();
+  await getButton(partnerPage, '은하수: Photo').click();
+  await expect(getButton(partnerPage, 'Close')).toBeVisible();
 });
 
-test('voice is sent by holding or by two taps, and not after Cancel', async ({
-  chat,
-  openRoom,
-  listMessages,
-}) => {
-  const page = await openRoom(chat.member);
-  const waitForRecording = () =>
+test.describe('a voice message', () => {
+  const waitForRecording = (page) =>
     page
       .getByRole('timer')
       .getByText(/0:0[2-9]/)
       .waitFor();
 
-  await findButton(page, 'Speak').click();
-  await waitForRecording();
-  await findButton(page, 'Cancel').click();
+  async function sendWithTwoTaps(page) {
+    await getButton(page, 'Speak').click();
+    await waitForRecording(page);
+    await getButton(page, 'Send voice').click();
+  }
 
-  await findButton(page, 'Speak').click();
-  await waitForRecording();
-  await findButton(page, 'Send voice').click();
+  async function sendByHolding(page) {
+    await getButton(page, 'Speak').hover();
+    await page.mouse.down();
+    await waitForRecording(page);
+    await page.mouse.up();
+  }
 
-  await findButton(page, 'Speak').hover();
-  await page.mouse.down();
-  await waitForRecording();
-  await page.mouse.up();
+  async function cancelAndSendAnother(page) {
+    await getButton(page, 'Speak').click();
+    await waitForRecording(page);
+    await getButton(page, 'Cancel').click();
+    await sendWithTwoTaps(page);
+  }
 
-  await expect(page.getByTestId('message-row')).toHaveCount(2);
-  await expect
-    .poll(async () => (await listMessages()).map(({ kind }) => kind))
-    .toEqual(['voice', 'voice']);
+  for (const [title, sendVoice] of Object.entries({
+    'is sent with two taps': sendWithTwoTaps,
+    'is sent by holding': sendByHolding,
+    'that was cancelled is not sent with the next one': cancelAndSendAnother,
+  })) {
+    test(title, async ({ chat, openRoom, listMessages }) => {
+      const page = await openRoom(chat.member);
+
+      await sendVoice(page);
+
+      await expect
+        .poll(async () => (await listMessages()).map(({ kind }) => kind))
+        .toEqual(['voice']);
+      await expect(page.getByTestId('message-row')).toHaveCount(1);
+    });
+  }
 });
 
 test('a bank account number shows a warning with Report one tap away', async ({
@@ -178,7 +183,7 @@ test('a bank account number shows a warning with Report one tap away', async ({
   await sendAsPartner(['입장료는 5,000원이에요', '농협 302-1234-5678-91']);
 
   await expect(page.getByText('This looks like a bank account')).toHaveCount(1);
-  await findButton(page, 'Report').click();
+  await getButton(page, 'Report').click();
   await expect(page.getByRole('dialog')).toBeVisible();
 });
 
@@ -186,13 +191,13 @@ test('blocking from the menu returns to Chats without the chat', async ({ chat, 
   const page = await openRoom(chat.member);
   const partnerPage = await openRoom(chat.partner);
 
-  await findButton(page, 'More').click();
-  await findButton(page, 'Block').click();
+  await getButton(page, 'More').click();
+  await getButton(page, 'Block').click();
   await page.getByText('Block 솔바람?').waitFor();
-  await findButton(page, 'Block').click();
+  await getButton(page, 'Block').click();
 
   await expect(page.getByText('No chats yet')).toBeVisible();
-  await expect(findButton(partnerPage, 'Remove chat')).toBeVisible();
+  await expect(getButton(partnerPage, 'Remove chat')).toBeVisible();
 });
 
 test('history pages without moving, with a bounded number of rows', async ({
@@ -215,7 +220,7 @@ test('history pages without moving, with a bounded number of rows', async ({
   }
 
   expect(await page.getByTestId('message-row').count()).toBeLessThan(50);
-  await findButton(page, 'Latest').click();
+  await getButton(page, 'Latest').click();
   await expect(findInList(page, 'Message 5000')).toBeInViewport();
 });
 

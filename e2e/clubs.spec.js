@@ -1,9 +1,8 @@
-import { expect, navigateTo, test } from './support';
-import { pressButton } from './support/clubs';
+import { expect, navigateTo, pressButton, test } from './support';
+import { choosePhotos, listPhotoFiles } from './support/photos';
 import { chooseMenuAction, submitReport } from './support/safety';
 
 const JAMSIL_CODE = '1171065000';
-const COVER_PATH = 'server/dev/assets/illustrations/bamboo-grove.jpg';
 
 async function openClub(openApp, member, clubName) {
   const page = await openApp({ member, route: 'Clubs' });
@@ -36,36 +35,53 @@ test('acceptance 8: a third member cannot join a club with limit 2', async ({
   await expect(thirdPage.getByRole('tab', { name: 'Board' })).toBeHidden();
 });
 
-test('a member finds clubs by name, category and distance', async ({
-  createMember,
-  runScenario,
-  openApp,
-}) => {
-  const { id: hostId } = await createMember();
-  await runScenario('clubs.create_club', { hostId, name: '은평산악회' });
-  await runScenario('clubs.create_club', { hostId, name: '통기타 사랑방', category: 'hobby' });
-  await runScenario('clubs.create_club', {
-    hostId,
-    name: '잠실 걷기',
-    neighborhoodCode: JAMSIL_CODE,
+test.describe('the club list', () => {
+  let page;
+
+  test.beforeEach(async ({ createMember, runScenario, openApp }) => {
+    const { id: hostId } = await createMember();
+    await runScenario('clubs.create_club', { hostId, name: '은평산악회' });
+    await runScenario('clubs.create_club', { hostId, name: '통기타 사랑방', category: 'hobby' });
+    await runScenario('clubs.create_club', {
+      hostId,
+      name: '잠실 걷기',
+      neighborhoodCode: JAMSIL_CODE,
+    });
+    page = await openApp({ member: await createMember(), route: 'Clubs' });
+    await page.getByText('은평산악회').waitFor();
   });
-  const page = await openApp({ member: await createMember(), route: 'Clubs' });
 
-  await expect(page.getByRole('button', { name: '은평산악회' })).toContainText('You like: Hiking');
-  await expect(page.getByText('잠실 걷기')).toBeHidden();
+  test("marks a club that fits one of the member's keywords", async () => {
+    await expect(page.getByRole('button', { name: '은평산악회' })).toContainText(
+      'You like: Hiking',
+    );
+  });
 
-  await page.getByLabel('Search').fill('산 악회');
-  await expect(page.getByText('통기타 사랑방')).toBeHidden();
-  await expect(page.getByText('은평산악회')).toBeVisible();
+  test('finds a name regardless of spacing', async () => {
+    await page.getByLabel('Search').fill('산 악회');
 
-  await page.getByLabel('Search').fill('잠실');
-  await pressButton(page, 'Look farther');
-  await expect(page.getByText('잠실 걷기')).toBeVisible();
+    await expect(page.getByText('통기타 사랑방')).toBeHidden();
+    await expect(page.getByText('은평산악회')).toBeVisible();
+  });
 
-  await pressButton(page, 'Clear');
-  await page.getByRole('radio', { name: 'Hobbies' }).click();
-  await expect(page.getByText('통기타 사랑방')).toBeVisible();
-  await expect(page.getByText('은평산악회')).toBeHidden();
+  test('shows a distant club only within a wider radius', async () => {
+    await expect(page.getByText('잠실 걷기')).toBeHidden();
+    await page.getByLabel('Search').fill('잠실');
+
+    await pressButton(page, 'Look farther');
+
+    await expect(page.getByText('잠실 걷기')).toBeVisible();
+  });
+
+  test('filters by category once the search is cleared', async () => {
+    await page.getByLabel('Search').fill('잠실');
+    await pressButton(page, 'Clear');
+
+    await page.getByRole('radio', { name: 'Hobbies' }).click();
+
+    await expect(page.getByText('통기타 사랑방')).toBeVisible();
+    await expect(page.getByText('은평산악회')).toBeHidden();
+  });
 });
 
 test('the host renames a club and gives it a cover', async ({
@@ -79,9 +95,7 @@ test('the host renames a club and gives it a cover', async ({
   await navigateTo(page, 'ClubEditor', { clubId });
 
   await page.getByLabel('Club name').fill('대나무 숲 걷기');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a photo');
-  await (await fileChooser).setFiles(COVER_PATH);
+  await choosePhotos(page, 'Choose a photo', listPhotoFiles(1));
   await expect(page.getByRole('button', { name: 'Use the default' })).toBeVisible();
   await pressButton(page, 'Save');
 

@@ -1,8 +1,7 @@
-import { expect, getButton, test } from './support';
+import { expect, getButton, getTab, test } from './support';
 import { createMatch, sendLike } from './support/matching';
 
 const getRow = (page, nickname) => page.getByRole('button', { name: new RegExp(`^${nickname}`) });
-const getTab = (page, name) => page.getByRole('tab', { name });
 
 let woman;
 let man;

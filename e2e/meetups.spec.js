@@ -1,5 +1,5 @@
-import { expect, test as base } from './support';
-import { chooseStart, getFutureDate, pressButton } from './support/clubs';
+import { expect, pressButton, signOut, test as base } from './support';
+import { chooseStart, getFutureDate } from './support/meetups';
 
 const test = base.extend({
   /** A club with a host and two members. */
@@ -155,9 +155,7 @@ test('signing out clears the reminders', async ({ club, runScenario, openApp }) 
   await expect.poll(() => getReminderTimes(page)).toHaveLength(2);
 
   await page.getByRole('tab', { name: 'My' }).click();
-  await pressButton(page, 'Sign out');
-  await expect(page.getByText('Sign out?')).toBeVisible();
-  await pressButton(page, 'Sign out');
+  await signOut(page);
 
   await expect(page.getByRole('button', { name: 'Start with KakaoTalk' })).toBeVisible();
   expect(await getReminderTimes(page)).toEqual([]);

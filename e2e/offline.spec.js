@@ -1,6 +1,6 @@
-import { expect, failRequests, getButton, goOffline, test } from './support';
-import { createClubWithMember, pressButton } from './support/boards';
+import { expect, failRequests, getButton, goOffline, signOut, test } from './support';
 import { sendText } from './support/chat';
+import { createClubWithMember } from './support/clubs';
 import {
   createMemberWithLists,
   openScreen,
@@ -11,10 +11,10 @@ import {
 const HOUR_MS = 60 * 60 * 1000;
 
 // A covered screen stays in the page, hidden from the accessibility tree.
-const inOpenScreen = (page, locator) =>
+const filterToOpenScreen = (page, locator) =>
   locator.and(page.locator(':not([aria-hidden="true"] *):visible')).first();
-const findText = (page, text) => inOpenScreen(page, page.getByText(text));
-const findBanner = (page) => inOpenScreen(page, page.getByTestId('offline-banner'));
+const findText = (page, text) => filterToOpenScreen(page, page.getByText(text));
+const findBanner = (page) => filterToOpenScreen(page, page.getByTestId('offline-banner'));
 
 function findItem(page, { text, buttonName }) {
   return text ? findText(page, text) : page.getByRole('button', { name: buttonName }).first();
@@ -37,7 +37,7 @@ function invalidateUrls(page, variantPattern) {
 }
 
 /** Lets two hours pass in the page; from then on `/recommendations` has valid URLs. */
-async function passExpiryTime(page) {
+async function advancePastExpiry(page) {
   await findText(page, '봄날').waitFor();
   await expect.poll(() => readPersistedCache(page)).toContain('"isShown":true');
   await page.unroute('**/recommendations');
@@ -150,9 +150,7 @@ test('an offline sign-out clears the cache, and ends the session after reconnect
   const getStatus = async () => (await createApiClient(member).sendRequest('GET', '/me')).status();
   const goOnline = await goOffline(page);
 
-  await pressButton(page, 'Sign out');
-  await page.getByText('Sign out?').waitFor();
-  await pressButton(page, 'Sign out');
+  await signOut(page);
 
   await page.getByRole('button', { name: /KakaoTalk/ }).waitFor();
   await expect.poll(() => readPersistedCache(page)).not.toContain('은하수');
@@ -176,7 +174,7 @@ test.describe('expired media URLs', () => {
       await page.route('**/media/**', (route) => released.then(() => route.fallback()));
     }
     const page = await openApp({ member, beforeLoad });
-    await passExpiryTime(page);
+    await advancePastExpiry(page);
     const photo = page.getByTestId('top-card').locator('img[src*="/media/"]').last();
     await expect(photo).toHaveAttribute('src', /signature=0{32}/);
 
@@ -190,7 +188,7 @@ test.describe('expired media URLs', () => {
       member,
       beforeLoad: (newPage) => invalidateUrls(newPage, 'audio'),
     });
-    await passExpiryTime(page);
+    await advancePastExpiry(page);
     // expo-audio's web player does not catch the rejection of `play()` for a refused URL.
     await page.evaluate(() =>
       window.addEventListener('unhandledrejection', (event) => {

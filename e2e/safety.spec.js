@@ -1,10 +1,17 @@
-import { disconnectApi, expect, navigateTo, setPreferences, test } from './support';
-import { createClubWithMember, pressButton } from './support/boards';
+import {
+  disconnectApi,
+  expect,
+  getTab,
+  navigateTo,
+  pressButton,
+  setPreferences,
+  test,
+} from './support';
 import { createMatchChat, sendText } from './support/chat';
+import { createClubWithMember } from './support/clubs';
 import { sendLike } from './support/matching';
 import { chooseMenuAction, submitReport } from './support/safety';
 
-const getTab = (page, name) => page.getByRole('tab', { name });
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function blockFromProfile(page, member) {

@@ -1,5 +1,5 @@
-import { expect, signInWithKakao, test } from './support';
-import { createClubWithMember, pressButton } from './support/boards';
+import { expect, pressButton, signInWithKakao, signOut, test } from './support';
+import { createClubWithMember } from './support/clubs';
 
 const getRow = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
 
@@ -79,9 +79,7 @@ test.describe('My', () => {
   });
 
   test('signing out revokes the session', async ({ createApiClient }) => {
-    await pressButton(page, 'Sign out');
-    await page.getByText('Sign out?').waitFor();
-    await pressButton(page, 'Sign out');
+    await signOut(page);
 
     await expect(page.getByRole('button', { name: 'Start with KakaoTalk' })).toBeVisible();
     const fetchStatus = async () =>

@@ -27,3 +27,36 @@ export async function signInWithKakao(page, { kakaoId, birthYear = '' }) {
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
+
+/** Presses the last button of exactly that `name`, which is the one in the topmost layer. */
+export function pressButton(page, name) {
+  return getButton(page, name).last().click();
+}
+
+export function getTab(page, name) {
+  return page.getByRole('tab', { name });
+}
+
+/** Reloads the page, as a restart of the app does, and opens the route `name`. */
+export async function restartAt(page, name, params) {
+  await page.reload();
+  await page.getByRole('tab').first().waitFor();
+  await navigateTo(page, name, params);
+}
+
+/** Signs out from My. */
+export async function signOut(page) {
+  await pressButton(page, 'Sign out');
+  await page.getByText('Sign out?').waitFor();
+  await pressButton(page, 'Sign out');
+}
+
+export function scrollToTop(locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
+/** Sets members of `window.doranPreview` that the adapters read; pass it as `beforeLoad`. */
+export function withPreviewFlags(flags) {
+  return (page) =>
+    page.addInitScript((values) => Object.assign(window.doranPreview, values), flags);
+}

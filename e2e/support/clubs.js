@@ -1,22 +1,27 @@
-import { pressButton } from './boards';
+import { test as base } from './fixtures';
 
-export { pressButton };
-
-/** Sets members of `window.doranPreview` that the adapters read; pass it as `beforeLoad`. */
-export function withPreviewFlags(flags) {
-  return (page) =>
-    page.addInitScript((values) => Object.assign(window.doranPreview, values), flags);
+/** Creates a club that 수선화 hosts and 은하수 joined. `openTab` opens it, by default as 은하수. */
+export async function createClubWithMember({ createMember, runScenario, openApp }) {
+  const host = await createMember({ nickname: '수선화' });
+  const member = await createMember({ nickname: '은하수' });
+  const { id: clubId } = await runScenario('clubs.create_club', {
+    hostId: host.id,
+    memberIds: [member.id],
+  });
+  return {
+    clubId,
+    host,
+    member,
+    createPost: (row) => runScenario('boards.create_post', { clubId, ...row }),
+    openTab: (tab, options) =>
+      openApp({ member, route: 'ClubDetail', params: { clubId, tab }, ...options }),
+    openPost: (post, options) =>
+      openApp({ member, route: 'PostDetail', params: { postId: post.id }, ...options }),
+  };
 }
 
-/** Fills the meetup editor's date and time, both in Korean time. */
-export async function chooseStart(page, { date, time }) {
-  await page.getByRole('button', { name: /^Date and time/ }).click();
-  await page.getByLabel('Date', { exact: true }).fill(date);
-  await page.getByLabel('Time', { exact: true }).fill(time);
-  await pressButton(page, 'Use this time');
-}
-
-/** Returns the `yyyy-mm-dd` of the UTC day `dayCount` days from now. */
-export function getFutureDate(dayCount) {
-  return new Date(Date.now() + dayCount * 86_400_000).toISOString().slice(0, 10);
-}
+/** `test` with a `club` fixture, the result of `createClubWithMember`. */
+export const test = base.extend({
+  club: async ({ createMember, runScenario, openApp }, provide) =>
+    provide(await createClubWithMember({ createMember, runScenario, openApp })),
+});

@@ -27,13 +27,10 @@ export async function holdRequests(page, path) {
   return releaseRequests;
 }
 
-export function stubResponse(page, path, { status = 200, json }) {
-  return interceptRequests(page, path, (route) => route.fulfill({ status, json }));
-}
-
 /** Error state: the server answers with an error body. */
 export function failRequests(page, path, { status = 500, code = 'server_error' } = {}) {
-  return stubResponse(page, path, { status, json: { code, message: 'Injected failure.' } });
+  const json = { code, message: 'Injected failure.' };
+  return interceptRequests(page, path, (route) => route.fulfill({ status, json }));
 }
 
 /** Unreachable server: API requests and new sockets fail, while the page itself still reloads. */

@@ -1,5 +1,5 @@
 import { navigateTo } from './app';
-import { createClubWithMember } from './boards';
+import { createClubWithMember } from './clubs';
 import { createMatch, sendLike } from './matching';
 import { disconnectApi, goOffline } from './network';
 

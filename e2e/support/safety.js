@@ -1,4 +1,4 @@
-import { pressButton } from './boards';
+import { pressButton } from './app';
 
 /** Chooses `actionName` from the More menu of the topmost screen. */
 export async function chooseMenuAction(page, actionName) {

@@ -11,8 +11,8 @@ import { useNoticesQuery } from '../../src/api/notices';
 import { getPersistOptions, MAX_CACHE_BYTES, serializeCache } from '../../src/api/persistence';
 import { queryClient } from '../../src/api/queryClient';
 import { useRecommendations } from '../../src/api/recommendations';
-import { buildMember, buildPhoto, renderScreen, stubApi } from '../support';
-import { buildAlbumPhoto, buildPage, buildPost } from '../support/boardBuilders';
+import { buildMember, buildPage, buildPhoto, renderScreen, stubApi } from '../support';
+import { buildAlbumPhoto, buildPost } from '../support/boardBuilders';
 import { buildChat } from '../support/chat';
 import { buildClubSummary } from '../support/clubBuilders';
 import {

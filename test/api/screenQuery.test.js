@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 
 import { getItems, updatePagedItems, usePagedQuery } from '../../src/api/paging';
 import { queryClient } from '../../src/api/queryClient';
-import { renderScreen, stubApi } from '../support';
+import { buildEmptyRoutes, renderScreen, stubApi } from '../support';
 
 const QUERY_KEY = ['items'];
 
@@ -18,7 +18,7 @@ async function returnToList({ ageMs, pageCount = 1 }) {
   const pages = Array(pageCount).fill({ results: ['old'], nextCursor: null });
   const data = { pages, pageParams: pages.map(() => null) };
   queryClient.setQueryData(QUERY_KEY, data);
-  const { navigation } = await renderScreen(List, { routes: [{ name: 'Other', component: View }] });
+  const { navigation } = await renderScreen(List, { routes: buildEmptyRoutes('Other') });
   await act(async () => navigation.navigate('Other'));
   queryClient.setQueryData(QUERY_KEY, data, { updatedAt: Date.now() - ageMs });
   updatePagedItems(queryClient, QUERY_KEY, (item) => item);

@@ -1,12 +1,12 @@
 import { uploadPhoto } from '../../src/api/media';
 import { createUploadQueue, MAX_PARALLEL_UPLOADS } from '../../src/api/uploadQueue';
 import { AppError } from '../../src/utils/AppError';
+import { flushPromises } from '../support';
 
 jest.mock('../../src/api/media');
 
 let transfers;
 
-const flushPromises = () => new Promise(setImmediate);
 const listStatuses = (queue) => queue.getUploads().map(({ status }) => status);
 
 function createFilledQueue(count, options) {

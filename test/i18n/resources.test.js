@@ -32,7 +32,7 @@ test('a chosen language overrides the device language', () => {
 });
 
 test('every notice kind of the API has a text', () => {
-  const { enum: kinds } = openapi.components.schemas.NoticeKindEnum;
+  const { enum: kinds } = openapi.components.schemas.Notice.properties.kind;
 
   expect(Object.keys(resources.en.notices.kinds)).toEqual(expect.arrayContaining(kinds));
 });

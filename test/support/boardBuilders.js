@@ -1,7 +1,5 @@
 import { buildMember, buildPhoto } from './builders';
 
-export const buildPage = (results, nextCursor = null) => ({ results, nextCursor });
-
 export function buildPost(overrides) {
   return {
     id: 'post-1',

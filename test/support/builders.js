@@ -52,3 +52,5 @@ export function buildMe(overrides) {
     ...overrides,
   };
 }
+
+export const buildPage = (results, nextCursor = null) => ({ results, nextCursor });

@@ -2,8 +2,6 @@ import { buildMember } from './builders';
 
 const DAY_MS = 86_400_000;
 
-export const buildPage = (results, nextCursor = null) => ({ results, nextCursor });
-
 export const getIsoTimeInDays = (dayCount) =>
   new Date(Date.now() + dayCount * DAY_MS).toISOString();
 

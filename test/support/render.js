@@ -49,3 +49,8 @@ export async function renderScreen(
   );
   return { adapters: fakeAdapters, queryClient, navigation: navigationRef };
 }
+
+/** Returns a `routes` entry without content for each of `names`. */
+export function buildEmptyRoutes(...names) {
+  return names.map((name) => ({ name, component: () => null }));
+}

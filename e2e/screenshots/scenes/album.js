@@ -1,12 +1,7 @@
-import { failRequests, goOffline, holdRequests } from '../../support';
-import {
-  captureTabStates,
-  choosePhotos,
-  CORRUPT_PHOTO,
-  createClubWithMember,
-  listPhotoFiles,
-  pressButton,
-} from '../../support/boards';
+import { failRequests, goOffline, holdRequests, pressButton } from '../../support';
+import { createClubWithMember } from '../../support/clubs';
+import { choosePhotos, CORRUPT_PHOTO, listPhotoFiles } from '../../support/photos';
+import { captureTabStates } from '../captureTabStates';
 
 async function openFilledAlbum(fixtures) {
   const club = await createClubWithMember(fixtures);

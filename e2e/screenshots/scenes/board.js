@@ -1,15 +1,9 @@
-import { goOffline, holdRequests, navigateTo } from '../../support';
-import {
-  captureTabStates,
-  choosePhotos,
-  CORRUPT_PHOTO,
-  createClubWithMember,
-  listPhotoFiles,
-  pressButton,
-  scrollToTop,
-} from '../../support/boards';
+import { goOffline, holdRequests, navigateTo, pressButton, scrollToTop } from '../../support';
+import { createClubWithMember } from '../../support/clubs';
+import { choosePhotos, CORRUPT_PHOTO, listPhotoFiles } from '../../support/photos';
+import { captureTabStates } from '../captureTabStates';
+import { LONGEST_NICKNAME } from '../longestNickname';
 
-const LONGEST_NICKNAME = '가나다라마바사아자차카산';
 const NOTICE =
   '토요일 산행, 아이젠 꼭!\n\n그늘진 곳은 미끄러워요. 9시 30분까지 불광역 2번 출구로 오세요. 따뜻한 물과 장갑도 챙기시고요. 아이젠이 없는 분은 댓글 남겨 주시면 여분을 가져갈게요. 점심은 연서시장에서 칼국수로 하겠습니다. 늦으시면 꼭 미리 알려 주세요.';
 const THREADS = [

@@ -1,16 +1,10 @@
-import path from 'node:path';
-import { failRequests, goOffline, holdRequests, navigateTo } from '../../support';
+import { failRequests, getButton, goOffline, holdRequests, navigateTo } from '../../support';
 import { createMatchChat, sendText } from '../../support/chat';
+import { choosePhotos, listPhotoFiles } from '../../support/photos';
+import { LONGEST_NICKNAME } from '../longestNickname';
 
-const LONGEST_NICKNAME = '가나다라마바사아자차카산';
 const LONGEST_CLUB_NAME = '북한산 둘레길을 천천히 함께 걷는 은평구 이웃들의 모임';
-const PHOTO_PATH = path.join(
-  __dirname,
-  '../../../server/dev/assets/illustrations/cosmos-field.jpg',
-);
 const MESSAGES_PATH = /\/messages$/;
-
-const findButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openMatchChat(fixtures, { getLines = () => [], partnerOptions, ...options } = {}) {
   const chat = await createMatchChat(fixtures, partnerOptions);
@@ -81,7 +75,7 @@ export default {
   'list-error': async ({ createMember, openApp, capture }) => {
     const beforeLoad = (page) => failRequests(page, '/chats');
     const page = await openApp({ member: await createMember(), route: 'Chats', beforeLoad });
-    await findButton(page, 'Try again').waitFor();
+    await getButton(page, 'Try again').waitFor();
     await capture(page);
   },
 
@@ -100,15 +94,15 @@ export default {
     await createApiClient(partner).put(`/chats/${channelId}/read`, { sequence: 5 });
     await page.getByText('Read', { exact: true }).waitFor();
     await capture(page);
-    await findButton(page, 'More').click();
+    await getButton(page, 'More').click();
     await capture(page, 'menu');
-    await findButton(page, 'Leave chat').click();
+    await getButton(page, 'Leave chat').click();
     await capture(page, 'leave');
-    await findButton(page, 'Cancel').click();
-    await findButton(page, 'Speak').click();
+    await getButton(page, 'Cancel').click();
+    await getButton(page, 'Speak').click();
     await page.getByRole('timer').getByText('0:02').waitFor();
     await capture(page, 'recording');
-    await findButton(page, 'Cancel').click();
+    await getButton(page, 'Cancel').click();
     await goOffline(page);
     await sendText(page, '곧 도착해요');
     await capture(page, 'offline');
@@ -122,15 +116,15 @@ export default {
       permissions: [],
       beforeLoad: async (newPage) => (releaseRequests = await holdRequests(newPage, MESSAGES_PATH)),
     });
-    await findButton(page, 'Speak').waitFor();
+    await getButton(page, 'Speak').waitFor();
     await capture(page, 'loading');
     releaseRequests();
     await page.getByText('How about one of these').waitFor();
     await capture(page);
-    await findButton(page, 'Speak').click();
-    await findButton(page, 'Open settings').waitFor();
+    await getButton(page, 'Speak').click();
+    await getButton(page, 'Open settings').waitFor();
     await capture(page, 'microphone-denied');
-    await findButton(page, 'Cancel').click();
+    await getButton(page, 'Cancel').click();
     await page.getByRole('textbox').fill('안녕하세요 '.repeat(340));
     await capture(page, 'too-long');
   },
@@ -138,7 +132,7 @@ export default {
   'room-error': async (fixtures) => {
     const beforeLoad = (page) => failRequests(page, MESSAGES_PATH);
     const { page } = await openMatchChat(fixtures, { beforeLoad });
-    await findButton(page, 'Try again').waitFor();
+    await getButton(page, 'Try again').waitFor();
     await fixtures.capture(page);
   },
 
@@ -153,14 +147,12 @@ export default {
     await page.getByText('This looks like a bank account').waitFor();
     await capture(page);
     await failRequests(page, '/media');
-    const fileChooser = page.waitForEvent('filechooser');
-    await findButton(page, 'Photo').click();
-    await (await fileChooser).setFiles(PHOTO_PATH);
-    await findButton(page, 'Send again').waitFor();
+    await choosePhotos(page, 'Photo', listPhotoFiles(1));
+    await getButton(page, 'Send again').waitFor();
     await capture(page, 'failed');
-    await findButton(page, 'Delete').click();
+    await getButton(page, 'Delete').click();
     await createApiClient(partner).delete(`/matches/${matchId}`);
-    await findButton(page, 'Remove chat').waitFor();
+    await getButton(page, 'Remove chat').waitFor();
     await capture(page, 'ended');
   },
 
@@ -175,9 +167,9 @@ export default {
     await runScenario('chats.remove_message', { channelId, sequence: 2 });
     await page.getByTestId('message-list').getByText('This message was removed').waitFor();
     await capture(page);
-    await findButton(page, '청산: 눈꽃이 참 곱네요!').click();
+    await getButton(page, '청산: 눈꽃이 참 곱네요!').click();
     await capture(page, 'message-menu');
-    await findButton(page, 'Close').click();
+    await getButton(page, 'Close').click();
     await navigateTo(page, 'ClubDetail', { clubId: club.id, tab: 'chat' });
     await capture(page, 'tab');
   },

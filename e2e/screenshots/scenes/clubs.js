@@ -1,5 +1,11 @@
-import { failRequests, goOffline, holdRequests, navigateTo } from '../../support';
-import { pressButton, withPreviewFlags } from '../../support/clubs';
+import {
+  failRequests,
+  goOffline,
+  holdRequests,
+  navigateTo,
+  pressButton,
+  withPreviewFlags,
+} from '../../support';
 
 const LONGEST_NAME = '북한산과불광천을사랑하는은평구이웃들의느린걸음산책모임입니다';
 

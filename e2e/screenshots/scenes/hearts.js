@@ -1,8 +1,9 @@
 import { failRequests, goOffline, holdRequests } from '../../support';
 import { createMatch, sendLike } from '../../support/matching';
+import { LONGEST_NICKNAME } from '../longestNickname';
 
 const SENDERS = [
-  { nickname: '가나다라마바사아자차카산', selfKeywords: ['vegetable_gardening', 'computers'] },
+  { nickname: LONGEST_NICKNAME, selfKeywords: ['vegetable_gardening', 'computers'] },
   { nickname: '한결', neighborhood: '홍은1동', selfKeywords: ['travel', 'guitar'] },
   { nickname: '솔바람', neighborhood: '녹번동', selfKeywords: ['hiking', 'baduk'] },
 ];

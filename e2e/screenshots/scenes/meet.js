@@ -1,5 +1,6 @@
 import { failRequests, getButton, goOffline, holdRequests, navigateTo } from '../../support';
 import { createMatch, sendLike } from '../../support/matching';
+import { LONGEST_NICKNAME } from '../longestNickname';
 
 const VIEWER = {
   selfKeywords: ['hiking', 'travel', 'catholic', 'humorous'],
@@ -11,7 +12,7 @@ const CANDIDATE = {
   idealKeywords: ['hiking', 'travel'],
 };
 const LONG_CANDIDATE = {
-  nickname: '가나다라마바사아자차카산',
+  nickname: LONGEST_NICKNAME,
   gender: 'male',
   neighborhood: '종로1·2·3·4가동',
   selfKeywords: [

@@ -1,6 +1,13 @@
-import { failRequests, goOffline, holdRequests, navigateTo } from '../../support';
-import { scrollToTop } from '../../support/boards';
-import { chooseStart, getFutureDate, pressButton, withPreviewFlags } from '../../support/clubs';
+import {
+  failRequests,
+  goOffline,
+  holdRequests,
+  navigateTo,
+  pressButton,
+  scrollToTop,
+  withPreviewFlags,
+} from '../../support';
+import { chooseStart, getFutureDate } from '../../support/meetups';
 
 async function openDemo({ createMember, runScenario, openApp }, { nickname, beforeLoad }) {
   const member = await createMember({ nickname });

@@ -7,9 +7,10 @@ import {
   holdRequests,
   openKakaoPage,
   openNeighborhoodPicker,
+  pressButton,
   signInWithKakao,
 } from '../../support';
-import { pressButton } from '../../support/boards';
+import { LONGEST_NICKNAME } from '../longestNickname';
 
 export default {
   welcome: async ({ openApp, capture }) => {
@@ -61,7 +62,7 @@ export default {
     await pressButton(page, 'Add a photo');
     await capture(page, 'photo-menu');
     await pressButton(page, 'Close');
-    await fillBasicInfo(page, { nickname: '가나다라마바사아자차카산' });
+    await fillBasicInfo(page, { nickname: LONGEST_NICKNAME });
     await capture(page, 'filled');
     await goOffline(page);
     await page.getByTestId('offline-banner').waitFor();

@@ -1,8 +1,6 @@
-import { failRequests, goOffline, holdRequests, signInWithKakao } from '../../support';
-import { pressButton } from '../../support/boards';
+import { failRequests, goOffline, holdRequests, pressButton, signInWithKakao } from '../../support';
 import { chooseMenuAction } from '../../support/safety';
-
-const LONGEST_NICKNAME = '가나다라마바사아자차카산';
+import { LONGEST_NICKNAME } from '../longestNickname';
 
 async function openOtherProfile({ createMember, openApp }) {
   const other = await createMember({ nickname: LONGEST_NICKNAME, gender: 'male' });

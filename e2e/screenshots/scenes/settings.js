@@ -1,5 +1,5 @@
-import { failRequests, goOffline } from '../../support';
-import { pressButton } from '../../support/boards';
+import { failRequests, goOffline, pressButton } from '../../support';
+import { LONGEST_NICKNAME } from '../longestNickname';
 
 /** Returns a scene that opens `route` and captures it once `text` shows. */
 function createScreenScene(route, text, memberOptions) {
@@ -28,7 +28,7 @@ export default {
     await pressButton(page, 'Sign out');
     await capture(page, 'sign-out');
   },
-  'my-long-name': createScreenScene('My', 'Hiking', { nickname: '가나다라마바사아자차카산' }),
+  'my-long-name': createScreenScene('My', 'Hiking', { nickname: LONGEST_NICKNAME }),
   profile: createScreenScene('EditProfile', 'Nickname'),
   'font-size': createScreenScene('FontSize', 'Preview'),
   notifications: createScreenScene('NotificationSettings', 'Comments'),

@@ -4,8 +4,8 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { addAlbumPhoto, removeMemberFromAlbums } from '../../../src/api/albumPhotos';
 import { AlbumTab } from '../../../src/components/album/AlbumTab';
 import { AppError } from '../../../src/utils/AppError';
-import { buildMember, pressButton, renderScreen, stubApi } from '../../support';
-import { buildAlbumPhoto, buildPage } from '../../support/boardBuilders';
+import { buildMember, buildPage, pressButton, renderScreen, stubApi } from '../../support';
+import { buildAlbumPhoto } from '../../support/boardBuilders';
 
 jest.mock('expo-image-picker');
 

@@ -5,39 +5,35 @@ import { albumQueue, resumeStoredUploads } from '../../../src/components/album/a
 import { getDraft, saveDraft } from '../../../src/stores/drafts';
 import { clearSession } from '../../../src/stores/session';
 import { AppError } from '../../../src/utils/AppError';
-import { stubApi } from '../../support';
+import { flushPromises, stubApi } from '../../support';
 import { buildAlbumPhoto } from '../../support/boardBuilders';
 
 jest.mock('../../../src/api/media');
 
-const flushPromises = () => new Promise(setImmediate);
 const addUpload = () => albumQueue.addUploads([{ uri: 'file://a', clubId: 'club-1' }]);
 
 afterEach(() => albumQueue.removeUploads(() => true));
 
-test('an upload that lost its connection resumes on reconnecting', async () => {
+test.each([
+  [
+    'lost its connection resumes on reconnecting',
+    'no_connection',
+    (isOnline) => onlineManager.setOnline(isOnline),
+  ],
+  [
+    'timed out in the background resumes in the foreground',
+    'timeout',
+    (isFocused) => focusManager.setFocused(isFocused),
+  ],
+])('an upload that %s', async (_, errorCode, setAvailable) => {
   const requests = stubApi({ 'POST /clubs/club-1/photos': buildAlbumPhoto() });
-  uploadPhoto.mockRejectedValueOnce(new AppError('no_connection'));
+  uploadPhoto.mockRejectedValueOnce(new AppError(errorCode));
   uploadPhoto.mockResolvedValueOnce({ id: 'media' });
-  onlineManager.setOnline(false);
+  setAvailable(false);
   addUpload();
   await flushPromises();
 
-  onlineManager.setOnline(true);
-  await flushPromises();
-
-  expect(requests.map(({ body }) => body)).toEqual([{ mediaId: 'media' }]);
-});
-
-test('an upload that timed out in the background resumes in the foreground', async () => {
-  const requests = stubApi({ 'POST /clubs/club-1/photos': buildAlbumPhoto() });
-  uploadPhoto.mockRejectedValueOnce(new AppError('timeout'));
-  uploadPhoto.mockResolvedValueOnce({ id: 'media' });
-  focusManager.setFocused(false);
-  addUpload();
-  await flushPromises();
-
-  focusManager.setFocused(true);
+  setAvailable(true);
   await flushPromises();
 
   expect(requests.map(({ body }) => body)).toEqual([{ mediaId: 'media' }]);

@@ -2,8 +2,15 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { removeMemberFromPosts } from '../../../src/api/posts';
 import { BoardTab } from '../../../src/components/board/BoardTab';
-import { ApiRefusal, buildMember, buildPhoto, renderScreen, stubApi } from '../../support';
-import { buildPage, buildPost } from '../../support/boardBuilders';
+import {
+  buildMember,
+  buildPage,
+  buildPhoto,
+  refuseWith,
+  renderScreen,
+  stubApi,
+} from '../../support';
+import { buildPost } from '../../support/boardBuilders';
 
 const SEEN_UNTIL = '2027-01-09T09:00:00+09:00';
 const neverAnswer = () => new Promise(() => {});
@@ -57,7 +64,7 @@ test('a heart shows before the server answers', async () => {
 });
 
 test('a refused heart is taken back', async () => {
-  stubApi({ 'PUT /posts/post-1/heart': () => Promise.reject(new ApiRefusal(500, 'server_error')) });
+  stubApi({ 'PUT /posts/post-1/heart': refuseWith(500, 'server_error') });
   await renderBoard(buildPost({ heartCount: 2 }));
 
   await userEvent.press(screen.getByRole('checkbox'));

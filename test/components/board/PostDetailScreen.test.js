@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { removeMemberFromComments } from '../../../src/api/comments';
 import { PostDetailScreen } from '../../../src/components/board/PostDetailScreen';
-import { buildMe, buildMember, pressButton, renderScreen, stubApi } from '../../support';
-import { buildComment, buildPage, buildPost } from '../../support/boardBuilders';
+import { buildMe, buildMember, buildPage, pressButton, renderScreen, stubApi } from '../../support';
+import { buildComment, buildPost } from '../../support/boardBuilders';
 
 const MENU_LABELS = /^(Edit|Pin to the top|Delete|Report|Block)$/;
 

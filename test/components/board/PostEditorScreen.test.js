@@ -6,7 +6,7 @@ import { navigationRef } from '../../../src/navigation/navigationRef';
 import { getDraft, saveDraft } from '../../../src/stores/drafts';
 import { clearSession } from '../../../src/stores/session';
 import { AppError } from '../../../src/utils/AppError';
-import { ApiRefusal, buildPhoto, pressButton, renderScreen, stubApi } from '../../support';
+import { buildPhoto, pressButton, refuseWith, renderScreen, stubApi } from '../../support';
 import { buildPost } from '../../support/boardBuilders';
 
 jest.mock('../../../src/api/media');
@@ -78,7 +78,7 @@ test('a failed photo stops the post', async () => {
 
 test('a draft whose id is taken gets a new one', async () => {
   await renderEditor({ body: '글' });
-  stubApi({ [CREATE_ROUTE]: () => Promise.reject(new ApiRefusal(409, 'id_conflict')) });
+  stubApi({ [CREATE_ROUTE]: refuseWith(409, 'id_conflict') });
 
   await pressButton('Post');
 

@@ -1,45 +1,28 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { removeMemberFromChats } from '../../../src/api/chats';
-import { getTimelineKey } from '../../../src/api/messages';
 import { ChatRoomScreen } from '../../../src/components/chat/ChatRoomScreen';
-import { ChatsScreen } from '../../../src/components/chat/ChatsScreen';
 import * as bubbleModule from '../../../src/components/chat/messages/MessageBubble';
-import { RealtimeConnection } from '../../../src/components/chat/RealtimeConnection';
 import { useReportTarget } from '../../../src/components/safety/reportTarget';
 import { getDraft } from '../../../src/stores/drafts';
-import { pressButton, renderScreen } from '../../support';
-import { buildChat, CHANNEL_ID, PARTNER, stubChatServer } from '../../support/chat';
+import { pressButton } from '../../support';
+import { CHANNEL_ID, PARTNER, stubChatServer } from '../../support/chat';
+import { CLUB_CHAT, renderConnected } from './support';
 
 jest.mock('../../../src/components/voice/hooks/useVoiceRecorder', () => {
   const recorder = { phase: 'idle', start: jest.fn(), stop: jest.fn(), cancel: jest.fn() };
   return { useVoiceRecorder: () => recorder };
 });
 
-const CLUB_CHAT = buildChat({ kind: 'club', title: '산우회', partner: null });
 const ROOM = <ChatRoomScreen route={{ params: { channelId: CHANNEL_ID } }} />;
-
-function renderConnected(element, server) {
-  return renderScreen(
-    <>
-      <RealtimeConnection />
-      {element}
-    </>,
-    {
-      adapters: { createSocket: server.createSocket },
-      routes: [{ name: 'ProfileDetail', component: View }],
-    },
-  );
-}
 
 const typeText = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Message'), text);
 
 afterEach(() => jest.restoreAllMocks());
 
-test('Send empties the box and shows the message as sent', async () => {
+test('Send stores the trimmed text and shows it as sent', async () => {
   const server = stubChatServer();
   await renderConnected(ROOM, server);
 
@@ -48,6 +31,15 @@ test('Send empties the box and shows the message as sent', async () => {
 
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
   expect(server.messages).toMatchObject([{ body: '안녕하세요' }]);
+});
+
+test('Send empties the box', async () => {
+  await renderConnected(ROOM, stubChatServer());
+  await typeText('안녕하세요');
+
+  await pressButton('Send');
+  await screen.findByText('Sent');
+
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
@@ -92,16 +84,23 @@ test('a received message is announced to the screen reader', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('솔바람: 잘 지내세요?');
 });
 
-test('a text over the limit is kept as a draft and cannot be sent', async () => {
+test('a text over the limit cannot be sent', async () => {
   await renderConnected(ROOM, stubChatServer());
 
   await typeText('가'.repeat(2001));
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a text over the limit is kept as a draft', async () => {
+  await renderConnected(ROOM, stubChatServer());
+
+  await typeText('가'.repeat(2001));
+
   expect(getDraft(`chat.${CHANNEL_ID}`)).toHaveLength(2001);
 });
 
-test('offline, a text waits while photos and voice are disabled', async () => {
+test('offline, a text waits for the connection', async () => {
   await renderConnected(ROOM, stubChatServer());
   await typeText('안녕');
   await act(async () => onlineManager.setOnline(false));
@@ -109,8 +108,15 @@ test('offline, a text waits while photos and voice are disabled', async () => {
   await pressButton('Send');
 
   expect(await screen.findByText('Sends when online')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Photo' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Speak' })).toBeDisabled();
+});
+
+test.each(['Photo', 'Speak'])('offline, %s is disabled', async (name) => {
+  await renderConnected(ROOM, stubChatServer());
+  await screen.findByLabelText('Message');
+
+  await act(async () => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
 test('a received message is marked as read', async () => {
@@ -173,39 +179,4 @@ test('a new message renders no earlier bubble again', async () => {
   // The previous message gives its time to the new one.
   const renderedBodies = renderBubble.mock.calls.map(([{ message }]) => message.body);
   expect(renderedBodies.filter((body) => body !== '3')).toEqual(['4']);
-});
-
-test('Chats counts a live message once, although it is delivered twice', async () => {
-  const server = stubChatServer(CLUB_CHAT);
-  await renderConnected(<ChatsScreen />, server);
-  await screen.findByText('Say hello to the club');
-
-  await act(async () => server.publishEvent('message.new', server.receive('안녕')));
-
-  expect(await screen.findByLabelText(/^산우회, 1 unread, 솔바람: 안녕/)).toBeOnTheScreen();
-});
-
-test('offline, a block removes the match chat from the cached list', async () => {
-  const { queryClient } = await renderConnected(<ChatsScreen />, stubChatServer());
-  await screen.findByText('솔바람');
-  await act(async () => onlineManager.setOnline(false));
-
-  await act(async () => removeMemberFromChats(queryClient, PARTNER.id));
-
-  expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
-});
-
-test("offline, a block removes the member's club messages and preview from the cache", async () => {
-  const server = stubChatServer(CLUB_CHAT);
-  const { queryClient } = await renderConnected(<ChatsScreen />, server);
-  await screen.findByText('산우회');
-  queryClient.setQueryData(getTimelineKey(CHANNEL_ID), { messages: [], floor: 0, cursor: 0 });
-  await act(async () => server.receive('안녕'));
-  await screen.findByText('솔바람: 안녕');
-  await act(async () => onlineManager.setOnline(false));
-
-  await act(async () => removeMemberFromChats(queryClient, PARTNER.id));
-
-  expect(await screen.findByText('Say hello to the club')).toBeOnTheScreen();
-  expect(queryClient.getQueryData(getTimelineKey(CHANNEL_ID)).messages).toEqual([]);
 });

@@ -4,9 +4,8 @@ import { updateTimeline } from '../../../src/api/messages';
 import { ChatRoomScreen } from '../../../src/components/chat/ChatRoomScreen';
 import * as textComposerModule from '../../../src/components/chat/composer/TextComposer';
 import { MessageList } from '../../../src/components/chat/messages/MessageList';
-import { RealtimeConnection } from '../../../src/components/chat/RealtimeConnection';
-import { renderScreen } from '../../support';
 import { CHANNEL_ID, stubChatServer } from '../../support/chat';
+import { renderConnected } from './support';
 
 // Jest has no layout, and rows of height 0 would all fit. FlashList's jestSetup mocks this module.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -22,13 +21,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 const MESSAGE_COUNT = 5000;
 
 async function openRoom(server) {
-  await renderScreen(
-    <>
-      <RealtimeConnection />
-      <ChatRoomScreen route={{ params: { channelId: CHANNEL_ID } }} />
-    </>,
-    { adapters: { createSocket: server.createSocket } },
-  );
+  await renderConnected(<ChatRoomScreen route={{ params: { channelId: CHANNEL_ID } }} />, server);
   await screen.findAllByTestId('message-row');
 }
 

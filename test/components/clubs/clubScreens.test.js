@@ -4,8 +4,8 @@ import { removeMemberFromClubs } from '../../../src/api/clubs';
 import { ClubDetailScreen } from '../../../src/components/clubs/ClubDetailScreen';
 import { ClubEditorScreen } from '../../../src/components/clubs/ClubEditorScreen';
 import { ClubsScreen } from '../../../src/components/clubs/ClubsScreen';
-import { ApiRefusal, renderScreen, seedApi, stubApi } from '../../support';
-import { buildClub, buildClubSummary, buildPage } from '../../support/clubBuilders';
+import { ApiRefusal, buildPage, renderScreen, seedApi, stubApi } from '../../support';
+import { buildClub, buildClubSummary } from '../../support/clubBuilders';
 
 async function renderDetail(club, { tab, adapters } = {}) {
   const state = seedApi({ clubs: [club] });

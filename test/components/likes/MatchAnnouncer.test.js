@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { HeartsScreen } from '../../../src/components/likes/HeartsScreen';
 import { MatchAnnouncer } from '../../../src/components/likes/MatchAnnouncer';
 import { emitEvent } from '../../../src/realtime/events';
-import { pressButton, renderScreen, stubApi } from '../../support';
+import { buildEmptyRoutes, pressButton, renderScreen, stubApi } from '../../support';
 import { buildMatch, buildProfileSummary } from '../../support/matching';
 
 const announceMatch = (nickname) =>
@@ -20,10 +20,8 @@ test('a match that is reported twice is shown once', async () => {
   expect(await screen.findByText('You and 한결 like each other.')).toBeOnTheScreen();
 });
 
-const ChatRoom = () => null;
-
 test('Say hello opens the chat of the match', async () => {
-  const routes = [{ name: 'ChatRoom', component: ChatRoom }];
+  const routes = buildEmptyRoutes('ChatRoom');
   const { navigation } = await renderScreen(MatchAnnouncer, { routes });
   await announceMatch('봄날');
 

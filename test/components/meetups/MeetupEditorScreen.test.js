@@ -1,10 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MeetupEditorScreen } from '../../../src/components/meetups/MeetupEditorScreen';
-import { renderScreen, stubApi } from '../../support';
+import { buildEmptyRoutes, listBodies, renderScreen, stubApi } from '../../support';
 import { buildClub, buildMeetup, getIsoTimeInDays } from '../../support/clubBuilders';
-
-const EmptyScreen = () => null;
 
 const CREATE_ROUTE = 'POST /clubs/club-1/meetups';
 
@@ -17,7 +15,7 @@ async function renderEditor(params) {
   const { adapters } = await renderScreen(MeetupEditorScreen, {
     params: { clubId: 'club-1', ...params },
     adapters: { PlaceMap: null },
-    routes: [{ name: 'MeetupDetail', component: EmptyScreen }],
+    routes: buildEmptyRoutes('MeetupDetail'),
   });
   await screen.findByLabelText('Title');
 
@@ -28,9 +26,7 @@ async function renderEditor(params) {
     act(() => adapters.DateTimeDialog.mock.lastCall[0].onConfirm(new Date(startsAt)));
   }
 
-  const listBodies = () =>
-    requests.filter((row) => row.route === CREATE_ROUTE).map((row) => row.body);
-  return { fillForm, listBodies };
+  return { fillForm, listCreations: () => listBodies(requests, CREATE_ROUTE) };
 }
 
 const submitForm = (label = 'Create meetup') => fireEvent.press(screen.getByText(label));
@@ -45,7 +41,7 @@ test.each([
   ['', 0],
   [' 10,000원 ', 10_000],
 ])('without a map, the cost "%s" is saved as %d with no pin', async (text, costKrw) => {
-  const { fillForm, listBodies } = await renderEditor();
+  const { fillForm, listCreations } = await renderEditor();
   const startsAt = getIsoTimeInDays(2);
   fillForm(startsAt);
   fireEvent.changeText(screen.getByLabelText('Cost (KRW)'), text);
@@ -53,21 +49,21 @@ test.each([
   submitForm();
 
   await screen.findByText('Your meetup is posted.');
-  expect(listBodies()).toMatchObject([{ kind: 'impromptu', startsAt, costKrw, lat: null }]);
+  expect(listCreations()).toMatchObject([{ kind: 'impromptu', startsAt, costKrw, lat: null }]);
 });
 
 test('a start in the past is refused beside its field', async () => {
-  const { fillForm, listBodies } = await renderEditor();
+  const { fillForm, listCreations } = await renderEditor();
   fillForm(getIsoTimeInDays(-0.1));
 
   submitForm();
 
   expect(await screen.findByText(/That time has passed/)).toBeOnTheScreen();
-  expect(listBodies()).toEqual([]);
+  expect(listCreations()).toEqual([]);
 });
 
 test('a retry after a lost connection sends the same id', async () => {
-  const { fillForm, listBodies } = await renderEditor();
+  const { fillForm, listCreations } = await renderEditor();
   stubApi({ [CREATE_ROUTE]: () => Promise.reject(new Error('Network Error')) });
   fillForm(getIsoTimeInDays(2));
   submitForm();
@@ -75,8 +71,8 @@ test('a retry after a lost connection sends the same id', async () => {
 
   submitForm();
 
-  await waitFor(() => expect(listBodies()).toHaveLength(2));
-  expect(listBodies()[1]).toEqual(listBodies()[0]);
+  await waitFor(() => expect(listCreations()).toHaveLength(2));
+  expect(listCreations()[1]).toEqual(listCreations()[0]);
 });
 
 test('capacity cannot drop below the attendance', async () => {

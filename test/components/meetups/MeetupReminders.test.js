@@ -4,15 +4,20 @@ import { ClubEventSync } from '../../../src/components/clubs/ClubEventSync';
 import { MeetupReminders } from '../../../src/components/meetups/MeetupReminders';
 import { emitEvent } from '../../../src/realtime/events';
 import { clearSession } from '../../../src/stores/session';
-import { buildMe, createFakeReminders, renderScreen, stubApi } from '../../support';
-import { buildMeetup, buildPage } from '../../support/clubBuilders';
-
-const EmptyScreen = () => null;
+import {
+  buildEmptyRoutes,
+  buildMe,
+  buildPage,
+  createFakeReminders,
+  renderScreen,
+  stubApi,
+} from '../../support';
+import { buildMeetup } from '../../support/clubBuilders';
 
 async function renderReminders({ me, isGranted } = {}) {
   stubApi({ 'GET /me/meetups': buildPage([buildMeetup({ isAttending: true })]) });
   const reminders = createFakeReminders({ isGranted });
-  const routes = [{ name: 'MeetupDetail', component: EmptyScreen }];
+  const routes = buildEmptyRoutes('MeetupDetail');
   const services = (
     <>
       <ClubEventSync />

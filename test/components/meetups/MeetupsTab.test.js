@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MeetupsTab } from '../../../src/components/meetups/MeetupsTab';
-import { createFakeReminders, renderScreen, seedApi, stubApi } from '../../support';
-import { buildClub, buildMeetup, buildPage, getIsoTimeInDays } from '../../support/clubBuilders';
+import { buildPage, createFakeReminders, renderScreen, seedApi, stubApi } from '../../support';
+import { buildClub, buildMeetup, getIsoTimeInDays } from '../../support/clubBuilders';
 
 function stubSchedule(meetups, past = []) {
   const upcoming = seedApi({ meetups }).meetups;

@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { removeMemberFromRecommendations } from '../../../src/api/recommendations';
 import { MeetScreen } from '../../../src/components/recommendations/MeetScreen';
-import { pressButton, renderScreen, seedApi, stubApi } from '../../support';
+import { flushPromises, pressButton, renderScreen, seedApi, stubApi } from '../../support';
 import { buildRecommendationList } from '../../support/matching';
 
 const EXIT_WAIT = { timeout: 5000 };
@@ -59,6 +60,25 @@ test('a long drag to the left passes', async () => {
 
   await screen.findByText('한결', {}, EXIT_WAIT);
   expect(listRoutes()).toContain('POST /recommendations/봄날/pass');
+});
+
+test.each([
+  ['a short drag', [{ translationX: -100 }]],
+  [
+    'a drag that the scroll view cancels',
+    [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX: -200 },
+      { state: State.CANCELLED, translationX: -200 },
+    ],
+  ],
+])('%s leaves the card undecided', async (_, events) => {
+  const { queryClient } = await renderMeet({ 봄날: 'none' });
+
+  await act(async () => fireGestureHandler(getByGestureTestId('card-pan'), events));
+  await act(flushPromises);
+
+  expect(queryClient.getQueryData(['recommendations']).results[0].action).toBe('none');
 });
 
 test('Undo brings back the last passed card', async () => {

@@ -2,8 +2,14 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { ReportSheetHost } from '../../../src/components/safety/ReportSheetHost';
 import { closeReport, openReport } from '../../../src/components/safety/reportTarget';
-import { buildMember, pressButton, renderScreen, seedApi, stubApi } from '../../support';
-import { refuseWith } from '../../support/api';
+import {
+  buildMember,
+  pressButton,
+  refuseWith,
+  renderScreen,
+  seedApi,
+  stubApi,
+} from '../../support';
 
 const author = buildMember({ id: 'author', nickname: '청산' });
 

@@ -3,9 +3,9 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { usePagedQuery } from '../../../src/api/paging';
 import { QueryList, Text } from '../../../src/components/ui';
-import { refuseWith, renderScreen, stubApi } from '../../support';
+import { buildPage, refuseWith, renderScreen, stubApi } from '../../support';
 
-const buildPage = (id, nextCursor = null) => ({ results: [{ id }], nextCursor });
+const buildItemPage = (id, nextCursor = null) => buildPage([{ id }], nextCursor);
 
 function ClubList() {
   const query = usePagedQuery({ queryKey: ['clubs'], url: '/items' });
@@ -20,7 +20,7 @@ function ClubList() {
 }
 
 async function renderLoadedList() {
-  stubApi({ 'GET /items': buildPage('Hiking') });
+  stubApi({ 'GET /items': buildItemPage('Hiking') });
   const { queryClient } = await renderScreen(ClubList);
   await screen.findByText('Hiking');
   return queryClient;
@@ -42,7 +42,7 @@ test('a failed load can be retried', async () => {
   stubApi({ 'GET /items': refuseWith(500) });
   await renderScreen(ClubList);
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
-  stubApi({ 'GET /items': buildPage('Hiking') });
+  stubApi({ 'GET /items': buildItemPage('Hiking') });
 
   await userEvent.press(retryButton);
 
@@ -58,7 +58,7 @@ test('offline and without a cache, the list says so instead of loading', async (
 test('the end of the list loads the next page', async () => {
   stubApi({
     'GET /items': ({ params }) =>
-      params.cursor ? buildPage('Guitar') : buildPage('Hiking', 'next'),
+      params.cursor ? buildItemPage('Guitar') : buildItemPage('Hiking', 'next'),
   });
   await renderScreen(ClubList);
   await screen.findByText('Hiking');

@@ -33,10 +33,15 @@ test('a loading button ignores a second press', async () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('a text field counts graphemes and sets no native limit', async () => {
+test('a text field counts graphemes', async () => {
   await renderScreen(<TextField label="Nickname" value="가족👨‍👩‍👧" maxCount={12} />);
 
   expect(screen.getByText('3 / 12')).toBeOnTheScreen();
+});
+
+test('a text field sets no native limit', async () => {
+  await renderScreen(<TextField label="Nickname" value="가족👨‍👩‍👧" maxCount={12} />);
+
   expect(screen.getByLabelText('Nickname').props.maxLength).toBeUndefined();
 });
 

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import { AppState, View } from 'react-native';
+import { AppState } from 'react-native';
 
 import { queryClient } from '../../../src/api/queryClient';
 import { VoicePlayer } from '../../../src/components/voice/VoicePlayer';
-import { pressButton, renderScreen } from '../../support';
+import { buildEmptyRoutes, pressButton, renderScreen } from '../../support';
 import { fakeAudio } from '../../support/expoAudio';
 import { buildAudio } from './builders';
 
@@ -14,19 +14,24 @@ async function playFirstOfTwo() {
       <VoicePlayer audio={buildAudio('first')} label="First" />
       <VoicePlayer audio={{ ...buildAudio('second'), durationSec: 20 }} label="Second" />
     </>,
-    { routes: [{ name: 'Other', component: View }] },
+    { routes: buildEmptyRoutes('Other') },
   );
   await pressButton('First');
   return { ...rendered, player: fakeAudio.players[0] };
 }
 
-test('plays the resolved URL through the speaker, also in silent mode', async () => {
+test('plays the resolved URL', async () => {
   const { player } = await playFirstOfTwo();
 
   expect(player).toMatchObject({
     playing: true,
     source: { uri: 'https://api.doran.test/media/first/audio' },
   });
+});
+
+test('plays through the speaker, also in silent mode', async () => {
+  await playFirstOfTwo();
+
   expect(fakeAudio.mode).toMatchObject({ allowsRecording: false, playsInSilentMode: true });
 });
 

@@ -107,13 +107,21 @@ test('an interrupted recording is explained and can be submitted', async () => {
   expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
 });
 
-test('Submit starts the analysis in the app language and deletes the local file', async () => {
-  const { adapters, listBodies } = await recordFor(20);
+test('Submit starts the analysis in the app language', async () => {
+  const { listBodies } = await recordFor(20);
 
   await pressButton('Submit');
 
   expect(await screen.findByText('Analyzing your introduction')).toBeOnTheScreen();
   expect(listBodies('POST /me/voice/recording')).toEqual([{ audioId: 'audio-1', language: 'en' }]);
+});
+
+test('the file of a submitted recording is deleted', async () => {
+  const { adapters } = await recordFor(20);
+
+  await pressButton('Submit');
+  await screen.findByText('Analyzing your introduction');
+
   expect(adapters.localFiles.deleteFile).toHaveBeenCalledWith('file:///cache/recording-1.m4a');
 });
 

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { KeywordEditScreen } from '../../../src/components/voice/KeywordEditScreen';
-import { ApiRefusal, buildMe, listBodies, pressButton, renderScreen, stubApi } from '../../support';
+import { buildMe, listBodies, pressButton, refuseWith, renderScreen, stubApi } from '../../support';
 import {
   buildAudio,
   buildKeyword,
@@ -31,10 +31,17 @@ async function renderReview(recording = buildRecording()) {
 }
 
 describe('analysis', () => {
-  test('shows the stage that the server reports, then moves on by itself', async () => {
-    const recording = buildUnanalyzedRecording({ state: 'analyzing', stage: 'transcribing' });
-    await renderFlow({ recording });
+  const runningRecording = buildUnanalyzedRecording({ state: 'analyzing', stage: 'transcribing' });
+
+  test('shows the stage that the server reports', async () => {
+    await renderFlow({ recording: runningRecording });
+
     expect(await screen.findByLabelText('Writing it down, in progress')).toBeOnTheScreen();
+  });
+
+  test('moves on by itself', async () => {
+    await renderFlow({ recording: runningRecording });
+    await screen.findByText('Analyzing your introduction');
 
     stubApi({ 'GET /me/voice': { profile: null, recording: buildRecording() } });
 
@@ -141,7 +148,7 @@ describe('review', () => {
 
   test('a failed confirmation keeps the edits', async () => {
     await renderReview();
-    stubApi({ [CONFIRM_ROUTE]: () => Promise.reject(new ApiRefusal(500, 'server_error')) });
+    stubApi({ [CONFIRM_ROUTE]: refuseWith(500, 'server_error') });
     await pressButton('Remove Cooking');
 
     await pressButton('Confirm');
