@@ -166,7 +166,7 @@ test.describe('the uploader', () => {
 
   test('deletes a photo from the viewer and the grid', async () => {
     await saveCaption('담양 죽녹원');
-    await page.getByText('2 / 2').waitFor();
+    await page.getByRole('textbox').waitFor({ state: 'detached' });
 
     await chooseMenuAction(page, 'Delete');
     await page.getByText('Delete this photo?').waitFor();

@@ -15,6 +15,7 @@ import { createFakeAdapters } from './adapters';
 import { buildMe, buildTokens } from './builders';
 
 const Stack = createNativeStackNavigator();
+const EmptyScreen = () => null;
 
 /**
  * Renders `subject`, an element or a screen component, as the first screen of a stack that also
@@ -52,5 +53,5 @@ export async function renderScreen(
 
 /** Returns a `routes` entry without content for each of `names`. */
 export function buildEmptyRoutes(...names) {
-  return names.map((name) => ({ name, component: () => null }));
+  return names.map((name) => ({ name, component: EmptyScreen }));
 }
