@@ -36,3 +36,5 @@ application = ProtocolTypeRouter(
 # A full garbage collection would otherwise scan every loaded module and pause a request.
 import_module(settings.ROOT_URLCONF)
 gc.freeze()
+# At the default of 700 allocations, each list response is scanned several times while in use.
+gc.set_threshold(10_000)

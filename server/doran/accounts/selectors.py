@@ -1,29 +1,42 @@
 """Reads of members, and the one visibility filter that every list of members' content uses."""
 
+from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
-from django.db.models.expressions import RawSQL
+from django.db.models import F, Lookup, QuerySet
 
 from doran.accounts.models import Block, User, UserStatus
 from doran.core.models import Row
 from doran.core.selectors import get_first_or_404
 
-# Some reads apply this four times, and the ORM takes longer to build it than PostgreSQL to run it.
-BLOCKED_USER_IDS_SQL = (
-    f"SELECT blocked_id FROM {Block._meta.db_table} WHERE blocker_id = %s "
-    f"UNION ALL SELECT blocker_id FROM {Block._meta.db_table} WHERE blocked_id = %s"
-)
+
+class IsNotBlockedBy(Lookup):
+    """True unless the member id `rhs` has blocked the member in the column `lhs`. Null passes.
+
+    It is SQL because a read has up to four block filters, and ORM subqueries are slow to build.
+    """
+
+    prepare_rhs = False
+    subqueries = [f"SELECT blocked_id FROM {Block._meta.db_table} WHERE blocker_id = %s"]
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, tuple[Any, ...]]:
+        column, column_parameters = compiler.compile(self.lhs)
+        sql = f"({column} IN ({' UNION ALL '.join(self.subqueries)})) IS NOT TRUE"
+        return sql, (*column_parameters, *[self.rhs] * len(self.subqueries))
 
 
-def select_blocked_user_ids(viewer: User) -> RawSQL:
-    """Returns a subquery of the members whom `viewer` blocked and of those who blocked `viewer`."""
-    return RawSQL(BLOCKED_USER_IDS_SQL, [viewer.id, viewer.id])
+class HasNoBlockWith(IsNotBlockedBy):
+    """`IsNotBlockedBy` in both directions."""
+
+    subqueries = [
+        *IsNotBlockedBy.subqueries,
+        f"SELECT blocker_id FROM {Block._meta.db_table} WHERE blocked_id = %s",
+    ]
 
 
 def exclude_blocked(queryset: QuerySet[Row], viewer: User, *, user_field: str) -> QuerySet[Row]:
     """Drops the rows whose `user_field` is blocked in either direction. Null stays visible."""
-    return queryset.exclude(**{f"{user_field}__in": select_blocked_user_ids(viewer)})
+    return queryset.filter(HasNoBlockWith(F(user_field), viewer.id))
 
 
 def exclude_undiscoverable(
@@ -35,10 +48,9 @@ def exclude_undiscoverable(
     return exclude_blocked(queryset.filter(**discoverable), viewer, user_field=user_field)
 
 
-def get_visible_user(viewer: User, user_id: UUID) -> User:
-    """Returns an active member with no block between them and `viewer`."""
-    users = User.objects.filter(id=user_id, status=UserStatus.ACTIVE).select_related("photo")
-    return get_first_or_404(exclude_blocked(users, viewer, user_field="id"), "User")
+def select_visible_users(viewer: User) -> QuerySet[User]:
+    """Returns the active members with no block between them and `viewer`."""
+    return exclude_blocked(User.objects.filter(status=UserStatus.ACTIVE), viewer, user_field="id")
 
 
 def get_named_member(user_id: UUID) -> User:

@@ -1,5 +1,6 @@
 from django.db import models
 from django.db.models import Q
+from django.utils.functional import cached_property
 
 from doran.accounts.models import User
 from doran.clubs.models import Club, ClubMember
@@ -31,9 +32,14 @@ class Post(Entity):
     def is_pinned(self) -> bool:
         return self.pinned_at is not None
 
+    @cached_property
+    def ordered_attachments(self) -> list["PostPhoto"]:
+        """`add_post_details` prefetches into this attribute."""
+        return list(self.attachments.select_related("media"))
+
     @property
     def photos(self) -> list[Media]:
-        return [attachment.media for attachment in self.attachments.all()]
+        return [attachment.media for attachment in self.ordered_attachments]
 
 
 class PostPhoto(models.Model):

@@ -2,18 +2,35 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Exists, Func, IntegerField, OuterRef, Prefetch, QuerySet, Subquery
+from django.db.models import Exists, OuterRef, Prefetch, QuerySet
 from django.db.models.functions import Coalesce
 
 from doran.accounts.models import User
 from doran.accounts.selectors import exclude_blocked
 from doran.boards.models import BoardVisit, Comment, Post, PostHeart, PostPhoto
 from doran.clubs.models import ClubMember
-from doran.clubs.selectors import get_membership
-from doran.core.selectors import get_first_or_404
+from doran.clubs.selectors import get_membership, require_membership
+from doran.core.selectors import (
+    SubqueryCount,
+    find_first,
+    get_first_or_404,
+    load_only,
+    prefix_fields,
+    require_row,
+)
 from doran.core.text import build_search_key
+from doran.profiles.selectors import MEMBER_FIELDS
+from doran.uploads.selectors import PHOTO_FIELDS
 
 THREAD_ORDER = ("thread_started_at", "created_at", "id")
+POST_FIELDS = (
+    *("body", "created_at", "edited_at", "pinned_at", "club__name", "club__host"),
+    *prefix_fields("author", MEMBER_FIELDS),
+)
+COMMENT_FIELDS = (
+    *("parent", "body", "thread_started_at", "created_at", "edited_at", "is_deleted"),
+    *prefix_fields("author", MEMBER_FIELDS),
+)
 
 
 @dataclass
@@ -38,28 +55,26 @@ def select_visible_hearts(viewer: User) -> QuerySet[PostHeart]:
     return exclude_blocked(PostHeart.objects.all(), viewer, user_field="user")
 
 
-def count_post_rows(rows: QuerySet[Comment] | QuerySet[PostHeart]) -> Subquery:
-    """Returns an expression that counts the `rows` of the outer query's post."""
-    row_count = Func("id", function="COUNT", output_field=IntegerField())
-    return Subquery(rows.filter(post=OuterRef("id")).values(row_count=row_count))
-
-
 def add_post_details(posts: QuerySet[Post], viewer: User) -> QuerySet[Post]:
     """Loads what `PostSerializer` renders. The counts leave out what `viewer` cannot see."""
+    attachments = load_only(PostPhoto.objects.all(), "post", *prefix_fields("media", PHOTO_FIELDS))
+    prefetch = Prefetch("attachments", attachments, to_attr="ordered_attachments")
+    comments = select_visible_comments(viewer).filter(post=OuterRef("id"), is_deleted=False)
+    hearts = select_visible_hearts(viewer).filter(post=OuterRef("id"))
     return (
-        posts.defer("search_key")
-        .select_related("author__photo")
-        .prefetch_related(Prefetch("attachments", PostPhoto.objects.select_related("media")))
+        load_only(posts, *POST_FIELDS)
+        .prefetch_related(prefetch)  # type: ignore[no-redef]
         .annotate(
-            comment_count=count_post_rows(select_visible_comments(viewer).filter(is_deleted=False)),
-            heart_count=count_post_rows(select_visible_hearts(viewer)),
+            comment_count=SubqueryCount(comments.values("id")),
+            heart_count=SubqueryCount(hearts.values("id")),
             has_heart=Exists(PostHeart.objects.filter(post=OuterRef("id"), user=viewer)),
         )
     )
 
 
 def select_board_posts(viewer: User, club_id: UUID, *, search_text: str = "") -> QuerySet[Post]:
-    posts = exclude_invisible_posts(get_membership(viewer, club_id).club.posts.all(), viewer)
+    require_membership(viewer, club_id)
+    posts = exclude_invisible_posts(Post.objects.filter(club_id=club_id), viewer)
     if search_key := build_search_key(search_text):
         posts = posts.filter(search_key__contains=search_key)
     return add_post_details(posts, viewer)
@@ -70,29 +85,30 @@ def select_accessible_posts(viewer: User) -> QuerySet[Post]:
     return exclude_invisible_posts(Post.objects.filter(club__memberships__user=viewer), viewer)
 
 
-def get_post(viewer: User, post_id: UUID) -> Post:
-    return get_first_or_404(select_accessible_posts(viewer).filter(id=post_id), "Post")
+def require_post(viewer: User, post_id: UUID) -> None:
+    require_row(select_accessible_posts(viewer).filter(id=post_id), "Post")
 
 
 def lock_post(viewer: User, post_id: UUID) -> Post:
-    """`get_post` with a row lock, which serializes the writes to a post and its comments."""
+    """Returns an accessible post. Its row lock serializes the writes to it and its comments."""
     posts = select_accessible_posts(viewer).filter(id=post_id)
     return get_first_or_404(posts.select_for_update(of=["self"]), "Post")
 
 
 def get_post_details(viewer: User, post_id: UUID) -> Post:
-    posts = select_accessible_posts(viewer).filter(id=post_id).select_related("club")
+    posts = select_accessible_posts(viewer).filter(id=post_id)
     return get_first_or_404(add_post_details(posts, viewer), "Post")
 
 
 def select_post_comments(viewer: User, post_id: UUID) -> QuerySet[Comment]:
-    post = get_post(viewer, post_id)
-    return select_visible_comments(viewer).filter(post=post).select_related("author__photo")
+    require_post(viewer, post_id)
+    return load_only(select_visible_comments(viewer).filter(post_id=post_id), *COMMENT_FIELDS)
 
 
 def select_post_hearts(viewer: User, post_id: UUID) -> QuerySet[PostHeart]:
-    post = get_post(viewer, post_id)
-    return select_visible_hearts(viewer).filter(post=post).select_related("user__photo")
+    require_post(viewer, post_id)
+    hearts = select_visible_hearts(viewer).filter(post_id=post_id)
+    return load_only(hearts, "created_at", *prefix_fields("user", MEMBER_FIELDS))
 
 
 def get_comment(viewer: User, comment_id: UUID) -> Comment:
@@ -108,7 +124,7 @@ def get_board(viewer: User, club_id: UUID) -> Board:
     pinned_posts = exclude_invisible_posts(
         membership.club.posts.filter(pinned_at__isnull=False), viewer
     )
-    visit = BoardVisit.objects.filter(membership=membership).first()
+    visit = find_first(BoardVisit.objects.filter(membership=membership))
     return Board(
         pinned_posts=list(pinned_posts.order_by("-pinned_at")),
         seen_until=visit.seen_until if visit else membership.joined_at,

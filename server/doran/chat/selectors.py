@@ -1,28 +1,18 @@
 """Reads and access checks of chats, shared by the REST views and the socket."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import (
-    Exists,
-    F,
-    IntegerField,
-    OuterRef,
-    Prefetch,
-    QuerySet,
-    Subquery,
-    Sum,
-    TextField,
-)
+from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Sum, TextField
 from django.db.models.functions import Cast
 
-from doran.accounts.models import Block, User, UserStatus
-from doran.accounts.selectors import exclude_blocked, select_blocked_user_ids
+from doran.accounts.models import User, UserStatus
+from doran.accounts.selectors import HasNoBlockWith, IsNotBlockedBy, exclude_blocked
 from doran.chat.models import Channel, ChannelKind, ChannelMember, Message
-from doran.core.errors import NotFoundError
 from doran.core.pagination import build_keyset_filter, get_page
-from doran.core.selectors import get_first_or_404
+from doran.core.selectors import SubqueryCount, get_first_or_404, load_only, prefix_fields
+from doran.profiles.selectors import MEMBER_FIELDS
+from doran.uploads.selectors import AUDIO_FIELDS, PHOTO_FIELDS
 
 CHAT_PAGE_SIZE = 50
 CHAT_ORDERING = ("-last_activity_at", "-id")
@@ -30,10 +20,21 @@ MESSAGE_PAGE_SIZE = 30
 # Counting stops here; the app shows "99+".
 MAX_UNREAD_COUNT = 100
 
-
-class SubqueryCount(Subquery):
-    template = "(SELECT count(*) FROM (%(subquery)s) counted_rows)"
-    output_field = IntegerField()
+MESSAGE_CONTENT_FIELDS = ("sequence", "kind", "body", "is_removed", "created_at")
+MESSAGE_FIELDS = (
+    *(*MESSAGE_CONTENT_FIELDS, "channel", "scam_warning"),
+    *prefix_fields("sender", MEMBER_FIELDS),
+    *prefix_fields("media", (*PHOTO_FIELDS, *AUDIO_FIELDS)),
+)
+CHANNEL_FIELDS = (
+    *("kind", "subject_id", "title", "club_category", "shared_keywords", "is_closed"),
+    *("last_activity_at", *prefix_fields("cover", PHOTO_FIELDS)),
+)
+CHAT_FIELDS = (
+    "read_sequence",
+    *prefix_fields("channel", CHANNEL_FIELDS),
+    *prefix_fields("partner", MEMBER_FIELDS),
+)
 
 
 @dataclass(frozen=True)
@@ -64,8 +65,7 @@ class MessageRange:
 
 def select_memberships(viewer: User) -> QuerySet[ChannelMember]:
     """Returns `viewer`'s memberships, without the match chats of members whom they blocked."""
-    partner_blocks = Block.objects.filter(blocker=viewer, blocked=OuterRef("partner"))
-    return ChannelMember.objects.filter(~Exists(partner_blocks), user=viewer)
+    return ChannelMember.objects.filter(IsNotBlockedBy(F("partner"), viewer.id), user=viewer)
 
 
 def get_channel_membership(viewer: User, channel_id: UUID) -> ChannelMember:
@@ -84,11 +84,8 @@ def select_unblocked_messages(viewer: User) -> QuerySet[Message]:
     A match chat disappears for the blocker. For the blocked member it looks like any ended match,
     since missing messages would reveal the block.
     """
-    # Most members have no block, and then the subqueries of the chat list need no join.
-    blocked_users = User.objects.filter(id__in=select_blocked_user_ids(viewer))
-    if blocked_ids := list(blocked_users.values_list("id", flat=True)):
-        return Message.objects.exclude(channel__kind=ChannelKind.CLUB, sender__in=blocked_ids)
-    return Message.objects.all()
+    is_unblocked = Q(HasNoBlockWith(F("sender"), viewer.id))
+    return Message.objects.filter(is_unblocked | Q(channel__kind=ChannelKind.MATCH))
 
 
 def list_messages(
@@ -102,8 +99,7 @@ def list_messages(
         sequence__gt=max(membership.joined_sequence, after or 0),
         sequence__lt=last_sequence + 1 if before is None else before,
     )
-    senders = Prefetch("sender", User.objects.select_related("photo"))
-    messages = messages.select_related("media").prefetch_related(senders)
+    messages = load_only(messages, *MESSAGE_FIELDS)
     rows = list(
         messages.order_by("-sequence" if after is None else "sequence")[: MESSAGE_PAGE_SIZE + 1]
     )
@@ -114,40 +110,50 @@ def list_messages(
     )
 
 
-def select_chat_rows(viewer: User) -> QuerySet[ChannelMember]:
-    messages = select_unblocked_messages(viewer).filter(channel=OuterRef("channel"))
-    visible_messages = messages.filter(sequence__gt=OuterRef("joined_sequence"))
+def annotate_activity(
+    memberships: QuerySet[ChannelMember], viewer: User, *, messages: QuerySet[Message]
+) -> QuerySet[ChannelMember]:
+    """Adds `last_message_id` and `unread_count`, among the `messages` that `viewer` may see."""
+    messages = messages.filter(channel=OuterRef("channel"))
+    joined_messages = messages.filter(sequence__gt=OuterRef("joined_sequence"))
     unread_messages = messages.filter(sequence__gt=OuterRef("read_sequence")).exclude(sender=viewer)
+    return memberships.annotate(
+        last_message_id=Subquery(joined_messages.order_by("-sequence").values("id")[:1]),
+        unread_count=SubqueryCount(unread_messages.values("id")[:MAX_UNREAD_COUNT]),
+    )
+
+
+def get_last_messages(rows: list) -> dict[UUID, Message]:
+    """Returns the messages that rows of `annotate_activity` name in `last_message_id`."""
+    messages = load_only(Message.objects.all(), *MESSAGE_CONTENT_FIELDS, "sender__nickname")
+    return messages.in_bulk([row.last_message_id for row in rows if row.last_message_id])
+
+
+def select_chat_rows(viewer: User) -> QuerySet[ChannelMember]:
+    memberships = load_only(select_memberships(viewer), *CHAT_FIELDS)
     partner_memberships = ChannelMember.objects.filter(
         channel=OuterRef("channel"), user=OuterRef("partner")
     )
-    return (
-        select_memberships(viewer)
-        .select_related("channel__cover", "partner__photo")
-        .annotate(
-            last_activity_at=F("channel__last_activity_at"),
-            last_message_id=Subquery(visible_messages.order_by("-sequence").values("id")[:1]),
-            unread_count=SubqueryCount(unread_messages.values("id")[:MAX_UNREAD_COUNT]),
-            partner_read_sequence=Subquery(partner_memberships.values("read_sequence")),
-        )
+    rows = annotate_activity(memberships, viewer, messages=select_unblocked_messages(viewer))
+    return rows.annotate(
+        last_activity_at=F("channel__last_activity_at"),
+        partner_read_sequence=Subquery(partner_memberships.values("read_sequence")),
     )
 
 
-def build_chats(rows: list[ChannelMember]) -> list[Chat]:
+def build_chats(rows: list) -> list[Chat]:
     """Turns rows of `select_chat_rows` into chats, with one query for their last messages."""
-    annotations = [vars(row) for row in rows]
-    message_ids = [values["last_message_id"] for values in annotations]
-    last_messages = Message.objects.select_related("sender").in_bulk(message_ids)
+    last_messages = get_last_messages(rows)
     return [
         Chat(
             channel=row.channel,
             partner=row.partner,
             read_sequence=row.read_sequence,
-            partner_read_sequence=values["partner_read_sequence"] or 0,
-            unread_count=values["unread_count"],
-            last_message=last_messages.get(values["last_message_id"]),
+            partner_read_sequence=row.partner_read_sequence or 0,
+            unread_count=row.unread_count,
+            last_message=last_messages.get(row.last_message_id),
         )
-        for row, values in zip(rows, annotations, strict=True)
+        for row in rows
     ]
 
 
@@ -170,17 +176,9 @@ def count_later_unread(viewer: User, last_row: ChannelMember) -> int:
     return rows.aggregate(total=Sum("unread_count"))["total"] or 0
 
 
-def get_chats(viewer: User, channel_ids: Iterable[UUID]) -> dict[UUID, Chat]:
-    """Returns those of `channel_ids` that `viewer` is in, with last message and unread count."""
-    rows = select_chat_rows(viewer).filter(channel_id__in=list(channel_ids))
-    return {chat.channel.id: chat for chat in build_chats(list(rows))}
-
-
 def get_chat(viewer: User, channel_id: UUID) -> Chat:
-    chat = get_chats(viewer, [channel_id]).get(channel_id)
-    if chat is None:
-        raise NotFoundError("Chat")
-    return chat
+    row = get_first_or_404(select_chat_rows(viewer).filter(channel_id=channel_id), "Chat")
+    return build_chats([row])[0]
 
 
 def get_recipient_switches(channel: Channel, sender: User) -> dict[str, bool]:

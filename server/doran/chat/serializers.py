@@ -3,7 +3,6 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from doran.accounts.models import User
 from doran.chat.models import ChannelKind, Message, MessageKind, ScamWarning
 from doran.core.serializers import ApiSerializer
 from doran.profiles.serializers import MemberSerializer
@@ -15,21 +14,6 @@ MAX_SEQUENCE = 2**31 - 1
 class SequenceField(serializers.IntegerField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=0, max_value=MAX_SEQUENCE, **kwargs)
-
-
-@extend_schema_field(MemberSerializer)
-class SenderField(serializers.Field):
-    """Renders each sender once, since a page of messages repeats a few of them."""
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(**kwargs)
-        self.member_serializer = MemberSerializer()
-        self.rendered_senders: dict[User, dict[str, Any]] = {}
-
-    def to_representation(self, value: User) -> dict[str, Any]:
-        if value not in self.rendered_senders:
-            self.rendered_senders[value] = self.member_serializer.to_representation(value)
-        return self.rendered_senders[value]
 
 
 class MessageContentSerializer(ApiSerializer):
@@ -52,7 +36,7 @@ class MessageSerializer(MessageContentSerializer):
     """A message. Its sender never receives its `scamWarning`."""
 
     channel_id = serializers.UUIDField()
-    sender = SenderField(allow_null=True)
+    sender = MemberSerializer(allow_null=True)
     photo = PhotoSerializer(allow_null=True)
     audio = AudioSerializer(allow_null=True)
     scam_warning = serializers.SerializerMethodField()

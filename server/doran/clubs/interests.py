@@ -1,6 +1,7 @@
 """Marks the clubs that fit a member's voice keywords."""
 
 import re
+from functools import lru_cache
 
 from doran.accounts.models import User
 from doran.clubs.models import Club, ClubCategory
@@ -14,7 +15,7 @@ NARROW_CATEGORIES = (ClubCategory.HIKING, ClubCategory.VOLUNTEERING)
 def list_interests(user: User) -> list[Keyword]:
     """Returns `user`'s self keywords that name an activity, most important first."""
     profiles = VoiceProfile.objects.filter(user=user)
-    keyword_ids = profiles.values_list("self_keywords", flat=True).first() or []
+    keyword_ids = next(iter(profiles.values_list("self_keywords", flat=True)), [])
     return [keyword for keyword in map(get_keyword, keyword_ids) if keyword.club_category]
 
 
@@ -32,5 +33,9 @@ def is_mentioned(keyword: Keyword, text: str) -> bool:
     """Korean compounds have no spaces (통기타); a one-syllable label (시) must stand alone."""
     if len(keyword.label_ko) > 1 and keyword.label_ko.replace(" ", "") in text.replace(" ", ""):
         return True
-    pattern = rf"\b({re.escape(keyword.label_ko)}|{re.escape(keyword.label_en)})\b"
-    return re.search(pattern, text, re.IGNORECASE) is not None
+    return compile_word_pattern(keyword.label_ko, keyword.label_en).search(text) is not None
+
+
+@lru_cache(maxsize=1024)
+def compile_word_pattern(*words: str) -> re.Pattern[str]:
+    return re.compile(rf"\b({'|'.join(map(re.escape, words))})\b", re.IGNORECASE)

@@ -84,6 +84,7 @@ class ClubMember(models.Model):
                 fields=["club"], condition=Q(role=ClubRole.HOST), name="club_one_host"
             ),
         ]
+        indexes = [models.Index(fields=["club", "role", "joined_at", "id"], name="club_roster")]
 
     @property
     def is_host(self) -> bool:

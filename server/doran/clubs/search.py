@@ -6,14 +6,17 @@ from django.db.models import QuerySet
 
 from doran.accounts.models import User
 from doran.clubs.models import Club, list_bigrams
-from doran.clubs.selectors import select_discoverable_clubs
+from doran.clubs.selectors import CLUB_SUMMARY_FIELDS, exclude_undiscoverable_clubs
 from doran.core.distance import EARTH_RADIUS_KM, Position, build_distance_km_expression
 from doran.core.pagination import Page, get_page
+from doran.core.selectors import load_only
 from doran.core.text import build_search_key
 
 # A page that fills within a small circle is the same page as within the full radius, so a dense
 # area is answered without reading the clubs farther out.
 INNER_RADII_KM = (3, 15, 75)
+# A category or a search text leaves too few clubs to fill a page within the smallest circle.
+FILTERED_INNER_RADII_KM = (15, 75)
 
 
 def search_clubs(
@@ -25,7 +28,8 @@ def search_clubs(
     cursor: str | None = None,
 ) -> Page[Club]:
     """Returns a page of the clubs within `radius_km` of `viewer`, nearest first."""
-    clubs = select_discoverable_clubs(viewer).annotate(
+    clubs = load_only(Club.objects.all(), *CLUB_SUMMARY_FIELDS)
+    clubs = exclude_undiscoverable_clubs(clubs, viewer).annotate(
         distance_km=build_distance_km_expression(viewer.position)
     )
     if category:
@@ -39,7 +43,7 @@ def search_clubs(
         nearby_clubs = filter_by_distance(clubs, viewer.position, limit_km)
         return get_page(nearby_clubs, cursor=cursor, ordering=("distance_km", "id"))
 
-    for inner_radius_km in INNER_RADII_KM:
+    for inner_radius_km in FILTERED_INNER_RADII_KM if category or search_key else INNER_RADII_KM:
         if inner_radius_km < radius_km and (page := get_page_within(inner_radius_km)).next_cursor:
             return page
     return get_page_within(radius_km)

@@ -17,8 +17,6 @@ from doran.voice.serializers import KeywordSerializer
 
 CLUB_LIMITS = LIMITS["club"]
 MEMBER_PREVIEW_COUNT = 5
-# Shared, since building a serializer for each row of a list is slow.
-KEYWORD_SERIALIZER = KeywordSerializer()
 
 
 def build_viewer_context(viewer: User) -> dict:
@@ -64,7 +62,7 @@ class ClubSummarySerializer(ApiSerializer):
     @extend_schema_field(KeywordSerializer(allow_null=True))
     def get_matching_keyword(self, club: Club) -> dict | None:
         keyword = interests.find_matching_keyword(club, self.context["interests"])
-        return KEYWORD_SERIALIZER.to_representation(keyword.id) if keyword else None
+        return KeywordSerializer(keyword.id).data if keyword else None
 
 
 class ClubSerializer(ClubSummarySerializer):

@@ -1,7 +1,8 @@
 """The base serializer and the fields that several apps share."""
 
-from functools import cache
-from typing import Any
+from collections.abc import Callable
+from functools import cache, cached_property
+from typing import Any, NamedTuple
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -19,6 +20,12 @@ def convert_to_camel_case(name: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
+class OutputField(NamedTuple):
+    wire_name: str
+    source_names: list[str]
+    render: Callable[[Any], Any]
+
+
 # Fields are declared and validated in snake_case, and are camelCase on the wire. DRF looks up
 # `validate_<field>` by the wire name, so use `validators` or `validate` instead. This is not a
 # docstring because every subclass would inherit it as its OpenAPI description.
@@ -33,6 +40,39 @@ class ApiSerializer(serializers.Serializer):
                 field.source = name
             fields[wire_name] = field
         return fields
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        """Reads each `source` as attributes or `dict` keys, which must exist. A null ends it.
+
+        DRF's version also allows for callables, defaults and other mappings, at twice the cost.
+        """
+        data = {}
+        for wire_name, source_names, render in self.output_fields:
+            value = instance
+            for name in source_names:
+                value = value[name] if isinstance(value, dict) else getattr(value, name)
+                if value is None:
+                    break
+            data[wire_name] = None if value is None else render(value)
+        return data
+
+    @cached_property
+    def output_fields(self) -> list[OutputField]:
+        """Without a context, all instances of a class share one set, so a field keeps no state."""
+        return list_output_fields(self) if self.context else list_shared_output_fields(type(self))
+
+
+def list_output_fields(serializer: ApiSerializer) -> list[OutputField]:
+    return [
+        OutputField(wire_name, field.source_attrs, field.to_representation)
+        for wire_name, field in serializer.fields.items()
+        if not field.write_only
+    ]
+
+
+@cache
+def list_shared_output_fields(serializer_class: type[ApiSerializer]) -> list[OutputField]:
+    return list_output_fields(serializer_class())
 
 
 class TextField(serializers.CharField):

@@ -99,7 +99,7 @@ class Match(Entity):
 
     user_a = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
     user_b = models.ForeignKey(User, models.CASCADE, related_name="+")
-    channel = models.OneToOneField(Channel, models.PROTECT, related_name="+")
+    channel = models.OneToOneField(Channel, models.PROTECT, related_name="match")
     state = models.TextField(choices=MatchState, default=MatchState.ACTIVE)
 
     class Meta:

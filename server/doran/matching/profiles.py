@@ -6,9 +6,17 @@ from functools import cached_property
 from django.db.models import TextChoices
 
 from doran.accounts.models import User
+from doran.core.selectors import prefix_fields
+from doran.profiles.selectors import MEMBER_FIELDS
 from doran.uploads.models import Media
+from doran.uploads.selectors import AUDIO_FIELDS
 from doran.voice.keywords import get_keyword
 from doran.voice.models import VoiceProfile
+
+KEYWORD_FIELDS = ("self_keywords", "ideal_keywords")
+# What `ProfileSummarySerializer` and `ProfileSerializer` read of a `User`.
+PROFILE_SUMMARY_FIELDS = (*MEMBER_FIELDS, *prefix_fields("voice_profile", KEYWORD_FIELDS))
+PROFILE_FIELDS = (*PROFILE_SUMMARY_FIELDS, *prefix_fields("voice_profile__audio", AUDIO_FIELDS))
 
 
 class ReasonKind(TextChoices):

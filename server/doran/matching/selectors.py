@@ -5,28 +5,19 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from django.db.models import (
-    Case,
-    Exists,
-    OuterRef,
-    Q,
-    QuerySet,
-    TextChoices,
-    When,
-    prefetch_related_objects,
-)
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, TextChoices
 from django.utils import timezone
 
 from doran.accounts.models import User
-from doran.accounts.selectors import exclude_undiscoverable, get_visible_user
-from doran.chat.models import Message
-from doran.chat.selectors import get_chats
+from doran.accounts.selectors import exclude_undiscoverable, select_visible_users
+from doran.chat.models import ChannelMember, Message
+from doran.chat.selectors import annotate_activity, get_last_messages
 from doran.core.limits import LIMITS
 from doran.core.pagination import Page, get_page
-from doran.core.selectors import get_first_or_404
+from doran.core.selectors import find_first, get_first_or_404, load_only, prefix_fields
 from doran.matching.candidates import exclude_unsuitable
 from doran.matching.models import Like, LikeUsage, Match, MatchState, Recommendation
-from doran.matching.profiles import Profile, build_profile
+from doran.matching.profiles import PROFILE_FIELDS, PROFILE_SUMMARY_FIELDS, Profile, build_profile
 
 DAILY_LIKE_COUNT = LIMITS["matching"]["dailyLikeCount"]
 
@@ -73,10 +64,11 @@ def select_visible_recommendations(viewer: User) -> QuerySet[Recommendation]:
 
 
 def list_recommendations(viewer: User) -> list[Recommendation]:
-    recommendations = select_visible_recommendations(viewer).select_related(
-        "candidate__photo", "candidate__voice_profile__audio"
+    recommendations = load_only(
+        select_visible_recommendations(viewer),
+        *("score", "action", "is_shown", *prefix_fields("candidate", PROFILE_FIELDS)),
     )
-    return list(recommendations.defer("candidate__voice_profile__transcript").order_by("id"))
+    return list(recommendations.order_by("id"))
 
 
 def get_recommendation(viewer: User, candidate_id: UUID) -> Recommendation:
@@ -103,8 +95,8 @@ def get_like_page(
     replies = Like.objects.filter(sender=OuterRef("recipient"), recipient=OuterRef("sender"))
     likes = Like.objects.filter(~Exists(replies), **{viewer_field: viewer})
     likes = exclude_undiscoverable(likes, viewer, user_field=member_field)
-    likes = likes.select_related(f"{member_field}__photo", f"{member_field}__voice_profile")
-    page = get_page(likes.defer(f"{member_field}__voice_profile__transcript"), cursor=cursor)
+    member_fields = prefix_fields(member_field, PROFILE_SUMMARY_FIELDS)
+    page = get_page(load_only(likes, "created_at", "is_seen", *member_fields), cursor=cursor)
     summaries = [
         LikeSummary(
             build_profile(getattr(like, member_field), viewer=viewer),
@@ -122,7 +114,7 @@ def select_matches(user: User) -> QuerySet[Match]:
 
 def find_match(user: User, other_user: User) -> Match | None:
     user_a_id, user_b_id = sorted([user.id, other_user.id])
-    return Match.objects.filter(user_a_id=user_a_id, user_b_id=user_b_id).first()
+    return find_first(Match.objects.filter(user_a_id=user_a_id, user_b_id=user_b_id))
 
 
 def get_match(viewer: User, match_id: UUID) -> Match:
@@ -131,33 +123,33 @@ def get_match(viewer: User, match_id: UUID) -> Match:
 
 def get_match_page(viewer: User, *, cursor: str | None = None) -> Page[MatchSummary]:
     """Returns active matches, newest first."""
-    partners = exclude_undiscoverable(User.objects.all(), viewer, user_field="id")
-    partner_id = Case(When(user_a=viewer, then="user_b_id"), default="user_a_id")
-    matches = (
-        select_matches(viewer)
-        .alias(partner_id=partner_id)
-        .filter(Exists(partners.filter(id=OuterRef("partner_id"))), state=MatchState.ACTIVE)
+    # The chat membership has what a row needs besides the match: the partner and the read mark.
+    memberships = ChannelMember.objects.filter(user=viewer, channel__match__state=MatchState.ACTIVE)
+    memberships = load_only(
+        exclude_undiscoverable(memberships, viewer, user_field="partner"),
+        *("channel__match__channel", "channel__match__created_at"),
+        *prefix_fields("partner", PROFILE_SUMMARY_FIELDS),
     )
-    page = get_page(matches, cursor=cursor)
-    chats = get_chats(viewer, [match.channel_id for match in page.results])
-    members = [viewer, *(chat.partner for chat in chats.values() if chat.partner)]
-    prefetch_related_objects(members, "voice_profile")
+    rows = annotate_activity(memberships, viewer, messages=Message.objects.all()).annotate(
+        matched_at=F("channel__match__created_at"), match_id=F("channel__match__id")
+    )
+    page: Page = get_page(rows, cursor=cursor, ordering=("-matched_at", "-match_id"))
+    last_messages = get_last_messages(page.results)
     summaries = [
         MatchSummary(
-            match,
-            build_profile(chat.partner, viewer=viewer),
-            last_message=chat.last_message,
-            unread_count=chat.unread_count,
+            row.channel.match,
+            build_profile(row.partner, viewer=viewer),
+            last_message=last_messages.get(row.last_message_id),
+            unread_count=row.unread_count,
         )
-        for match in page.results
-        # The chat or its partner is missing when the match ended after the first query.
-        if (chat := chats.get(match.channel_id)) and chat.partner
+        for row in page.results
     ]
     return Page(summaries, page.next_cursor)
 
 
 def get_profile_detail(viewer: User, user_id: UUID) -> ProfileDetail:
-    member = get_visible_user(viewer, user_id)
+    members = load_only(select_visible_users(viewer), *PROFILE_FIELDS)
+    member = get_first_or_404(members.filter(id=user_id), "User")
     profile = build_profile(member, viewer=viewer)
     if member == viewer:
         return ProfileDetail(profile, Relation.SELF)
@@ -176,7 +168,7 @@ def select_likes_between(user: User, other_user: User) -> QuerySet[Like]:
 
 
 def get_like_relation(viewer: User, member: User) -> Relation:
-    like = select_likes_between(viewer, member).first()
+    like = find_first(select_likes_between(viewer, member))
     if like is None:
         return Relation.NONE
     return Relation.LIKE_SENT if like.sender_id == viewer.id else Relation.LIKE_RECEIVED

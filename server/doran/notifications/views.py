@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
-from doran.core.pagination import CursorQuerySerializer, get_page, parse_cursor
+from doran.core.pagination import CursorQuerySerializer, parse_cursor
 from doran.core.validation import parse_body
 from doran.notifications import selectors, serializers, services
 
@@ -17,11 +17,8 @@ class NoticesView(ApiView):
         responses=serializers.NoticePageSerializer,
     )
     def get(self, request: Request) -> Response:
-        notices = selectors.select_notices(self.viewer)
-        page = get_page(notices.select_related("actor"), cursor=parse_cursor(request))
-        unread_count = notices.filter(is_read=False).count()
-        body = {**vars(page), "unread_count": unread_count}
-        return Response(serializers.NoticePageSerializer(body).data)
+        page = selectors.get_notice_page(self.viewer, cursor=parse_cursor(request))
+        return Response(serializers.NoticePageSerializer(page).data)
 
 
 class NoticesReadView(ApiView):

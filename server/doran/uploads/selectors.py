@@ -10,6 +10,10 @@ from doran.core.errors import InvalidInputError
 from doran.uploads.models import Media, MediaKind
 from doran.uploads.variants import build_storage_name
 
+# What `PhotoSerializer` and `AudioSerializer` read.
+PHOTO_FIELDS = ("width", "height", "blurhash")
+AUDIO_FIELDS = ("duration_seconds", "peaks")
+
 
 def get_own_media(owner: User, media_id: UUID, *, kind: MediaKind) -> Media:
     return list_own_media(owner, [media_id], kind=kind)[0]

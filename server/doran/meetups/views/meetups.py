@@ -5,13 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
-from doran.clubs.selectors import get_membership
-from doran.core.pagination import (
-    CursorQuerySerializer,
-    create_page_serializer,
-    get_page,
-    parse_cursor,
-)
+from doran.core.pagination import CursorQuerySerializer, create_page_serializer, parse_cursor
 from doran.core.validation import parse_body, parse_query
 from doran.meetups import selectors, serializers, services
 from doran.meetups.serializers import MeetupSerializer
@@ -22,7 +16,7 @@ AttendeePageSerializer = create_page_serializer(serializers.AttendeeSerializer)
 
 class BaseMeetupView(ApiView):
     def respond_with_meetup(self, meetup_id: UUID, *, status: int = 200) -> Response:
-        meetup = selectors.get_meetup(selectors.select_meetups_for_display(self.viewer), meetup_id)
+        meetup = selectors.get_meetup_for_display(self.viewer, meetup_id)
         serializer = MeetupSerializer(meetup, context={"viewer": self.viewer})
         return Response(serializer.data, status=status)
 
@@ -37,9 +31,8 @@ class ClubMeetupsView(BaseMeetupView):
     )
     def get(self, request: Request, club_id: UUID) -> Response:
         """Upcoming meetups soonest first, or past ones latest first."""
-        club = get_membership(self.viewer, club_id).club
         query = parse_query(request, serializers.MeetupListQuerySerializer)
-        page = selectors.get_club_meetup_page(self.viewer, club, **query)
+        page = selectors.get_club_meetup_page(self.viewer, club_id, **query)
         return Response(MeetupPageSerializer(page, context={"viewer": self.viewer}).data)
 
     @extend_schema(
@@ -122,30 +115,5 @@ class AttendeesView(ApiView):
         responses=AttendeePageSerializer,
     )
     def get(self, request: Request, meetup_id: UUID) -> Response:
-        meetup = selectors.get_meetup(selectors.select_accessible_meetups(self.viewer), meetup_id)
-        attendances = selectors.select_visible_attendances(self.viewer).filter(meetup=meetup)
-        page = get_page(
-            attendances, cursor=parse_cursor(request), ordering=selectors.ATTENDEE_ORDERING
-        )
+        page = selectors.get_attendee_page(self.viewer, meetup_id, cursor=parse_cursor(request))
         return Response(AttendeePageSerializer(page).data)
-
-
-class LeaveClubView(ApiView):
-    @extend_schema(operation_id="leave_club", request=None, responses={204: None})
-    def post(self, request: Request, club_id: UUID) -> Response:
-        services.leave_club(user=self.viewer, club_id=club_id)
-        return Response(status=204)
-
-
-class CloseClubView(ApiView):
-    @extend_schema(operation_id="close_club", request=None, responses={204: None})
-    def post(self, request: Request, club_id: UUID) -> Response:
-        services.close_club(host=self.viewer, club_id=club_id)
-        return Response(status=204)
-
-
-class ClubMemberView(ApiView):
-    @extend_schema(operation_id="remove_club_member", responses={204: None})
-    def delete(self, request: Request, club_id: UUID, user_id: UUID) -> Response:
-        services.remove_member(host=self.viewer, club_id=club_id, user_id=user_id)
-        return Response(status=204)
