@@ -1,4 +1,4 @@
-"""Development settings: local services, throwaway secrets and the fake Kakao server."""
+"""Development settings: local services, public secrets and the fake Kakao server."""
 
 from structlog.dev import ConsoleRenderer, plain_traceback
 

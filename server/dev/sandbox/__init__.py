@@ -1,1 +1,1 @@
-"""A disposable copy of the server for end-to-end tests and benchmarks."""
+"""A temporary copy of the server for end-to-end tests and benchmarks."""

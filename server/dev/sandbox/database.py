@@ -17,7 +17,7 @@ from dev.backing_services import (
 
 
 @contextmanager
-def use_throwaway_database(*, migrate: bool = True) -> Iterator[None]:
+def use_temporary_database(*, migrate: bool = True) -> Iterator[None]:
     """Creates the sandbox database; on exit deletes it with its Redis keys and media files."""
     # Only the sandbox settings define SANDBOX_NAME, so other settings fail before any deletion.
     name = settings.SANDBOX_NAME  # type: ignore[misc]

@@ -9,14 +9,14 @@ import sys
 import django
 from django.core.management import call_command
 
-from dev.sandbox.database import use_throwaway_database
+from dev.sandbox.database import use_temporary_database
 from dev.sandbox.processes import run_api_server, run_celery_worker
 
 
 def serve_sandbox() -> None:
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with (
-        use_throwaway_database(migrate=False),
+        use_temporary_database(migrate=False),
         run_api_server(wait=False) as api_server,
         run_celery_worker("default"),
         run_celery_worker("speech"),

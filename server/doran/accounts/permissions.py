@@ -12,7 +12,7 @@ if TYPE_CHECKING:
     from rest_framework.views import APIView
 
 
-class IsMemberInGoodStanding(BasePermission):
+class IsUnsuspendedMember(BasePermission):
     """Admits a signed-in member who is not suspended, during onboarding too."""
 
     def has_permission(self, request: Request, view: "APIView") -> bool:
@@ -23,7 +23,7 @@ class IsMemberInGoodStanding(BasePermission):
         return True
 
 
-class IsActiveMember(IsMemberInGoodStanding):
+class IsActiveMember(IsUnsuspendedMember):
     """The default: admits a member who has confirmed a voice profile."""
 
     def has_permission(self, request: Request, view: "APIView") -> bool:

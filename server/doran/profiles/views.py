@@ -8,7 +8,7 @@ from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
 from doran.accounts.consents import record_consents
-from doran.accounts.permissions import IsMemberInGoodStanding
+from doran.accounts.permissions import IsUnsuspendedMember
 from doran.core.validation import parse_body
 from doran.profiles import serializers, services
 
@@ -16,7 +16,7 @@ from doran.profiles import serializers, services
 class MeView(ApiView):
     def get_permissions(self) -> Sequence[Any]:
         """A suspended member can read and delete their account, but not change it."""
-        return [IsMemberInGoodStanding() if self.request.method == "PATCH" else IsAuthenticated()]
+        return [IsUnsuspendedMember() if self.request.method == "PATCH" else IsAuthenticated()]
 
     @extend_schema(operation_id="get_me", responses=serializers.MeSerializer)
     def get(self, request: Request) -> Response:
@@ -34,7 +34,7 @@ class MeView(ApiView):
 
 
 class ConsentsView(ApiView):
-    permission_classes = (IsMemberInGoodStanding,)
+    permission_classes = (IsUnsuspendedMember,)
 
     @extend_schema(
         operation_id="record_consents",

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from werkzeug.http import parse_range_header
 
 from doran.accounts.api_view import ApiView
-from doran.accounts.permissions import IsMemberInGoodStanding
+from doran.accounts.permissions import IsUnsuspendedMember
 from doran.core.errors import NotFoundError, TooLargeError
 from doran.core.limits import LIMITS
 from doran.core.outages import convert_storage_errors
@@ -23,7 +23,7 @@ MAX_BYTES = LIMITS["media"]["maxBytes"]
 
 
 class UploadView(ApiView):
-    permission_classes = (IsMemberInGoodStanding,)
+    permission_classes = (IsUnsuspendedMember,)
     parser_classes = (MultiPartParser,)
     throttle_scope = "upload"
 

@@ -3,7 +3,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from doran.accounts.api_view import ApiView
-from doran.accounts.permissions import IsMemberInGoodStanding
+from doran.accounts.permissions import IsUnsuspendedMember
 from doran.core.validation import parse_body
 from doran.voice import selectors, serializers, services
 from doran.voice.keywords import list_vocabulary
@@ -14,7 +14,7 @@ IDEAL_SUGGESTION_IDS = ("kind", "conversation", "honest", "friendship", "humorou
 class VoiceView(ApiView):
     """The views of a member's own introduction. Each answers with the resulting state."""
 
-    permission_classes = (IsMemberInGoodStanding,)
+    permission_classes = (IsUnsuspendedMember,)
 
     def build_state_response(self, status: int = 200) -> Response:
         state = selectors.get_voice_state(self.viewer)
@@ -73,7 +73,7 @@ class OwnKeywordsView(VoiceView):
 
 
 class VocabularyView(ApiView):
-    permission_classes = (IsMemberInGoodStanding,)
+    permission_classes = (IsUnsuspendedMember,)
 
     @extend_schema(operation_id="get_vocabulary", responses=serializers.VocabularySerializer)
     def get(self, request: Request) -> Response:

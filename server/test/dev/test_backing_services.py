@@ -1,7 +1,7 @@
 import pytest
 
 from dev.backing_services import connect_to_postgres, connect_to_redis
-from dev.sandbox.database import use_throwaway_database
+from dev.sandbox.database import use_temporary_database
 from dev.sandbox.processes import find_free_port
 
 
@@ -22,6 +22,6 @@ def test_missing_redis_names_the_address_and_the_variable(settings):
         connect_to_redis()
 
 
-def test_throwaway_database_requires_the_sandbox_settings():
-    with pytest.raises(AttributeError, match="SANDBOX_NAME"), use_throwaway_database():
+def test_temporary_database_requires_the_sandbox_settings():
+    with pytest.raises(AttributeError, match="SANDBOX_NAME"), use_temporary_database():
         pass
