@@ -141,6 +141,27 @@ test('an unblocked member is recommended again', async ({
   await expect(page.getByTestId('top-card')).toContainText('청산');
 });
 
+test('an open sheet rises to the top of a window that shrinks', async ({
+  createMember,
+  openApp,
+}) => {
+  const params = { userId: (await createMember()).id };
+  const page = await openApp({
+    member: await createMember(),
+    route: 'ProfileDetail',
+    params,
+    reducedMotion: 'reduce',
+  });
+  await chooseMenuAction(page, 'Report');
+  await expect(page.getByRole('radio', { name: 'Something else' })).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect
+    .poll(async () => (await page.getByTestId('sheet').boundingBox()).y)
+    .toBeLessThan(100);
+});
+
 test('the report sheet uses the full height of a small phone', async ({
   createMember,
   openApp,

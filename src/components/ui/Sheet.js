@@ -2,7 +2,7 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '../../context/adapters';
 import { colors, radii, spacing } from '../../theme';
@@ -27,6 +27,7 @@ export function Sheet({ isVisible, title, isDismissible = true, onClose, childre
   const { t } = useTranslation();
   const { SheetTextInput } = useAdapters();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
   const modalRef = useRef(null);
   const isPresented = useRef(false);
 
@@ -61,7 +62,9 @@ export function Sheet({ isVisible, title, isDismissible = true, onClose, childre
       ref={modalRef}
       accessible={false}
       accessibilityRole="none"
-      topInset={top + spacing.md}
+      topInset={top}
+      // After a window resize the library cannot move a sheet to the very top of its container.
+      maxDynamicContentSize={height - top - spacing.md}
       enablePanDownToClose={isDismissible}
       keyboardBlurBehavior="restore"
       handleComponent={null}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { hasConsent, useMe } from '../../../api/me';
-import { spacing } from '../../../theme';
+import { sizes, spacing, useFontScale } from '../../../theme';
 import { limits } from '../../../utils/limits';
 import {
   ErrorNotice,
@@ -25,11 +25,15 @@ import { PlaybackStep } from './PlaybackStep';
 import { PromptCard } from './PromptCard';
 import { RecorderPanel } from './RecorderPanel';
 
+// On a shorter screen the exit link scrolls with the content, so that it covers no prompt.
+const FOOTER_EXIT_MIN_HEIGHT = 820;
+
 /** Records, then plays back and submits. `localRecording` is the result of `useLocalRecording`. */
 export function RecordStep({ localRecording, onSubmitted, onBack }) {
   const { t } = useTranslation('voice');
   const me = useMe();
   const isShortScreen = useIsShortScreen();
+  const hasRoomForExit = !useIsShortScreen(FOOTER_EXIT_MIN_HEIGHT * useFontScale());
   const permission = useMicrophonePermission();
   const [isAskingConsent, setIsAskingConsent] = useState(false);
   const [recorderError, setRecorderError] = useState(null);
@@ -71,16 +75,25 @@ export function RecordStep({ localRecording, onSubmitted, onBack }) {
     return <ConsentStep onAgreed={startRecording} onBack={() => setIsAskingConsent(false)} />;
   }
 
+  const exitButton = recorder.phase === 'idle' && <NewcomerExitButton />;
+  const hasExitInFooter = hasRoomForExit && me.status !== 'active';
+  const footer = (
+    <View>
+      <RecorderPanel
+        recorder={recorder}
+        onStart={hasConsent(me, 'voice') ? startRecording : () => setIsAskingConsent(true)}
+      />
+      {/* The fixed height keeps the microphone still when the recording starts. */}
+      {hasExitInFooter && <View style={styles.exit}>{exitButton}</View>}
+    </View>
+  );
+
   return (
     <Screen
       scroll
       header={<FlowHeader step="voice" onBack={isRecording ? undefined : onBack} />}
-      footer={
-        <RecorderPanel
-          recorder={recorder}
-          onStart={hasConsent(me, 'voice') ? startRecording : () => setIsAskingConsent(true)}
-        />
-      }
+      footer={footer}
+      isFooterRaised={isShortScreen}
       contentStyle={styles.content}
     >
       <ErrorNotice error={recorderError} />
@@ -94,7 +107,7 @@ export function RecordStep({ localRecording, onSubmitted, onBack }) {
           </Text>
         </Inline>
       )}
-      {recorder.phase === 'idle' && <NewcomerExitButton />}
+      {!hasExitInFooter && exitButton}
     </Screen>
   );
 }
@@ -104,4 +117,5 @@ const styles = StyleSheet.create({
   note: { alignItems: 'flex-start' },
   noteIcon: { marginTop: 2 },
   noteText: { flex: 1 },
+  exit: { minHeight: sizes.target },
 });
