@@ -1,29 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
-import { Tab } from './Tab';
+import { TabOptions } from './TabOptions';
 import { Text } from './Text';
 
+function getSegmentProps({ label }, isSelected) {
+  return {
+    style: [styles.segment, isSelected && styles.selected],
+    children: (
+      <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'} align="center">
+        {label}
+      </Text>
+    ),
+  };
+}
+
 /** A pill switch between `options` (`{value, label}`), which wraps when the labels do not fit. */
-export function Segments({ options, value, onChange, style }) {
+export function Segments({ style, ...props }) {
   return (
     <View role="tablist" style={[styles.track, style]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Tab
-            key={option.value}
-            option={option}
-            isSelected={isSelected}
-            onChange={onChange}
-            style={[styles.segment, isSelected && styles.selected]}
-          >
-            <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'} align="center">
-              {option.label}
-            </Text>
-          </Tab>
-        );
-      })}
+      <TabOptions {...props} getTabProps={getSegmentProps} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme';
-import { Tab } from './Tab';
+import { TabOptions } from './TabOptions';
 import { Text } from './Text';
 
 /** Underlined tabs (`{value, label, hasBadge}`), which scroll when the labels do not fit. */
@@ -15,6 +15,25 @@ export function TabStrip({ options, value, onChange }) {
     scrollRef.current.scrollTo({ x: Math.max(selectedOffset - sizes.target * 2, 0) });
   }, [selectedOffset]);
 
+  function getTabProps(option, isSelected) {
+    return {
+      style: [styles.tab, isSelected && styles.selected],
+      onLayout: ({ nativeEvent: { layout } }) =>
+        setOffsets((current) => ({ ...current, [option.value]: layout.x })),
+      children: (
+        <>
+          <Text
+            weight={isSelected ? 'extraBold' : 'medium'}
+            color={isSelected ? 'primaryText' : 'textMuted'}
+          >
+            {option.label}
+          </Text>
+          {option.hasBadge && <View style={styles.dot} />}
+        </>
+      ),
+    };
+  }
+
   return (
     <View style={styles.strip}>
       <ScrollView
@@ -24,29 +43,7 @@ export function TabStrip({ options, value, onChange }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Tab
-              key={option.value}
-              option={option}
-              isSelected={isSelected}
-              onChange={onChange}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((current) => ({ ...current, [option.value]: layout.x }))
-              }
-              style={[styles.tab, isSelected && styles.selected]}
-            >
-              <Text
-                weight={isSelected ? 'extraBold' : 'medium'}
-                color={isSelected ? 'primaryText' : 'textMuted'}
-              >
-                {option.label}
-              </Text>
-              {option.hasBadge && <View style={styles.dot} />}
-            </Tab>
-          );
-        })}
+        <TabOptions options={options} value={value} onChange={onChange} getTabProps={getTabProps} />
       </ScrollView>
     </View>
   );
