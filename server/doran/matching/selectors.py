@@ -5,7 +5,16 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, Q, QuerySet, TextChoices
+from django.db.models import (
+    Exists,
+    F,
+    OuterRef,
+    Prefetch,
+    Q,
+    QuerySet,
+    TextChoices,
+    prefetch_related_objects,
+)
 from django.utils import timezone
 
 from doran.accounts.models import User
@@ -17,7 +26,15 @@ from doran.core.pagination import Page, get_page
 from doran.core.selectors import find_first, get_first_or_404, load_only, prefix_fields
 from doran.matching.candidates import exclude_unsuitable
 from doran.matching.models import Like, LikeUsage, Match, MatchState, Recommendation
-from doran.matching.profiles import PROFILE_FIELDS, PROFILE_SUMMARY_FIELDS, Profile, build_profile
+from doran.matching.profiles import (
+    KEYWORD_FIELDS,
+    PROFILE_FIELDS,
+    PROFILE_SUMMARY_FIELDS,
+    Profile,
+    build_profile,
+)
+from doran.profiles.selectors import MEMBER_FIELDS
+from doran.voice.models import VoiceProfile
 
 DAILY_LIKE_COUNT = LIMITS["matching"]["dailyLikeCount"]
 
@@ -128,12 +145,16 @@ def get_match_page(viewer: User, *, cursor: str | None = None) -> Page[MatchSumm
     memberships = load_only(
         exclude_undiscoverable(memberships, viewer, user_field="partner"),
         *("channel__match__channel", "channel__match__created_at"),
-        *prefix_fields("partner", PROFILE_SUMMARY_FIELDS),
+        *prefix_fields("partner", MEMBER_FIELDS),
     )
     rows = annotate_activity(memberships, viewer, messages=Message.objects.all()).annotate(
         matched_at=F("channel__match__created_at"), match_id=F("channel__match__id")
     )
     page: Page = get_page(rows, cursor=cursor, ordering=("-matched_at", "-match_id"))
+    # A sixth join would double the planning time, and the viewer's profile takes a query anyway.
+    members = [viewer, *(row.partner for row in page.results)]
+    voice_profiles = VoiceProfile.objects.only(*KEYWORD_FIELDS)
+    prefetch_related_objects(members, Prefetch("voice_profile", voice_profiles))
     last_messages = get_last_messages(page.results)
     summaries = [
         MatchSummary(
