@@ -78,6 +78,8 @@ def run_api_server(
         f"--port={port}",
         f"--workers={worker_count}",
         "--ws-max-size=262144",
+        # Otherwise a worker with an unfinished socket task outlives its killed parent.
+        f"--timeout-graceful-shutdown={STOP_TIMEOUT_SECONDS - 2}",
         "--no-access-log",
         "--log-level=warning",
     ]
