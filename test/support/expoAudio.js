@@ -42,6 +42,16 @@ export const fakeAudio = {
     this.recorder = createFakeRecorder();
     this.requestPermission = jest.fn(async () => this.permission);
   },
+  /** As on a phone after an unmount, every later use of the recorder throws. */
+  releaseRecorder() {
+    for (const name of Object.keys(this.recorder)) {
+      Object.defineProperty(this.recorder, name, {
+        get() {
+          throw new Error(`Cannot read ${name} of a released recorder`);
+        },
+      });
+    }
+  },
   denyPermission({ canAskAgain = false } = {}) {
     this.permission = { status: 'denied', granted: false, canAskAgain };
   },

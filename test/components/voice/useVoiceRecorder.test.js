@@ -138,6 +138,55 @@ test('unmounting closes the microphone', async () => {
   expect(fakeAudio.recorder.isRecording).toBe(false);
 });
 
+test('unmounting deletes the file', async () => {
+  const { unmount, adapters } = await recordFor(5);
+
+  unmount();
+  await advanceSeconds(1);
+
+  expect(adapters.localFiles.deleteFile).toHaveBeenCalledWith('file:///cache/recording-1.m4a');
+});
+
+test('unmounting deletes the file of a recorder that is already released', async () => {
+  const { unmount, adapters } = await recordFor(5);
+
+  fakeAudio.releaseRecorder();
+  unmount();
+  await advanceSeconds(1);
+
+  expect(adapters.localFiles.deleteFile).toHaveBeenCalledWith('file:///cache/recording-1.m4a');
+});
+
+test('unmounting turns recording mode off after the recorder is released', async () => {
+  const { unmount } = await recordFor(5);
+
+  fakeAudio.releaseRecorder();
+  unmount();
+  await advanceSeconds(1);
+
+  expect(fakeAudio.mode.allowsRecording).toBe(false);
+});
+
+test('unmounting during a stop deletes the file', async () => {
+  const { result, unmount, adapters } = await recordFor(5);
+
+  act(() => void result.current.stop());
+  unmount();
+  await advanceSeconds(1);
+
+  expect(adapters.localFiles.deleteFile).toHaveBeenCalledWith('file:///cache/recording-1.m4a');
+});
+
+test('unmounting keeps the file of a finished recording', async () => {
+  const { result, unmount, adapters } = await recordFor(5);
+  await act(result.current.stop);
+
+  unmount();
+  await advanceSeconds(1);
+
+  expect(adapters.localFiles.deleteFile).not.toHaveBeenCalled();
+});
+
 test('a denied permission is reported', async () => {
   fakeAudio.denyPermission();
 

@@ -34,14 +34,37 @@ async function requireMicrophonePermission() {
   if (!(await requestRecordingPermissionsAsync()).granted) throw new AppError('microphone_denied');
 }
 
+/** Keeps the screen awake and calls the handlers until the returned function is called. */
+function watchRecording({ onTick, onInterrupt }) {
+  const timer = setInterval(onTick, TICK_INTERVAL_MS);
+  // A paused file is unreadable if the system ends the app, so backgrounding completes it.
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background') onInterrupt();
+  });
+  // A voice message that starts playing would be recorded on Android.
+  const unsubscribePlayback = usePlayback.subscribe(({ audioKey }) => {
+    if (audioKey) onInterrupt();
+  });
+  activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreError);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+    unsubscribePlayback();
+    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreError);
+  };
+}
+
 /**
  * Drives an expo-audio `recorder`. `meter` is a store of `{phase, elapsedMs, peaks}`; `phase` is
- * idle, starting, recording or stopping. See `useVoiceRecorder` for the listeners.
+ * idle, starting, recording or stopping. See `useVoiceRecorder` for the listeners. `deleteFile(uri)`
+ * receives the file of each recording that is not passed to `onFinish`.
  */
-export function createRecorderController({ recorder, maxSeconds }) {
+export function createRecorderController({ recorder, maxSeconds, deleteFile }) {
   const meter = createStore(() => IDLE);
   let listeners;
   let stopWatching;
+  // On unmount, expo-audio releases `recorder` before `attach` cleans up, and `recorder.uri` throws.
+  let fileUri;
   // Changes with each start, and with a stop that arrives before the microphone is open.
   let attemptId = 0;
 
@@ -60,25 +83,6 @@ export function createRecorderController({ recorder, maxSeconds }) {
     else if (meter.getState().elapsedMs >= maxSeconds * 1000) endRecording('limit');
   }
 
-  function watchRecorder() {
-    const timer = setInterval(handleTick, TICK_INTERVAL_MS);
-    // A paused file is unreadable if the system ends the app, so backgrounding completes it.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') endRecording('interrupted');
-    });
-    // A voice message that starts playing would be recorded on Android.
-    const unsubscribePlayback = usePlayback.subscribe(({ audioKey }) => {
-      if (audioKey) endRecording('interrupted');
-    });
-    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreError);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-      unsubscribePlayback();
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreError);
-    };
-  }
-
   async function startRecording() {
     if (meter.getState().phase !== 'idle') return;
     const startedId = ++attemptId;
@@ -90,12 +94,16 @@ export function createRecorderController({ recorder, maxSeconds }) {
       await enterRecordingMode();
       // Without options, iOS would overwrite the previous recording's file.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+      fileUri = recorder.uri;
       recorder.record();
     } catch (error) {
       meter.setState(IDLE);
       return reportError(error);
     }
-    stopWatching = watchRecorder();
+    stopWatching = watchRecording({
+      onTick: handleTick,
+      onInterrupt: () => endRecording('interrupted'),
+    });
     meter.setState({ phase: 'recording' });
     if (attemptId !== startedId) await endRecording('cancelled');
   }
@@ -106,23 +114,27 @@ export function createRecorderController({ recorder, maxSeconds }) {
     if (phase !== 'recording') return;
     stopWatching();
     meter.setState({ phase: 'stopping' });
+    let isKept = endReason !== 'cancelled';
     try {
       readMeter();
       await recorder.stop();
-      // `togglePlayback` sets the mode again, so a failure here must not lose the recording.
-      await enterPlaybackMode().catch(ignoreError);
-      if (endReason === 'cancelled') listeners?.onCancel(recorder.uri);
-      else listeners?.onFinish(buildResult(endReason));
+      // A browser has no URI before the stop.
+      fileUri = recorder.uri;
     } catch (error) {
-      if (endReason !== 'cancelled') reportError(error);
+      if (isKept) reportError(error);
+      isKept = false;
     }
+    // `togglePlayback` sets the mode again, so a failure here must not lose the recording.
+    await enterPlaybackMode().catch(ignoreError);
+    if (isKept && listeners) listeners.onFinish(buildResult(endReason));
+    else if (fileUri) deleteFile(fileUri);
     meter.setState(IDLE);
   }
 
   function buildResult(endReason) {
     const { elapsedMs, peaks } = meter.getState();
     const durationSec = Math.min(elapsedMs / 1000, maxSeconds);
-    return { uri: recorder.uri, durationSec, peaks: resamplePeaks(peaks, PEAK_COUNT), endReason };
+    return { uri: fileUri, durationSec, peaks: resamplePeaks(peaks, PEAK_COUNT), endReason };
   }
 
   function reportError(cause) {

@@ -20,8 +20,13 @@ export function useVoiceRecorder({ maxSeconds, onFinish, onError = showErrorToas
   const { localFiles } = useAdapters();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const { meter, attach, start, stop, cancel } = useMemo(
-    () => createRecorderController({ recorder, maxSeconds }),
-    [recorder, maxSeconds],
+    () =>
+      createRecorderController({
+        recorder,
+        maxSeconds,
+        deleteFile: (uri) => deleteLocalFile(localFiles, uri),
+      }),
+    [recorder, maxSeconds, localFiles],
   );
   const handleFinish = useEffectEvent(onFinish);
   const handleError = useEffectEvent(onError);
@@ -30,10 +35,9 @@ export function useVoiceRecorder({ maxSeconds, onFinish, onError = showErrorToas
     () =>
       attach({
         onFinish: (result) => handleFinish(result),
-        onCancel: (uri) => deleteLocalFile(localFiles, uri),
         onError: (error) => handleError(error),
       }),
-    [attach, localFiles],
+    [attach],
   );
 
   return { phase: useStore(meter, (state) => state.phase), meter, start, stop, cancel };
