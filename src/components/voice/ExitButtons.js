@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { StyleSheet, View } from 'react-native';
+
 import { useMe } from '../../api/me';
 import { useDiscardRecording } from '../../api/voice';
 import { ExitButton } from '../onboarding/ExitButton';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMe } from '../../api/me';
+import { hasConsent, useMe } from '../../api/me';
 import { useConfirmRecording, useVocabulary, useVoiceState } from '../../api/voice';
 import { QueryFallback, Screen, showToast, SkeletonList } from '../ui';
 import { AnalyzingStep } from './analysis/AnalyzingStep';
@@ -11,6 +11,7 @@ import { NewcomerExitButton } from './ExitButtons';
 import { FlowHeader } from './FlowHeader';
 import { useLocalRecording } from './hooks/useLocalRecording';
 import { ReviewStep } from './keywords/ReviewStep';
+import { ConsentStep } from './record/ConsentStep';
 import { RecordStep } from './record/RecordStep';
 
 /**
@@ -20,7 +21,8 @@ import { RecordStep } from './record/RecordStep';
 export function VoiceRecordScreen() {
   const { t } = useTranslation('voice');
   const navigation = useNavigation();
-  const isOnboarding = useMe().status !== 'active';
+  const me = useMe();
+  const isOnboarding = me.status !== 'active';
   const query = useVoiceState();
   const localRecording = useLocalRecording();
   // What the member chose to do about the submitted recording: rerecord, pick or null.
@@ -54,6 +56,11 @@ export function VoiceRecordScreen() {
     setChoice('rerecord');
   }
 
+  // A recording can predate the current consent version, and submitting it requires that version.
+  const canSubmit = localRecording.recording || recording?.failureReason === 'unavailable';
+  if (canSubmit && !hasConsent(me, 'voice')) {
+    return <ConsentStep agreeLabel={t('onboarding:consent.submit')} />;
+  }
   if (!recording || localRecording.recording || choice === 'rerecord') {
     return (
       <RecordStep

@@ -76,6 +76,38 @@ test('the first recording starts only after consent', async () => {
   expect(listBodies('POST /me/consents')).toEqual([{ kinds: ['voice'] }]);
 });
 
+describe('after the voice consent has a new version', () => {
+  async function renewConsent(recording) {
+    const flow = await renderFlow({ recording, me: { consents: ['terms', 'privacy'] } });
+    stubApi({ 'POST /me/consents': buildMe({ status: 'onboarding' }) });
+    await pressButton('Agree and continue');
+    return flow;
+  }
+
+  test('a saved recording can be submitted once the member agrees', async () => {
+    saveDraft('voice.recording', SAVED_RECORDING);
+
+    const { listBodies } = await renewConsent();
+
+    expect(await screen.findByRole('button', { name: 'Submit' })).toBeEnabled();
+    expect(listBodies('POST /me/consents')).toEqual([{ kinds: ['voice'] }]);
+  });
+
+  test('an unavailable analysis can be retried once the member agrees', async () => {
+    await renewConsent(buildUnanalyzedRecording({ state: 'failed', failureReason: 'unavailable' }));
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
+  });
+});
+
+test('an active member is told that declining keeps the current introduction', async () => {
+  await renderFlow({ me: { status: 'active', consents: ['terms', 'privacy'] } });
+
+  await pressButton('Record');
+
+  expect(screen.getByText(/decline and keep your current introduction/)).toBeOnTheScreen();
+});
+
 test('a denied microphone offers the settings', async () => {
   fakeAudio.denyPermission();
   const { adapters } = await renderFlow();
