@@ -247,3 +247,36 @@ for (const stage of ['basic_info', 'voice_record']) {
     expect((await createApiClient(member).sendRequest('GET', '/me')).status()).toBe(401);
   });
 }
+
+test('a member with an outdated consent reads what changed, agrees and returns to Meet', async ({
+  createMember,
+  runScenario,
+  openApp,
+}) => {
+  const member = await createMember();
+  await runScenario('members.outdate_consents', { userId: member.id });
+  const page = await openApp({ member });
+  await expect(page.getByRole('heading', { name: 'What has changed' })).toBeVisible();
+
+  await acceptConsents(page);
+
+  await expect(page.getByRole('tab', { name: 'Meet', selected: true })).toBeVisible();
+});
+
+test('a member whose profile is removed reads why, and continues with a new photo', async ({
+  createMember,
+  runScenario,
+  openApp,
+}) => {
+  const member = await createMember();
+  const page = await openApp({ member, route: 'Notices' });
+  await page.getByText('No notices yet').waitFor();
+
+  await runScenario('safety.remove_profile', { userId: member.id });
+
+  await expect(page.getByText(/broke the terms. Add new ones/)).toBeVisible();
+  await chooseProfilePhoto(page);
+  await getButton(page, 'Change photo').waitFor();
+  await submitBasicInfo(page);
+  await expect(getButton(page, 'Record')).toBeVisible();
+});

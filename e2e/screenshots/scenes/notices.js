@@ -1,6 +1,7 @@
 import { failRequests, goOffline, holdRequests } from '../../support';
 
 const KINDS = ['report_dismissed', 'club_host', 'meetup_cancelled', 'comment', 'match', 'like'];
+const REMOVED_CONTENT = ['profile', 'club', 'photo', 'comment', 'post', 'message'];
 
 export default {
   list: async ({ createMember, runScenario, openApp, capture }) => {
@@ -25,6 +26,23 @@ export default {
     await capture(page);
     await goOffline(page);
     await capture(page, 'offline');
+  },
+
+  removals: async ({ createMember, runScenario, openApp, capture }) => {
+    const member = await createMember();
+    const page = await openApp({ member, route: 'Notices' });
+    await page.getByText('No notices yet').waitFor();
+    await runScenario('chats.send_notices', {
+      recipientId: member.id,
+      actorId: (await createMember()).id,
+      kinds: REMOVED_CONTENT.map((content) => `${content}_removed`),
+      title: '북한산 느린 걸음',
+    });
+    await page.getByTestId('toast').waitFor();
+    await page.getByTestId('toast').waitFor({ state: 'hidden' });
+    await capture(page);
+    await page.getByText('We removed your photo and voice').scrollIntoViewIfNeeded();
+    await capture(page, 'end');
   },
 
   error: async ({ createMember, openApp, capture }) => {

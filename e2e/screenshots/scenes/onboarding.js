@@ -55,6 +55,20 @@ export default {
     await pressButton(page, 'Read Privacy notice');
     await capture(page, 'privacy');
   },
+  'consent-renewal': async ({ createMember, runScenario, openApp, capture }) => {
+    const member = await createMember();
+    await runScenario('members.outdate_consents', { userId: member.id });
+    const page = await openApp({ member });
+    await page.getByRole('checkbox', { name: 'Agree to all' }).waitFor();
+    await capture(page);
+  },
+  'profile-removed': async ({ createMember, runScenario, openApp, capture }) => {
+    const member = await createMember();
+    await runScenario('safety.remove_profile', { userId: member.id });
+    const page = await openApp({ member });
+    await page.getByLabel('Nickname').waitFor();
+    await capture(page);
+  },
   'basic-info': async ({ createMember, openApp, capture }) => {
     const page = await openApp({ member: await createMember({ stage: 'basic_info' }) });
     await page.getByLabel('Nickname').waitFor();

@@ -88,6 +88,11 @@ def create_member(
     }
 
 
+def outdate_consents(*, user_id: str) -> None:
+    """Gives the member's consents a version that precedes CONSENT_VERSION."""
+    User.objects.get(id=user_id).consents.update(version="2000-01-01")
+
+
 def choose_nickname(member_index: int) -> str:
     round_index, name_index = divmod(member_index, len(NICKNAMES))
     return f"{NICKNAMES[name_index]}{round_index or ''}"

@@ -26,6 +26,16 @@ def suspend_member(
     )
 
 
+def remove_profile(*, user_id: str) -> None:
+    """Reports the member's profile, and removes it as the console does."""
+    user = User.objects.get(id=user_id)
+    safety.report_profile(reporter=create_user("목련"), target=user)
+    moderation.remove_content(
+        decision=moderation.Decision(moderator.get_or_create_moderator()),
+        reports=user.reports.all(),
+    )
+
+
 def get_moderator_login() -> dict[str, str]:
     code = moderator.compute_current_code(moderator.get_or_create_moderator())
     return {**moderator.LOGIN, "code": code}

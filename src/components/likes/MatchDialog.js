@@ -14,7 +14,6 @@ const AVATAR_SIZE = 112;
 export function MatchDialog({ match, onClose }) {
   const { t } = useTranslation('likes');
   const me = useMe();
-
   const { member } = match.profile;
 
   useEffect(() => {

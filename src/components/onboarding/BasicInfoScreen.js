@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMe } from '../../api/me';
 import { deleteDraft, getDraft, saveDraft } from '../../stores/drafts';
-import { Button, ErrorNotice, Screen, StepIndicator, Text } from '../ui';
+import { Button, ErrorNotice, Notice, Screen, StepIndicator, Text } from '../ui';
 import { BasicInfoFields } from './BasicInfoFields';
 import { ExitButton } from './ExitButton';
 import { useBasicInfoForm } from './hooks/useBasicInfoForm';
@@ -11,6 +12,9 @@ const DRAFT_KEY = 'basicInfo';
 
 export function BasicInfoScreen() {
   const { t } = useTranslation('onboarding');
+  const me = useMe();
+  // The form saves nickname and photo together, and only a moderator can clear the photo.
+  const isProfileRemoved = Boolean(me.nickname) && !me.photo;
   const basicInfo = useBasicInfoForm({ initialValues: getDraft(DRAFT_KEY) });
   const { subscribe } = basicInfo.form;
 
@@ -41,6 +45,7 @@ export function BasicInfoScreen() {
 
   return (
     <Screen scroll header={<StepIndicator step="basicInfo" />} footer={footer}>
+      {isProfileRemoved && <Notice tone="warning" message={t('basicInfo.profileRemoved')} />}
       <Text role="heading" variant="title">
         {t('basicInfo.title')}
       </Text>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useGiveConsents } from '../../api/me';
+import { useGiveConsents, useMe } from '../../api/me';
 import { spacing } from '../../theme';
 import { TipList } from '../safety/TipList';
 import { Button, CheckboxRow, ErrorNotice, Inline, Notice, RowGroup, Screen, Text } from '../ui';
@@ -28,6 +28,8 @@ function PrivacySummary() {
 
 export function ConsentScreen({ navigation }) {
   const { t } = useTranslation('onboarding');
+  // The server accepts a nickname only after consent, so this member agreed to an earlier version.
+  const isRenewal = Boolean(useMe().nickname);
   const [agreedKinds, setAgreedKinds] = useState([]);
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
   const giveConsents = useGiveConsents({ meta: { hasOwnErrorUi: true } });
@@ -59,8 +61,9 @@ export function ConsentScreen({ navigation }) {
   return (
     <Screen scroll footer={footer} isFooterRaised contentStyle={styles.content}>
       <Text role="heading" variant="title">
-        {t('consent.title')}
+        {t(isRenewal ? 'consent.renewal.title' : 'consent.title')}
       </Text>
+      {isRenewal && <Text>{`${t('legal:lastChange')} ${t('consent.renewal.message')}`}</Text>}
       <RowGroup>
         <CheckboxRow
           label={t('consent.all')}

@@ -59,11 +59,7 @@ export function ProfileSections({ detail: { profile, reasons, relation } }) {
         </Section>
       )}
       {isViewerOpen && (
-        <PhotoViewer
-          photos={[member.photo]}
-
-          onClose={() => setIsViewerOpen(false)}
-        />
+        <PhotoViewer photos={[member.photo]} onClose={() => setIsViewerOpen(false)} />
       )}
     </>
   );

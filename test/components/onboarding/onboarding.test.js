@@ -66,6 +66,19 @@ test('Agree to all sends both consents', async () => {
   await waitFor(() => expect(listBodies(requests, 'POST /me/consents')).toEqual(expected));
 });
 
+test('a newcomer is not told of a change to the terms', async () => {
+  await renderScreen(ConsentScreen, { me: NEWCOMER });
+
+  expect(screen.getByRole('heading', { name: /^Welcome/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/agree again/)).toBeNull();
+});
+
+test('a newcomer is not told of a removed profile', async () => {
+  await renderScreen(BasicInfoScreen, { me: NEWCOMER });
+
+  expect(screen.queryByText(/We removed/)).toBeNull();
+});
+
 test('a typed nickname is kept as a draft', async () => {
   await renderScreen(BasicInfoScreen, { me: NEWCOMER });
 
