@@ -3,10 +3,13 @@
 import re
 import unicodedata
 from bisect import bisect_right
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any, NamedTuple
 
-from doran.voice.keywords.tokens import NOUN_SLOT, Token
+import numpy as np
+
+from doran.voice.keywords.tokens import NOUN_SLOT, FloatArray, Token
+from doran.voice.keywords.vocabulary import DATA_DIRECTORY
 
 # At Kiwi's default of 0, a whole unspaced sentence around a name can become one unknown word.
 _UNKNOWN_WORD_PENALTY = 60
@@ -44,6 +47,7 @@ _DIALECT_PARTICLE_PATTERN = re.compile("(?<=[어해대구네겨래에])유(?![�
 class _Morpheme(NamedTuple):
     """A copy of Kiwi's token, whose attributes are rebuilt on every access."""
 
+    id: int
     form: str
     tag: str
     start: int
@@ -84,7 +88,7 @@ def tokenize_korean(transcript: str) -> list[Token]:
         text = text.replace(dialect_form, standard_form)
     text = _DIALECT_PARTICLE_PATTERN.sub("요", text)
     morphemes = [
-        _Morpheme(morpheme.form, morpheme.tag, morpheme.start, morpheme.end)
+        _Morpheme(morpheme.id, morpheme.form, morpheme.tag, morpheme.start, morpheme.end)
         for morpheme in _load_analyzer().tokenize(text, z_coda=False, compatible_jamo=True)
     ]
     starts = [morpheme.start for morpheme in morphemes]
@@ -100,9 +104,25 @@ def tokenize_korean(transcript: str) -> list[Token]:
             is_barrier=is_sentence_end,
             word_ends=_find_substrings(text, morpheme, token_ends)
             | _find_words(text, morphemes, index),
+            vector=_compute_vector(morpheme.id),
         )
         for index, morpheme in enumerate(morphemes)
     ]
+
+
+@cache
+def _load_anchor_ids() -> list[int]:
+    words = (DATA_DIRECTORY / "ko" / "anchor_words.txt").read_text(encoding="utf-8").split()
+    return [_load_analyzer().tokenize(word)[0].id for word in words]
+
+
+@lru_cache(maxsize=20_000)
+def _compute_vector(morpheme_id: int) -> FloatArray:
+    """Describe a morpheme by its similarity to each anchor word; Kiwi exposes no embeddings."""
+    get_similarity = _load_analyzer().morpheme_similarity
+    similarities = [get_similarity(morpheme_id, anchor_id) for anchor_id in _load_anchor_ids()]
+    # The similarity is NaN for a morpheme outside Kiwi's language model.
+    return np.nan_to_num(np.array(similarities, dtype=np.float32))
 
 
 def _is_sentence_end(morphemes: list[_Morpheme], index: int) -> bool:

@@ -2,9 +2,11 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from typing import Literal
 
-from doran.voice.keywords.context import Side
+Side = Literal["self", "ideal"]
 
+SIDES: tuple[Side, ...] = ("self", "ideal")
 MAX_KEYWORD_COUNT = 10
 _RESERVED_COUNT_PER_SIDE = 3
 # These say less about a person than any specific keyword, so they are the first to be cut.
@@ -21,21 +23,23 @@ class ExtractedKeyword:
     end: int
 
 
-def rank_keywords(mentions: list[tuple[ExtractedKeyword, bool]]) -> list[ExtractedKeyword]:
-    """Return at most MAX_KEYWORD_COUNT distinct keywords from (keyword, is_liked) pairs.
+def rank_keywords(mentions: list[ExtractedKeyword]) -> list[ExtractedKeyword]:
+    """Return at most MAX_KEYWORD_COUNT distinct keywords from `mentions`, in speech order.
 
-    Specific keywords precede general ones; then repetition and stated liking count; then the
-    order of speech. Each side keeps its best few even when the other side outranks them.
+    Specific keywords precede general ones; then repetition counts; then the order of speech.
+    Each side keeps its best few even when the other side outranks them.
     """
     first_mentions: dict[tuple[Side, str], ExtractedKeyword] = {}
-    scores: dict[ExtractedKeyword, int] = defaultdict(int)
-    for keyword, is_liked in mentions:
+    mention_counts: dict[ExtractedKeyword, int] = defaultdict(int)
+    for keyword in mentions:
         first_mention = first_mentions.setdefault((keyword.side, keyword.id), keyword)
-        scores[first_mention] += 2 if is_liked else 1
-    ranked = sorted(scores, key=lambda k: (k.id in _GENERAL_IDS, -scores[k], k.start))
+        mention_counts[first_mention] += 1
+    ranked = sorted(
+        mention_counts, key=lambda k: (k.id in _GENERAL_IDS, -mention_counts[k], k.start)
+    )
     reserved = [
         keyword
-        for side in ("self", "ideal")
+        for side in SIDES
         for keyword in [k for k in ranked if k.side == side][:_RESERVED_COUNT_PER_SIDE]
     ]
     kept = (reserved + [keyword for keyword in ranked if keyword not in reserved])[

@@ -2,6 +2,11 @@
 
 from dataclasses import dataclass, field
 
+import numpy as np
+from numpy.typing import NDArray
+
+FloatArray = NDArray[np.float32]
+
 # Expression word that matches any common noun phrase, which then names a free keyword.
 NOUN_SLOT = "*"
 
@@ -21,3 +26,5 @@ class Token:
     is_barrier: bool = False
     # Every word that starts at this token, with the index after the word's last token.
     word_ends: dict[str, int] = field(default_factory=dict)
+    # Close for words of similar meaning. Empty in a language without word vectors.
+    vector: FloatArray = field(default_factory=lambda: np.zeros(0, dtype=np.float32))

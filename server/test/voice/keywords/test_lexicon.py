@@ -2,10 +2,11 @@ import shutil
 
 import pytest
 
-from doran.voice.keywords import extract_keywords, list_vocabulary
+from doran.voice.keywords import extract_keywords, list_vocabulary, mentions
 from doran.voice.keywords.english_tokenizer import tokenize_english
 from doran.voice.keywords.lexicon import LexiconError, read_lexicon
 from doran.voice.keywords.vocabulary import DATA_DIRECTORY
+from test.voice.keywords.support import extract_ids
 
 
 @pytest.fixture
@@ -58,6 +59,19 @@ def test_every_activity_is_found_by_its_own_label(language, template):
 )
 def test_expression_syntax(directory, expression, transcript, is_found):
     assert ("gateball" in find_sections(directory, expression, transcript)) == is_found
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected_ids"),
+    [("I play roque on Sundays.", {"gateball"}), ("I gave up roque last year.", set())],
+)
+def test_added_expression_is_judged_without_training(
+    directory, monkeypatch, transcript, expected_ids
+):
+    (directory / "keywords/added.ini").write_text("[gateball]\nalways = roque\n")
+    monkeypatch.setattr(mentions, "load_lexicon", lambda language: read_lexicon(directory))
+
+    assert extract_ids(transcript) == expected_ids
 
 
 @pytest.mark.parametrize(

@@ -1,0 +1,85 @@
+"""Runs the trained networks that judge each mention by its context.
+
+training/network.py defines the same computation in PyTorch and names the weights. Every weight
+here has a leading axis with one entry for each network of the ensemble.
+"""
+
+from functools import cache
+from pathlib import Path
+
+import numpy as np
+from threadpoolctl import ThreadpoolController
+
+from doran.voice.keywords.features import Features
+from doran.voice.keywords.tokens import FloatArray
+from doran.voice.keywords.vocabulary import DATA_DIRECTORY
+
+
+def get_model_path(language: str) -> Path:
+    return DATA_DIRECTORY / language / "context_model.npz"
+
+
+@cache
+def load_context_model(language: str) -> "ContextModel":
+    return ContextModel(get_model_path(language))
+
+
+class ContextModel:
+    def __init__(self, path: Path) -> None:
+        with np.load(path) as archive:
+            self._rows_by_name = {str(name): row for row, name in enumerate(archive["names"])}
+            self._weights: dict[str, FloatArray] = {
+                key: archive[key].astype(np.float32) for key in archive.files if key != "names"
+            }
+        self._thread_pools = ThreadpoolController()
+
+    def predict_logits(self, features: Features) -> FloatArray:
+        """Return a row a mention: the logits that it counts at all, for self, and for ideal."""
+        # On matrices this small, BLAS threads spend several times the work on waiting.
+        with self._thread_pools.limit(limits=1, user_api="blas"):
+            return self._run_networks(features)
+
+    def _run_networks(self, features: Features) -> FloatArray:
+        vectors = features.token_vectors - self._weights["vector_mean"][:, None]
+        inputs = self._embed_names(features.token_names)
+        inputs += self._apply_linear("vector_layer", vectors @ self._weights["vector_whitening"])
+        states = self._run_lstm(inputs)
+        span_states = np.concatenate(
+            [states[:, features.first_token_indices], states[:, features.last_token_indices]], -1
+        )
+        hidden = self._apply_linear("hidden_layer", span_states)
+        hidden += self._embed_names(features.mention_names)
+        logits: FloatArray = self._apply_linear("output_layer", hidden.clip(min=0)).mean(axis=0)
+        return logits
+
+    def _embed_names(self, name_lists: list[list[str]]) -> FloatArray:
+        """Sum the embeddings of each list of `name_lists`. Row 0 is zero."""
+        rows = np.zeros((len(name_lists), max(map(len, name_lists))), dtype=np.intp)
+        for index, names in enumerate(name_lists):
+            rows[index, : len(names)] = [self._rows_by_name.get(name, 0) for name in names]
+        sums: FloatArray = self._weights["embedding.weight"][:, rows].sum(axis=2)
+        return sums
+
+    def _apply_linear(self, layer: str, inputs: FloatArray) -> FloatArray:
+        weight, bias = self._weights[f"{layer}.weight"], self._weights[f"{layer}.bias"]
+        return inputs @ weight.mT + bias[:, None]
+
+    def _run_lstm(self, inputs: FloatArray) -> FloatArray:
+        """Run both directions of every network in one loop over the tokens."""
+        input_weight, state_weight, input_bias, state_bias = (
+            np.stack([self._weights[f"lstm.{name}_l0"], self._weights[f"lstm.{name}_l0_reverse"]])
+            for name in ("weight_ih", "weight_hh", "bias_ih", "bias_hh")
+        )
+        input_gates = np.stack([inputs, inputs[:, ::-1]]) @ input_weight.mT
+        input_gates += (input_bias + state_bias)[:, :, None]
+        state_size = state_weight.shape[-1]
+        states = np.zeros((*input_gates.shape[:3], state_size), dtype=np.float32)
+        state = cell = np.zeros_like(states[:, :, 0])
+        for index in range(inputs.shape[1]):
+            gates = input_gates[:, :, index] + np.matvec(state_weight, state)
+            gates = gates.reshape(*state.shape[:2], 4, state_size)
+            # Equal to the logistic function, without its overflow.
+            openings = 0.5 + 0.5 * np.tanh(0.5 * gates)
+            cell = openings[:, :, 1] * cell + openings[:, :, 0] * np.tanh(gates[:, :, 2])
+            state = states[:, :, index] = openings[:, :, 3] * np.tanh(cell)
+        return np.concatenate([states[0], states[1, :, ::-1]], axis=-1)
