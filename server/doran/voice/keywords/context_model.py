@@ -4,7 +4,6 @@ training/network.py defines the same computation in PyTorch and names the weight
 here has a leading axis with one entry for each network of the ensemble.
 """
 
-from functools import cache
 from pathlib import Path
 
 import numpy as np
@@ -17,11 +16,6 @@ from doran.voice.keywords.vocabulary import DATA_DIRECTORY
 
 def get_model_path(language: str) -> Path:
     return DATA_DIRECTORY / language / "context_model.npz"
-
-
-@cache
-def load_context_model(language: str) -> "ContextModel":
-    return ContextModel(get_model_path(language))
 
 
 class ContextModel:
@@ -72,14 +66,21 @@ class ContextModel:
         )
         input_gates = np.stack([inputs, inputs[:, ::-1]]) @ input_weight.mT
         input_gates += (input_bias + state_bias)[:, :, None]
-        state_size = state_weight.shape[-1]
-        states = np.zeros((*input_gates.shape[:3], state_size), dtype=np.float32)
-        state = cell = np.zeros_like(states[:, :, 0])
-        for index in range(inputs.shape[1]):
-            gates = input_gates[:, :, index] + np.matvec(state_weight, state)
-            gates = gates.reshape(*state.shape[:2], 4, state_size)
-            # Equal to the logistic function, without its overflow.
-            openings = 0.5 + 0.5 * np.tanh(0.5 * gates)
-            cell = openings[:, :, 1] * cell + openings[:, :, 0] * np.tanh(gates[:, :, 2])
-            state = states[:, :, index] = openings[:, :, 3] * np.tanh(cell)
-        return np.concatenate([states[0], states[1, :, ::-1]], axis=-1)
+        state_weight = np.ascontiguousarray(state_weight.mT)
+        # Axes: direction, network, unit.
+        state = cell = np.zeros(state_weight.shape[:3], dtype=np.float32)
+        states = []
+        for token_gates in np.moveaxis(input_gates, 2, 0):
+            gates = token_gates + (state[:, :, None] @ state_weight)[:, :, 0]
+            gates = gates.reshape(*state.shape[:2], 4, -1).transpose(2, 0, 1, 3)
+            input_gate, forget_gate, _, output_gate = _compute_sigmoid(gates)
+            cell = forget_gate * cell + input_gate * np.tanh(gates[2])
+            state = output_gate * np.tanh(cell)
+            states.append(state)
+        forward_states, backward_states = np.stack(states, axis=2)
+        return np.concatenate([forward_states, backward_states[:, ::-1]], axis=-1)
+
+
+def _compute_sigmoid(values: FloatArray) -> FloatArray:
+    """Use the tanh form, which cannot overflow."""
+    return 0.5 + 0.5 * np.tanh(0.5 * values)

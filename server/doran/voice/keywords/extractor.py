@@ -1,6 +1,9 @@
 """Turns a transcript into ranked self and ideal keywords."""
 
-from doran.voice.keywords.context_model import load_context_model
+import gc
+from functools import cache
+
+from doran.voice.keywords.context_model import ContextModel, get_model_path
 from doran.voice.keywords.features import build_features
 from doran.voice.keywords.mentions import LANGUAGES, parse_transcript
 from doran.voice.keywords.ranking import SIDES, ExtractedKeyword, Side, rank_keywords
@@ -27,7 +30,7 @@ def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
     parsed = parse_transcript(transcript, language)
     if not parsed.mentions:
         return []
-    logits = load_context_model(language).predict_logits(build_features(parsed))
+    logits = _load_context_model(language).predict_logits(build_features(parsed))
     tokens = parsed.tokens
     accepted = [
         ExtractedKeyword(m.section, side, tokens[m.start].start, tokens[m.end - 1].end)
@@ -37,6 +40,14 @@ def extract_keywords(transcript: str, language: str) -> list[ExtractedKeyword]:
     # A non-drinker's other mentions of alcohol are about the past or about other people.
     excluded = {(k.side, "social_drinking") for k in accepted if k.id == "non_drinker"}
     return rank_keywords([k for k in accepted if (k.side, k.id) not in excluded])
+
+
+@cache
+def _load_context_model(language: str) -> ContextModel:
+    model = ContextModel(get_model_path(language))
+    # The lexicon is loaded by now. A full collection that scanned it would pause an extraction.
+    gc.freeze()
+    return model
 
 
 def _select_sides(keyword_id: str, logits: FloatArray) -> tuple[Side, ...]:
