@@ -83,4 +83,5 @@ class ContextModel:
 
 def _compute_sigmoid(values: FloatArray) -> FloatArray:
     """Use the tanh form, which cannot overflow."""
-    return 0.5 + 0.5 * np.tanh(0.5 * values)
+    sigmoid: FloatArray = 0.5 + 0.5 * np.tanh(0.5 * values)
+    return sigmoid
