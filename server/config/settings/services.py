@@ -55,7 +55,7 @@ def build_caches(redis_url: str) -> dict[str, Any]:
 def build_channel_layers(redis_url: str) -> dict[str, Any]:
     return {
         "default": {
-            "BACKEND": "channels_redis.core.RedisChannelLayer",
+            "BACKEND": "doran.chat.channel_layer.ShieldedRedisChannelLayer",
             "CONFIG": {
                 "hosts": [
                     {"address": redis_url, **build_redis_timeouts(CHANNEL_READ_TIMEOUT_SECONDS)}

@@ -101,7 +101,8 @@ class ChatConsumer(AsyncWebsocketConsumer):
     async def renew_subscriptions(self) -> None:
         group_expiry = self.channel_layer.group_expiry  # type: ignore[attr-defined]
         try:
-            while True:
+            # redis-py can discard the cancellation of this task; see `channel_layer.py`.
+            while not self.is_closing:
                 await asyncio.sleep(group_expiry / RENEWALS_PER_GROUP_EXPIRY)
                 await self.subscribe()
         except Exception:
