@@ -2,7 +2,9 @@
 
 import argparse
 import random
+import shutil
 from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import numpy as np
 import torch
@@ -31,9 +33,11 @@ def train_networks(language: str) -> None:
         torch.manual_seed(seed)
         networks.append(Network(len(encoder.names), len(encoder.vector_mean)))
         fit_network(networks[-1], corpus)
-    path = get_model_path(language)
-    save_model(path, encoder, networks)
-    check_model(path, encoder, networks, examples[0][0].features)
+    with TemporaryDirectory() as directory:
+        unchecked_path = Path(directory) / "model.npz"
+        save_model(unchecked_path, encoder, networks)
+        check_model(unchecked_path, encoder, networks, examples[0][0].features)
+        path = shutil.copyfile(unchecked_path, get_model_path(language))
     print(f"Wrote {path}")
 
 

@@ -39,7 +39,6 @@ _CONTRACTIONS = {
     "wont": "will not",
     "aint": "am not",
     "wanna": "want to",
-    "shell": "she will",
     # Without the apostrophe these are other words.
     "we'd": "we would",
     "we'll": "we will",
@@ -86,9 +85,14 @@ def _get_lemma(form: str) -> str:
 
 
 def is_english_common_noun(form: str) -> bool:
-    """Return whether `form` is in the dictionary, and not as a proper noun."""
+    """Return whether `form` is in the dictionary, and is no proper noun, adjective or adverb.
+
+    The dictionary has no parts of speech, so a pair such as "private, privately" marks both words.
+    """
+    paired_form = form.removesuffix("ly") if form.endswith("ly") else f"{form}ly"
     return (
         form.isalpha()
         and simplemma.is_known(form, lang="en")
+        and (form.endswith("ing") or not simplemma.is_known(paired_form, lang="en"))
         and simplemma.lemmatize(form.capitalize(), lang="en").islower()
     )

@@ -7,6 +7,7 @@ from functools import cache, lru_cache
 from typing import Any, NamedTuple
 
 import numpy as np
+import regex
 
 from doran.voice.keywords.tokens import NOUN_SLOT, FloatArray, Token
 from doran.voice.keywords.vocabulary import DATA_DIRECTORY
@@ -23,6 +24,7 @@ _PREDICATE_TAGS = ("VV", "VA", "VX", "VC", "XSV", "XSA")
 _GRAMMAR_TAGS = ("J", "E")
 _ONE_SYLLABLE_TAGS = ("N", "MAG", "MM", "SN", "IC")
 _SKIPPABLE_TAGS = (*_GRAMMAR_TAGS, "MAG", "MM", "IC", "XS", "VCP", "SP", "SS")
+_VISIBLE_GRAPHEME_PATTERN = regex.compile(r"(?![\p{Z}\p{C}])\X")
 # Kiwi keeps some derived predicates whole, and the lexicon lists their roots: 차분하 -> 차분.
 _DERIVED_PREDICATE_PATTERN = re.compile(r"(..+)(?:하|스럽)")
 # Without punctuation Kiwi often tags a final ending as a connective one.
@@ -78,12 +80,9 @@ def is_korean_common_noun(noun: str) -> bool:
 
 def tokenize_korean(transcript: str) -> list[Token]:
     """Return the morphemes of `transcript`, which are the same however it is spaced."""
-    offsets = [
-        offset
-        for offset, character in enumerate(transcript)
-        if unicodedata.category(character)[0] not in "ZC"
-    ]
-    text = "".join(transcript[offset].lower()[0] for offset in offsets)
+    graphemes = list(_VISIBLE_GRAPHEME_PATTERN.finditer(transcript))
+    # One character a grapheme, so that an offset in `text` is an index of `graphemes`.
+    text = "".join(unicodedata.normalize("NFC", grapheme[0]).lower()[0] for grapheme in graphemes)
     for dialect_form, standard_form in _STANDARD_FORMS.items():
         text = text.replace(dialect_form, standard_form)
     text = _DIALECT_PARTICLE_PATTERN.sub("요", text)
@@ -97,8 +96,8 @@ def tokenize_korean(transcript: str) -> list[Token]:
         Token(
             form=morpheme.form,
             tag=morpheme.tag,
-            start=offsets[min(morpheme.start, len(text) - 1)],
-            end=offsets[morpheme.end - 1] + 1,
+            start=graphemes[min(morpheme.start, len(text) - 1)].start(),
+            end=graphemes[morpheme.end - 1].end(),
             is_skippable=morpheme.tag.startswith(_SKIPPABLE_TAGS),
             is_sentence_end=(is_sentence_end := _is_sentence_end(morphemes, index)),
             is_barrier=is_sentence_end,

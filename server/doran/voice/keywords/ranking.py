@@ -31,9 +31,13 @@ def rank_keywords(mentions: list[ExtractedKeyword]) -> list[ExtractedKeyword]:
     """
     first_mentions: dict[tuple[Side, str], ExtractedKeyword] = {}
     mention_counts: dict[ExtractedKeyword, int] = defaultdict(int)
+    counted_ends: dict[ExtractedKeyword, int] = {}
     for keyword in mentions:
         first_mention = first_mentions.setdefault((keyword.side, keyword.id), keyword)
-        mention_counts[first_mention] += 1
+        # Several expressions can match one phrase, which is no repetition.
+        if keyword.start >= counted_ends.get(first_mention, 0):
+            mention_counts[first_mention] += 1
+        counted_ends[first_mention] = max(keyword.end, counted_ends.get(first_mention, 0))
     ranked = sorted(
         mention_counts, key=lambda k: (k.id in _GENERAL_IDS, -mention_counts[k], k.start)
     )

@@ -121,6 +121,16 @@ def test_rejecting_smokers_asks_for_a_non_smoker(transcript):
     assert extract_sides(transcript) == (set(), {"non_smoker"})
 
 
+@pytest.mark.parametrize("transcript", ["담배 피우는 분도 괜찮아요.", "Smokers are fine too."])
+def test_accepting_smokers_asks_for_no_non_smoker(transcript):
+    assert extract_ids(transcript) == set()
+
+
+@pytest.mark.parametrize("transcript", ["술을 좋아해요.", "저는 술도 좋아합니다."])
+def test_liking_alcohol_is_social_drinking(transcript):
+    assert extract_ids(transcript) == {"social_drinking"}
+
+
 @pytest.mark.parametrize("transcript", ["담배는 아직 못 끊었어요.", "I'm trying to quit smoking."])
 def test_failing_to_quit_is_not_non_smoking(transcript):
     assert extract_ids(transcript) == set()

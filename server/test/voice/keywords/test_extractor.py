@@ -1,5 +1,6 @@
 import subprocess
 import sys
+import unicodedata
 from pathlib import Path
 
 import pytest
@@ -38,6 +39,12 @@ def test_repeated_keyword_ranks_first_and_appears_once():
     assert [keyword.id for keyword in keywords] == ["swimming", "baking"]
 
 
+def test_overlapping_matches_of_one_phrase_are_no_repetition():
+    keywords = extract_keywords("색소폰 불어요. 술은 한 방울도 못 해요.", "ko")
+
+    assert [keyword.id for keyword in keywords] == ["saxophone", "non_drinker"]
+
+
 def test_general_keyword_ranks_after_a_specific_one():
     keywords = extract_keywords("운동을 좋아해요. 탁구도 쳐요.", "ko")
 
@@ -67,6 +74,14 @@ def test_korean_spacing_does_not_matter(space_flags):
     transcript = "".join(s + " " * flag for s, flag in zip(syllables, space_flags, strict=False))
 
     assert extract_sides(transcript) == ({"hiking", "non_drinker"}, {"park_golf", "kind"})
+
+
+def test_decomposed_hangul_gives_the_keyword_and_its_span():
+    transcript = unicodedata.normalize("NFD", "저는 배드민턴 좋아해요")
+
+    [keyword] = extract_keywords(transcript, "ko")
+
+    assert transcript[keyword.start : keyword.end] == unicodedata.normalize("NFD", "배드민턴")
 
 
 def test_english_case_and_apostrophes_do_not_matter():

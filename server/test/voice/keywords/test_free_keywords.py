@@ -27,6 +27,19 @@ def test_unlisted_noun_stated_as_a_hobby_is_a_free_keyword(transcript, expected_
     assert extract_ids(transcript) == {expected_id}
 
 
+@pytest.mark.parametrize(
+    "transcript",
+    [
+        "My hobby is none of your business.",
+        "my hobby is basically whatever comes up",
+        "My hobby is expensive.",
+        "My hobby is honestly a mystery.",
+    ],
+)
+def test_word_that_is_no_noun_is_no_free_keyword(transcript):
+    assert extract_ids(transcript) == set()
+
+
 def test_free_keyword_has_one_id_on_both_sides():
     sides = extract_sides("제 취미는 분재예요. 분재 좋아하는 분이면 좋겠어요.")
 
