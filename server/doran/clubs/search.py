@@ -8,15 +8,17 @@ from doran.accounts.models import User
 from doran.clubs.models import Club, list_bigrams
 from doran.clubs.selectors import CLUB_SUMMARY_FIELDS, exclude_undiscoverable_clubs
 from doran.core.distance import EARTH_RADIUS_KM, Position, build_distance_km_expression
-from doran.core.pagination import Page, get_page
+from doran.core.pagination import Page, decode_cursor, get_page
 from doran.core.selectors import load_only
 from doran.core.text import build_search_key
 
 # A page that fills within a small circle is the same page as within the full radius, so a dense
-# area is answered without reading the clubs farther out.
-INNER_RADII_KM = (3, 15, 75)
+# area is answered without reading the clubs farther out. These are the distances from the start
+# of the page to each circle.
+RING_WIDTHS_KM = (3, 15, 75)
 # A category or a search text leaves too few clubs to fill a page within the smallest circle.
-FILTERED_INNER_RADII_KM = (15, 75)
+FILTERED_RING_WIDTHS_KM = (15, 75)
+ORDERING = ("distance_km", "id")
 
 
 def search_clubs(
@@ -39,17 +41,19 @@ def search_clubs(
     if bigrams := list_bigrams(search_key):
         clubs = clubs.filter(search_bigrams__contains=bigrams)
 
-    def get_page_within(limit_km: int) -> Page[Club]:
+    def get_page_within(limit_km: float) -> Page[Club]:
         nearby_clubs = filter_by_distance(clubs, viewer.position, limit_km)
-        return get_page(nearby_clubs, cursor=cursor, ordering=("distance_km", "id"))
+        return get_page(nearby_clubs, cursor=cursor, ordering=ORDERING)
 
-    for inner_radius_km in FILTERED_INNER_RADII_KM if category or search_key else INNER_RADII_KM:
+    start_km = float(decode_cursor(cursor, model=Club, ordering=ORDERING)[0]) if cursor else 0
+    for width_km in FILTERED_RING_WIDTHS_KM if category or search_key else RING_WIDTHS_KM:
+        inner_radius_km = start_km + width_km
         if inner_radius_km < radius_km and (page := get_page_within(inner_radius_km)).next_cursor:
             return page
     return get_page_within(radius_km)
 
 
-def filter_by_distance(clubs: QuerySet, origin: Position, limit_km: int) -> QuerySet[Club]:
+def filter_by_distance(clubs: QuerySet, origin: Position, limit_km: float) -> QuerySet[Club]:
     """Filters on the `distance_km` annotation, inside a bounding box that an index can serve."""
     lat_span = math.degrees(limit_km / EARTH_RADIUS_KM)
     # A degree of longitude is shortest at the box's edge nearest the pole.

@@ -10,7 +10,7 @@ from functools import cache
 from typing import Any, Generic, TypeVar
 
 from django.core import signing
-from django.db.models import Q, QuerySet
+from django.db.models import Model, Q, QuerySet
 from rest_framework import serializers
 from rest_framework.request import Request
 
@@ -58,19 +58,28 @@ def get_page(
     page_size: int = DEFAULT_PAGE_SIZE,
 ) -> Page[Row]:
     """Returns the rows after `cursor`. `ordering` names non-null attributes, unique together."""
-    signer = signing.Signer(salt=f"cursor:{queryset.model._meta.label}:{','.join(ordering)}")
     if cursor:
-        try:
-            last_values = signer.unsign_object(cursor)
-        except signing.BadSignature as error:
-            raise InvalidInputError("invalid_cursor", "cursor is not from this list") from error
+        last_values = decode_cursor(cursor, model=queryset.model, ordering=ordering)
         queryset = queryset.filter(build_keyset_filter(ordering, last_values))
     rows = list(queryset.order_by(*ordering)[: page_size + 1])
     if len(rows) <= page_size:
         return Page(rows, next_cursor=None)
     last_row = rows[page_size - 1]
     last_values = [str(getattr(last_row, column.lstrip("-"))) for column in ordering]
-    return Page(rows[:page_size], next_cursor=signer.sign_object(last_values))
+    next_cursor = create_cursor_signer(queryset.model, ordering).sign_object(last_values)
+    return Page(rows[:page_size], next_cursor)
+
+
+def decode_cursor(cursor: str, *, model: type[Model], ordering: Sequence[str]) -> list[str]:
+    """Returns the `ordering` values of the previous page's last row."""
+    try:
+        return list(create_cursor_signer(model, ordering).unsign_object(cursor))
+    except signing.BadSignature as error:
+        raise InvalidInputError("invalid_cursor", "cursor is not from this list") from error
+
+
+def create_cursor_signer(model: type[Model], ordering: Sequence[str]) -> signing.Signer:
+    return signing.Signer(salt=f"cursor:{model._meta.label}:{','.join(ordering)}")
 
 
 def build_keyset_filter(ordering: Sequence[str], last_values: Sequence[Any]) -> Q:
