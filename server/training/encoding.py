@@ -7,7 +7,7 @@ import torch
 from torch import Tensor
 from torch.nn.utils.rnn import pad_sequence
 
-from doran.voice.keywords.features import Features
+from doran.voice.keywords.features import Features, encode_names
 from training.network import Batch
 
 MIN_NAME_COUNT = 2
@@ -42,9 +42,7 @@ class Encoder:
         )
 
     def _encode_names(self, name_lists: list[list[str]]) -> Tensor:
-        rows = np.zeros((len(name_lists), MAX_NAMES_PER_TOKEN), dtype=np.int64)
-        for index, names in enumerate(name_lists):
-            rows[index, : len(names)] = [self._rows_by_name.get(name, 0) for name in names]
+        rows = encode_names(name_lists, self._rows_by_name, width=MAX_NAMES_PER_TOKEN)
         return torch.from_numpy(rows)
 
 

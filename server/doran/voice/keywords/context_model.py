@@ -9,7 +9,7 @@ from pathlib import Path
 import numpy as np
 from threadpoolctl import ThreadpoolController
 
-from doran.voice.keywords.features import Features
+from doran.voice.keywords.features import Features, encode_names
 from doran.voice.keywords.tokens import FloatArray
 from doran.voice.keywords.vocabulary import DATA_DIRECTORY
 
@@ -25,6 +25,13 @@ class ContextModel:
             self._weights: dict[str, FloatArray] = {
                 key: archive[key].astype(np.float32) for key in archive.files if key != "names"
             }
+        input_weight, state_weight, input_bias, state_bias = (
+            np.stack([self._weights[f"lstm.{name}_l0"], self._weights[f"lstm.{name}_l0_reverse"]])
+            for name in ("weight_ih", "weight_hh", "bias_ih", "bias_hh")
+        )
+        self._input_weight = input_weight.mT
+        self._state_weight = np.ascontiguousarray(state_weight.mT)
+        self._gate_bias = (input_bias + state_bias)[:, :, None]
         self._thread_pools = ThreadpoolController()
 
     def predict_logits(self, features: Features) -> FloatArray:
@@ -48,9 +55,7 @@ class ContextModel:
 
     def _embed_names(self, name_lists: list[list[str]]) -> FloatArray:
         """Sum the embeddings of each list of `name_lists`. Row 0 is zero."""
-        rows = np.zeros((len(name_lists), max(map(len, name_lists))), dtype=np.intp)
-        for index, names in enumerate(name_lists):
-            rows[index, : len(names)] = [self._rows_by_name.get(name, 0) for name in names]
+        rows = encode_names(name_lists, self._rows_by_name, width=max(map(len, name_lists)))
         sums: FloatArray = self._weights["embedding.weight"][:, rows].sum(axis=2)
         return sums
 
@@ -60,18 +65,12 @@ class ContextModel:
 
     def _run_lstm(self, inputs: FloatArray) -> FloatArray:
         """Run both directions of every network in one loop over the tokens."""
-        input_weight, state_weight, input_bias, state_bias = (
-            np.stack([self._weights[f"lstm.{name}_l0"], self._weights[f"lstm.{name}_l0_reverse"]])
-            for name in ("weight_ih", "weight_hh", "bias_ih", "bias_hh")
-        )
-        input_gates = np.stack([inputs, inputs[:, ::-1]]) @ input_weight.mT
-        input_gates += (input_bias + state_bias)[:, :, None]
-        state_weight = np.ascontiguousarray(state_weight.mT)
+        input_gates = np.stack([inputs, inputs[:, ::-1]]) @ self._input_weight + self._gate_bias
         # Axes: direction, network, unit.
-        state = cell = np.zeros(state_weight.shape[:3], dtype=np.float32)
+        state = cell = np.zeros(self._state_weight.shape[:3], dtype=np.float32)
         states = []
         for token_gates in np.moveaxis(input_gates, 2, 0):
-            gates = token_gates + (state[:, :, None] @ state_weight)[:, :, 0]
+            gates = token_gates + (state[:, :, None] @ self._state_weight)[:, :, 0]
             gates = gates.reshape(*state.shape[:2], 4, -1).transpose(2, 0, 1, 3)
             input_gate, forget_gate, _, output_gate = _compute_sigmoid(gates)
             cell = forget_gate * cell + input_gate * np.tanh(gates[2])

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 
 from doran.voice.keywords.expressions import Match
 from doran.voice.keywords.mentions import ParsedTranscript
@@ -39,6 +40,16 @@ def build_features(parsed: ParsedTranscript) -> Features:
         first_token_indices=[mention.start for mention in parsed.mentions],
         last_token_indices=[mention.end - 1 for mention in parsed.mentions],
     )
+
+
+def encode_names(
+    name_lists: list[list[str]], rows_by_name: dict[str, int], *, width: int
+) -> NDArray[np.int64]:
+    """Return `width` embedding rows for each list. Padding and unknown names get row 0."""
+    rows = np.zeros((len(name_lists), width), dtype=np.int64)
+    for index, names in enumerate(name_lists):
+        rows[index, : len(names)] = [rows_by_name.get(name, 0) for name in names]
+    return rows
 
 
 def _describe_mention(mention: Match) -> list[str]:
