@@ -5,6 +5,7 @@ from functools import lru_cache
 
 from doran.accounts.models import User
 from doran.clubs.models import Club, ClubCategory
+from doran.core.selectors import find_first
 from doran.voice.keywords import Keyword, get_keyword
 from doran.voice.models import VoiceProfile
 
@@ -14,8 +15,8 @@ NARROW_CATEGORIES = (ClubCategory.HIKING, ClubCategory.VOLUNTEERING)
 
 def list_interests(user: User) -> list[Keyword]:
     """Returns `user`'s self keywords that name an activity, most important first."""
-    profiles = VoiceProfile.objects.filter(user=user)
-    keyword_ids = next(iter(profiles.values_list("self_keywords", flat=True)), [])
+    profile = find_first(VoiceProfile.objects.filter(user=user).only("self_keywords"))
+    keyword_ids = profile.self_keywords if profile else []
     return [keyword for keyword in map(get_keyword, keyword_ids) if keyword.club_category]
 
 
