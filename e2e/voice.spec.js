@@ -67,9 +67,9 @@ test('acceptance 4: a spoken introduction becomes keywords, and Confirm opens Me
   expect((await createApiClient(member).get('/me')).status).toBe('analyzing');
 
   await expect(page.getByText('What we heard')).toBeVisible(ANALYSIS);
-  // The recognizer's wording varies between runs; only the keywords are fixed.
+  // The recognizer's wording varies between runs, from the end of "mountains" on.
   const { transcript } = (await createApiClient(member).get('/me/voice')).recording;
-  expect(transcript).toMatch(/hiking/i);
+  expect(transcript).toMatch(/hiking in the mountain/i);
   await expect(page.getByText(transcript)).toBeVisible();
   await expectChips(getSection(page, 'About me'), ['Hiking', 'Cooking', 'Guitar']);
   await expectChips(getSection(page, 'Hoping to meet'), ['Kind', 'Honest', 'Travel']);
